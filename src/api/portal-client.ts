@@ -1,0 +1,124 @@
+import pLimit from 'p-limit';
+import type { ZodType } from 'zod';
+
+import { toCalendarDate, type CalendarDate } from '../domain/calendar';
+import { mapInChunks } from '../domain/collections';
+import type { DataSourceKey } from '../domain/data-sources';
+import type { Endpoints } from './endpoints';
+import { throwIfAborted, type HttpClient, type JsonResponse, type RequestPolicy } from './http-client';
+import { RequestError } from './request-error';
+import { serializeQuery, type SoqlQuery } from './soql';
+
+export interface Dataset {
+  id: string;
+  source: DataSourceKey;
+  portal: 'cityPortal' | 'statePortal';
+}
+
+/** `order` must identify rows uniquely: the portal's row order is otherwise undefined between pages. */
+export type PagedQuery = Omit<SoqlQuery, 'limit' | 'offset'> & { order: readonly string[] };
+
+export interface PageSummary {
+  source: DataSourceKey;
+  /** The dataset's publication date, or null when the response states none. */
+  asOf: CalendarDate | null;
+  rowCount: number;
+  unreadableRowCount: number;
+}
+
+export interface RequestScope {
+  signal?: AbortSignal;
+  /** Bulk requests have a longer timeout and their own concurrency slots, so they never delay a report. */
+  isBulk?: boolean;
+  onPage?: (page: PageSummary) => void;
+}
+
+export interface PortalClient {
+  /** Fetches at most `query.limit` rows. Never derive a total from the length of the result. */
+  fetchRows<Row>(dataset: Dataset, query: SoqlQuery, rowSchema: ZodType<Row>): Promise<Row[]>;
+  /** Fetches every matching row, page by page. */
+  fetchAllRows<Row>(dataset: Dataset, query: PagedQuery, rowSchema: ZodType<Row>): Promise<Row[]>;
+  /** Returns a client whose requests use `scope`. It shares this client's concurrency slots. */
+  withScope(scope: RequestScope): PortalClient;
+}
+
+export interface PortalClientOptions {
+  http: HttpClient;
+  endpoints: Endpoints;
+  policy: RequestPolicy;
+  appToken?: string;
+}
+
+export const PAGE_ROW_COUNT = 10_000;
+const VALIDATION_CHUNK_ROW_COUNT = 1_000;
+const INTERACTIVE_CONCURRENCY = 16;
+const BULK_CONCURRENCY = 8;
+
+function readPublicationDate(headers: Headers): CalendarDate | null {
+  const epochMs = Date.parse(headers.get('Last-Modified') ?? headers.get('X-SODA2-Truth-Last-Modified') ?? '');
+  return Number.isNaN(epochMs) ? null : toCalendarDate(epochMs);
+}
+
+export function createPortalClient({ http, endpoints, policy, appToken }: PortalClientOptions): PortalClient {
+  const scheduleInteractive = pLimit(INTERACTIVE_CONCURRENCY);
+  const scheduleBulk = pLimit(BULK_CONCURRENCY);
+  let acceptedToken = appToken;
+
+  async function sendQuery(dataset: Dataset, query: SoqlQuery, scope: RequestScope): Promise<JsonResponse> {
+    const sentToken = acceptedToken;
+    try {
+      return await http.fetchJson({
+        url: `${endpoints[dataset.portal]}/resource/${dataset.id}.json`,
+        query: serializeQuery(query),
+        headers: sentToken ? { 'X-App-Token': sentToken } : undefined,
+        signal: scope.signal,
+        timeoutMs: scope.isBulk ? policy.bulkTimeoutMs : policy.timeoutMs,
+        retryDelaysMs: policy.retryDelaysMs,
+        scheduleAttempt: scope.isBulk ? scheduleBulk : scheduleInteractive,
+      });
+    } catch (error) {
+      // The portal rejects a revoked token with 403, but answers the same query anonymously.
+      if (!sentToken || !(error instanceof RequestError) || error.status !== 403) throw error;
+      acceptedToken = undefined;
+      return sendQuery(dataset, query, scope);
+    }
+  }
+
+  async function fetchPage<Row>(dataset: Dataset, query: SoqlQuery, rowSchema: ZodType<Row>, scope: RequestScope) {
+    const { body, headers } = await sendQuery(dataset, query, scope);
+    if (!Array.isArray(body)) throw new RequestError('malformed', `Dataset ${dataset.id} returned no array`);
+    const results = await mapInChunks(body, VALIDATION_CHUNK_ROW_COUNT, (row) => rowSchema.safeParse(row));
+    throwIfAborted(scope.signal);
+    const rows = results.filter((result) => result.success).map((result) => result.data);
+    // Without one readable row, a changed column would otherwise read as "None recorded".
+    if (rows.length === 0 && body.length > 0) {
+      throw new RequestError('malformed', `All ${body.length} rows of dataset ${dataset.id} are unreadable`);
+    }
+    scope.onPage?.({
+      source: dataset.source,
+      asOf: readPublicationDate(headers),
+      rowCount: body.length,
+      unreadableRowCount: body.length - rows.length,
+    });
+    return { rows, isFull: body.length >= query.limit };
+  }
+
+  function createScopedClient(scope: RequestScope): PortalClient {
+    return {
+      async fetchRows(dataset, query, rowSchema) {
+        return (await fetchPage(dataset, query, rowSchema, scope)).rows;
+      },
+      async fetchAllRows<Row>(dataset: Dataset, query: PagedQuery, rowSchema: ZodType<Row>) {
+        let rows: Row[] = [];
+        for (let offset = 0; ; offset += PAGE_ROW_COUNT) {
+          const page = await fetchPage(dataset, { ...query, limit: PAGE_ROW_COUNT, offset }, rowSchema, scope);
+          rows = rows.concat(page.rows);
+          if (!page.isFull) return rows;
+        }
+      },
+      withScope: (nestedScope) => createScopedClient({ ...scope, ...nestedScope }),
+    };
+  }
+
+  return createScopedClient({});
+}

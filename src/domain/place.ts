@@ -1,0 +1,29 @@
+import type { Bbl, Bin } from './bbl';
+import type { Coordinates } from './coordinates';
+
+export interface BuildingPlace {
+  kind: 'building';
+  bbl: Bbl;
+  bin: Bin | null;
+  /** The street address in title case, such as "34-12 Juniper Court". */
+  label: string;
+  zip: string | null;
+  coordinates: Coordinates | null;
+}
+
+export interface ZipPlace {
+  kind: 'zip';
+  /** The id of the ZIP area, which can include other postal ZIP codes. */
+  zip: string;
+}
+
+export type Place = BuildingPlace | ZipPlace;
+
+/** Returns the BBL of a building, or "zip:11215". All addresses of one tax lot share an id. */
+export function getPlaceId(place: Place): string {
+  return place.kind === 'building' ? place.bbl : `zip:${place.zip}`;
+}
+
+export function getPlaceLabel(place: Place): string {
+  return place.kind === 'building' ? place.label : place.zip;
+}
