@@ -1,0 +1,5 @@
+export { ErrorScreen as ErrorBoundary } from '../features/shell/error-screen';
+export {
+  RootLayout as default,
+  rootLayoutSettings as unstable_settings,
+} from '../features/shell/root-layout';

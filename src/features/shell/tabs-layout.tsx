@@ -1,0 +1,46 @@
+import { Tabs, type BottomTabNavigationOptions } from 'expo-router/js-tabs';
+import type { LucideIcon } from 'lucide-react-native';
+import MapIcon from 'lucide-react-native/icons/map';
+import Search from 'lucide-react-native/icons/search';
+import Settings from 'lucide-react-native/icons/settings';
+import Star from 'lucide-react-native/icons/star';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../../ui/icon';
+import { Text } from '../../ui/text';
+import { fontFamilies, spacing } from '../../ui/theme';
+import { useTheme } from '../../ui/use-theme';
+
+const TAB_BAR_HEIGHT = 56;
+
+export function TabsLayout() {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tabs
+      screenOptions={{
+        headerShown: false,
+        tabBarLabelPosition: 'below-icon',
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: spacing.xxs },
+        tabBarBadgeStyle: { color: colors.onHazard, fontFamily: fontFamilies.bold, fontSize: 11 },
+      }}
+    >
+      <Tabs.Screen name="index" options={createTabOptions('Search', Search)} />
+      <Tabs.Screen name="maps" options={createTabOptions('Maps', MapIcon)} />
+      <Tabs.Screen name="saved" options={createTabOptions('Saved', Star)} />
+      <Tabs.Screen name="settings" options={createTabOptions('Settings', Settings)} />
+    </Tabs>
+  );
+}
+
+function createTabOptions(title: string, icon: LucideIcon): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarAccessibilityLabel: title,
+    tabBarIcon: ({ focused }) => <Icon icon={icon} size={24} color={focused ? 'text' : 'secondary'} />,
+    tabBarLabel: ({ focused }) => (
+      <Text variant={focused ? 'microStrong' : 'micro'} maxFontSizeMultiplier={1.2}>
+        {title}
+      </Text>
+    ),
+  };
+}

@@ -1,0 +1,48 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { Pressable, View, type ViewProps } from 'react-native';
+import type { Action } from './action';
+import { Icon } from './icon';
+import { Text } from './text';
+import { MIN_TOUCH_SIZE, PRESSED_OPACITY, radii } from './theme';
+import { createThemedStyles } from './use-theme';
+
+interface ChipProps extends Action, Pick<ViewProps, 'onLayout' | 'role'> {
+  icon?: LucideIcon;
+  isSelected?: boolean;
+}
+
+export function Chip({ label, icon, isSelected, role = 'button', ...pressableProps }: ChipProps) {
+  const styles = useStyles();
+  const color = isSelected ? 'onPrimary' : 'text';
+  return (
+    <Pressable
+      role={role}
+      aria-selected={isSelected}
+      style={({ pressed }) => [styles.target, pressed && styles.pressed]}
+      {...pressableProps}
+    >
+      <View style={[styles.pill, isSelected && styles.selected]}>
+        {icon && <Icon icon={icon} size={16} color={color} />}
+        <Text variant="label" color={color} maxFontSizeMultiplier={1.6}>
+          {label}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  target: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+    paddingVertical: 8,
+    borderRadius: radii.pill,
+    backgroundColor: colors.card,
+  },
+  selected: { backgroundColor: colors.primary },
+  pressed: { opacity: PRESSED_OPACITY },
+}));
