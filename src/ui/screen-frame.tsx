@@ -32,7 +32,7 @@ interface ScreenParts {
   /** Goes first in the scrolling content. */
   header: ReactElement;
   /** Spread on the ScrollView or FlashList. */
-  scrollProps: ScrollViewProps;
+  scrollProps: Omit<ScrollViewProps, 'style'>;
 }
 
 type ScreenFrameProps = ScreenOptions & { renderContent: (parts: ScreenParts) => ReactNode };
@@ -46,7 +46,7 @@ export function ScreenFrame({ renderContent, ...options }: ScreenFrameProps) {
   const [isTitleCollapsed, setIsTitleCollapsed] = useState(false);
   const isOnBand = variant === 'band';
 
-  const scrollProps: ScrollViewProps = {
+  const scrollProps: ScreenParts['scrollProps'] = {
     onScroll: (event) => setIsTitleCollapsed(event.nativeEvent.contentOffset.y > TITLE_COLLAPSE_OFFSET),
     scrollEventThrottle: 16,
     keyboardDismissMode: 'on-drag',
