@@ -32,3 +32,8 @@ export async function mapInChunks<Item, Result>(
   }
   return results;
 }
+
+/** Returns the set of the space-separated `words`. */
+export function createWordSet(words: string): ReadonlySet<string> {
+  return new Set(words.split(' '));
+}

@@ -1,10 +1,7 @@
+import { createWordSet } from './collections';
 import { formatOrdinal } from './format';
 
 // The city publishes most text in upper case. These functions restore the case that a reader expects.
-
-function createWordSet(words: string): ReadonlySet<string> {
-  return new Set(words.split(' '));
-}
 
 const ACRONYMS = createWordSet(
   'LLC LLP PLLC LP PC HDFC NYC NY NJ USA NYCHA HPD DOB DOE DOT DEP DSNY DOHMH DHCR NYPD FDNY MTA CUNY SUNY NYU ' +
