@@ -114,7 +114,11 @@ module.exports = defineConfig([
         'error',
         {
           basePath: __dirname,
-          zones: [...layerZones, ...featureZones, { target: './src', from: ['./dev', './test', './scripts'] }],
+          zones: [
+            ...layerZones,
+            ...featureZones,
+            { target: './src', from: ['./dev', './test', './scripts'] },
+          ],
         },
       ],
       // A log line could hold an address or search text.

@@ -28,8 +28,10 @@ export interface PageSummary {
 
 export interface RequestScope {
   signal?: AbortSignal;
-  /** Bulk requests have a longer timeout and their own concurrency slots, so they never delay a report. */
+  /** Bulk requests have the long timeout and their own concurrency slots, so they never delay a report. */
   isBulk?: boolean;
+  /** Gives a citywide aggregate that a report waits for the long timeout, in the report's own slots. */
+  hasLongTimeout?: boolean;
   onPage?: (page: PageSummary) => void;
 }
 
@@ -55,7 +57,9 @@ const INTERACTIVE_CONCURRENCY = 16;
 const BULK_CONCURRENCY = 8;
 
 function readPublicationDate(headers: Headers): CalendarDate | null {
-  const epochMs = Date.parse(headers.get('Last-Modified') ?? headers.get('X-SODA2-Truth-Last-Modified') ?? '');
+  const epochMs = Date.parse(
+    headers.get('Last-Modified') ?? headers.get('X-SODA2-Truth-Last-Modified') ?? '',
+  );
   return Number.isNaN(epochMs) ? null : toCalendarDate(epochMs);
 }
 
@@ -72,7 +76,7 @@ export function createPortalClient({ http, endpoints, policy, appToken }: Portal
         query: serializeQuery(query),
         headers: sentToken ? { 'X-App-Token': sentToken } : undefined,
         signal: scope.signal,
-        timeoutMs: scope.isBulk ? policy.bulkTimeoutMs : policy.timeoutMs,
+        timeoutMs: scope.isBulk || scope.hasLongTimeout ? policy.bulkTimeoutMs : policy.timeoutMs,
         retryDelaysMs: policy.retryDelaysMs,
         scheduleAttempt: scope.isBulk ? scheduleBulk : scheduleInteractive,
       });
@@ -84,7 +88,12 @@ export function createPortalClient({ http, endpoints, policy, appToken }: Portal
     }
   }
 
-  async function fetchPage<Row>(dataset: Dataset, query: SoqlQuery, rowSchema: ZodType<Row>, scope: RequestScope) {
+  async function fetchPage<Row>(
+    dataset: Dataset,
+    query: SoqlQuery,
+    rowSchema: ZodType<Row>,
+    scope: RequestScope,
+  ) {
     const { body, headers } = await sendQuery(dataset, query, scope);
     if (!Array.isArray(body)) throw new RequestError('malformed', `Dataset ${dataset.id} returned no array`);
     const results = await mapInChunks(body, VALIDATION_CHUNK_ROW_COUNT, (row) => rowSchema.safeParse(row));
@@ -111,7 +120,12 @@ export function createPortalClient({ http, endpoints, policy, appToken }: Portal
       async fetchAllRows<Row>(dataset: Dataset, query: PagedQuery, rowSchema: ZodType<Row>) {
         let rows: Row[] = [];
         for (let offset = 0; ; offset += PAGE_ROW_COUNT) {
-          const page = await fetchPage(dataset, { ...query, limit: PAGE_ROW_COUNT, offset }, rowSchema, scope);
+          const page = await fetchPage(
+            dataset,
+            { ...query, limit: PAGE_ROW_COUNT, offset },
+            rowSchema,
+            scope,
+          );
           rows = rows.concat(page.rows);
           if (!page.isFull) return rows;
         }

@@ -39,7 +39,7 @@ export function soql(fragments: TemplateStringsArray, ...values: SoqlValue[]): S
 }
 
 function joinConditions(operator: 'AND' | 'OR', conditions: readonly (SoqlExpression | null)[]) {
-  const texts = conditions.flatMap((condition) => (condition ? [`(${condition.soqlText})`] : []));
+  const texts = conditions.flatMap((condition) => (condition?.soqlText ? [`(${condition.soqlText})`] : []));
   return { soqlText: texts.join(` ${operator} `) };
 }
 
@@ -50,7 +50,10 @@ export function matchAll(...conditions: (SoqlExpression | null)[]): SoqlExpressi
 
 /** Joins the non-null conditions with OR. Nest the result with `matchAll`, which adds parentheses. */
 export function matchAny(...conditions: (SoqlExpression | null)[]): SoqlExpression {
-  return joinConditions('OR', conditions);
+  const expression = joinConditions('OR', conditions);
+  // An empty expression would drop the filter and match every row.
+  if (!expression.soqlText) throw new RangeError('matchAny requires at least one non-null condition');
+  return expression;
 }
 
 /** Matches rows of a dataset with numeric `latitude` and `longitude` columns. */
@@ -74,5 +77,7 @@ export function serializeQuery(query: SoqlQuery): Record<string, string> {
     $limit: String(query.limit),
     $offset: query.offset ? String(query.offset) : undefined,
   };
-  return Object.fromEntries(Object.entries(parameters).flatMap(([name, text]) => (text ? [[name, text]] : [])));
+  return Object.fromEntries(
+    Object.entries(parameters).flatMap(([name, text]) => (text ? [[name, text]] : [])),
+  );
 }

@@ -52,7 +52,11 @@ export interface Neighborhood {
   zips: string[];
 }
 
-const PRECINCT_NAMES: Record<number, string> = { 14: 'Midtown South', 18: 'Midtown North', 22: 'Central Park' };
+const PRECINCT_NAMES: Record<number, string> = {
+  14: 'Midtown South',
+  18: 'Midtown North',
+  22: 'Central Park',
+};
 
 const boroughSchema = z.enum(BOROUGHS);
 const populationByZip: Record<string, number> = population.byZip;

@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+
+import { createClients } from '../../src/api/create-clients';
+import { createNetworkSwitch } from '../../src/services/network-switch';
+import type { Services } from '../../src/services/services';
+import { createFakeDevice, type FakeDevice } from '../../test/fakes/fake-device';
+import { openMemoryDatabase } from '../../test/fakes/memory-database';
+import { CLOCK_OFFSET_MS, readEndpoints } from './preview-settings';
+
+/** What the frame and the browser tests can do to the running app. */
+export interface PreviewControls {
+  services: Services;
+  device: FakeDevice;
+  setOffline(isOffline: boolean): void;
+  advanceClock(durationMs: number): void;
+  openPath(path: string): void;
+}
+
+declare global {
+  interface Window {
+    previewControls?: PreviewControls;
+  }
+}
+
+export async function createPreviewServices(): Promise<Services> {
+  const network = createNetworkSwitch();
+  const device = createFakeDevice();
+  let clockOffsetMs = CLOCK_OFFSET_MS;
+
+  const fetchWhenOnline: typeof fetch = (input, init) =>
+    network.isOnline() ? fetch(input, init) : Promise.reject(new TypeError('The preview is offline'));
+
+  const services: Services = {
+    ...createClients({ fetch: fetchWhenOnline, endpoints: readEndpoints() }),
+    ...device.services,
+    database: await openMemoryDatabase(),
+    clock: { getTime: () => Date.now() + clockOffsetMs },
+    network,
+    openExternalUrl: async (url) => void window.open(url, '_blank', 'noopener'),
+  };
+
+  window.previewControls = {
+    services,
+    device,
+    setOffline: (isOffline) => network.setOnline(!isOffline),
+    advanceClock: (durationMs) => void (clockOffsetMs += durationMs),
+    openPath: (path) => router.push(path),
+  };
+  return services;
+}

@@ -1,0 +1,22 @@
+import { Linking } from 'react-native';
+
+import { createClients, type ClientOptions } from '../api/create-clients';
+import { systemClock } from '../services/data-services';
+import type { Services } from '../services/services';
+import { openDeviceDatabase } from './device-database';
+import { deviceHaptics } from './device-haptics';
+import { createDeviceNetworkMonitor } from './device-network';
+
+export type DeviceOptions = Pick<ClientOptions, 'endpoints' | 'appToken'>;
+
+export async function createDeviceServices(options: DeviceOptions): Promise<Services> {
+  const [database, network] = await Promise.all([openDeviceDatabase(), createDeviceNetworkMonitor()]);
+  return {
+    ...createClients({ fetch, ...options }),
+    database,
+    network,
+    clock: systemClock,
+    haptics: deviceHaptics,
+    openExternalUrl: (url) => Linking.openURL(url),
+  };
+}

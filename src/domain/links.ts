@@ -1,0 +1,60 @@
+import type { Bbl, Bin } from './bbl';
+import type { Place } from './place';
+
+// Paths of the app's routes. Each is also a deep link: see `toDeepLink`.
+
+export const APP_SCHEME = 'cityaddress';
+
+export const RECORD_KINDS = [
+  'violations',
+  'service-requests',
+  'court-cases',
+  'evictions',
+  'restaurants',
+  'sheds',
+  'construction',
+] as const;
+export type RecordKind = (typeof RECORD_KINDS)[number];
+
+type PathParameters = Record<string, string | null | undefined>;
+
+/** Appends the parameters that have a value. */
+export function createPath(pathname: string, parameters: PathParameters): string {
+  const pairs = Object.entries(parameters).flatMap(([name, value]) =>
+    value ? [`${name}=${encodeURIComponent(value)}`] : [],
+  );
+  return pairs.length === 0 ? pathname : `${pathname}?${pairs.join('&')}`;
+}
+
+export function getBuildingPath(bbl: Bbl, bin: Bin | null = null): string {
+  return createPath(`/building/${bbl}`, { bin });
+}
+
+export function getZipPath(zip: string): string {
+  return `/zip/${zip}`;
+}
+
+export function getPlacePath(place: Place): string {
+  return place.kind === 'building' ? getBuildingPath(place.bbl, place.bin) : getZipPath(place.zip);
+}
+
+/** `filters` preselects the violation list's `class` and `topic`. */
+export function getRecordsPath(
+  building: { bbl: Bbl; bin: Bin | null },
+  kind: RecordKind,
+  filters: PathParameters = {},
+): string {
+  return createPath(`/building/${building.bbl}/${kind}`, { bin: building.bin, ...filters });
+}
+
+export function getRestaurantPath(restaurantId: string): string {
+  return `/restaurant/${encodeURIComponent(restaurantId)}`;
+}
+
+export function getSchoolPath(dbn: string): string {
+  return `/school/${encodeURIComponent(dbn)}`;
+}
+
+export function toDeepLink(path: string): string {
+  return `${APP_SCHEME}:/${path}`;
+}

@@ -1,0 +1,31 @@
+import { formatCount } from '../format';
+import type { Count, RowVisual, UnavailableStatus } from './report-model';
+
+export const UNAVAILABLE_TEXT: Record<UnavailableStatus, string> = {
+  loading: 'Still loading',
+  error: 'Couldn’t load',
+  offline: 'Not available offline',
+};
+
+function formatCounts(counts: readonly Count[]): string {
+  return counts.map(({ label, count }) => `${label}: ${formatCount(count)}`).join(', ');
+}
+
+/** Returns the text equivalent of a chart. */
+export function describeVisual(visual: RowVisual): string {
+  switch (visual.kind) {
+    case 'trend':
+      return formatCounts(visual.bars.map(({ label, value }) => ({ label, count: value })));
+    case 'breakdown':
+      return formatCounts(visual.counts);
+    case 'grades':
+      return [
+        { label: 'A', count: visual.gradeACount },
+        { label: 'B', count: visual.gradeBCount },
+        { label: 'C', count: visual.gradeCCount },
+        { label: 'pending', count: visual.pendingCount },
+      ]
+        .flatMap(({ label, count }) => (count > 0 ? [`${formatCount(count)} ${label}`] : []))
+        .join(' · ');
+  }
+}

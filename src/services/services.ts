@@ -1,0 +1,13 @@
+import type { DataServices } from './data-services';
+
+export interface Haptics {
+  playSelection(): void;
+  playSuccess(): void;
+}
+
+/** Everything outside the app's own code. An entry point creates it and passes it to `registerApp`. */
+export interface Services extends DataServices {
+  haptics: Haptics;
+  /** Opens an https URL in the browser. */
+  openExternalUrl(url: string): Promise<void>;
+}

@@ -1,0 +1,19 @@
+import { createDeviceServices, type DeviceOptions } from './adapters/device-services';
+import { registerApp } from './register-app';
+import type { Services } from './services/services';
+
+/** Registers everything that the system can start, on the real adapters. Both phone entries call it. */
+export function startDeviceApp(options: DeviceOptions): void {
+  let servicesPromise: Promise<Services> | null = null;
+
+  /** Every caller shares one database connection. After a failure, the next call tries again. */
+  function loadServices(): Promise<Services> {
+    servicesPromise ??= createDeviceServices(options).catch((error: unknown) => {
+      servicesPromise = null;
+      throw error;
+    });
+    return servicesPromise;
+  }
+
+  registerApp(loadServices);
+}

@@ -1,0 +1,49 @@
+import { and, eq, sql } from 'drizzle-orm/sql';
+
+import type { Database } from './database';
+import { cacheEntries } from './schema';
+
+/** The bound on the sum of all payload lengths, in characters. */
+export const MAX_CACHE_LENGTH = 40_000_000;
+
+export interface CacheEntry {
+  key: string;
+  version: number;
+  storedAt: number;
+  payload: string;
+}
+
+/** Returns null when there is no entry of that `version`. */
+export async function readCachePayload(
+  { orm }: Database,
+  key: string,
+  version: number,
+): Promise<string | null> {
+  const [entry] = await orm
+    .select({ payload: cacheEntries.payload })
+    .from(cacheEntries)
+    .where(and(eq(cacheEntries.key, key), eq(cacheEntries.version, version)));
+  return entry?.payload ?? null;
+}
+
+/** Stores `entry`, then deletes the oldest entries beyond `maxCacheLength`. */
+export async function writeCacheEntry(
+  { orm }: Database,
+  entry: CacheEntry,
+  maxCacheLength = MAX_CACHE_LENGTH,
+) {
+  await orm.run(sql`
+    INSERT OR REPLACE INTO cache_entries (key, version, stored_at, payload_length, payload)
+    VALUES (${entry.key}, ${entry.version}, ${entry.storedAt}, ${entry.payload.length}, ${entry.payload})`);
+  await orm.run(sql`
+    DELETE FROM cache_entries WHERE key IN (
+      SELECT key FROM (
+        SELECT key, sum(payload_length) OVER (ORDER BY stored_at DESC, rowid DESC) AS cumulative_length
+        FROM cache_entries
+      ) WHERE cumulative_length > ${maxCacheLength}
+    )`);
+}
+
+export async function deleteCacheEntries({ orm }: Database): Promise<void> {
+  await orm.delete(cacheEntries);
+}

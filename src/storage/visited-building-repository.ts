@@ -1,0 +1,41 @@
+import { and, desc, eq } from 'drizzle-orm/sql';
+
+import { bblSchema, parseBin, type Bbl, type Bin } from '../domain/bbl';
+import { toCityCoordinates } from '../domain/coordinates';
+import type { BuildingPlace } from '../domain/place';
+import type { Database } from './database';
+import { visitedBuildings } from './schema';
+
+function toBuildingPlace(row: typeof visitedBuildings.$inferSelect): BuildingPlace {
+  return {
+    kind: 'building',
+    bbl: bblSchema.parse(row.bbl),
+    bin: parseBin(row.bin),
+    label: row.label,
+    zip: row.zip,
+    coordinates: toCityCoordinates(row.lat, row.lon),
+  };
+}
+
+export async function saveVisitedBuilding({ orm }: Database, place: BuildingPlace, visitedAt: number) {
+  const { label, zip, coordinates } = place;
+  const address = { label, zip, lat: coordinates?.lat ?? null, lon: coordinates?.lon ?? null, visitedAt };
+  await orm
+    .insert(visitedBuildings)
+    .values({ bbl: place.bbl, bin: place.bin ?? '', ...address })
+    .onConflictDoUpdate({ target: [visitedBuildings.bbl, visitedBuildings.bin], set: address });
+}
+
+export async function findVisitedBuilding({ orm }: Database, bbl: Bbl, bin: Bin | null) {
+  const [row] = await orm
+    .select()
+    .from(visitedBuildings)
+    .where(and(eq(visitedBuildings.bbl, bbl), eq(visitedBuildings.bin, bin ?? '')));
+  return row ? toBuildingPlace(row) : null;
+}
+
+/** Lists the most recently opened building first. */
+export async function listVisitedBuildings({ orm }: Database): Promise<BuildingPlace[]> {
+  const rows = await orm.select().from(visitedBuildings).orderBy(desc(visitedBuildings.visitedAt));
+  return rows.map(toBuildingPlace);
+}

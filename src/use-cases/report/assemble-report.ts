@@ -1,0 +1,152 @@
+import { descending, min, sum } from 'd3-array';
+
+import type { CalendarDate } from '../../domain/calendar';
+import { formatQuantity } from '../../domain/format';
+import { redactBlockedWords } from '../../domain/report/blocklist';
+import {
+  SECTION_TITLES,
+  type Freshness,
+  type PinnedStatus,
+  type Question,
+  type Report,
+  type ReportRow,
+  type Section,
+  type SectionName,
+  type SourceDate,
+  type UnavailableStatus,
+} from '../../domain/report/report-model';
+import { mergeSourceDates } from '../../domain/report/source-dates';
+import { summarizeStandouts } from '../../domain/report/standout-summary';
+import type { ReadResource, ReadyState, ResourceScope, ResourceState } from '../resources/resource';
+
+export type SectionContent = {
+  /** A status can be pinned even when the rest of its section is unavailable. */
+  pinnedStatuses?: PinnedStatus[];
+} & (
+  | { status: UnavailableStatus }
+  | {
+      status: 'ok' | 'empty';
+      asOf: CalendarDate;
+      rows: ReportRow[];
+      questions?: Question[];
+      /** The dates of bundled figures. Those of fetched resources are collected from `read`. */
+      bundledSources?: SourceDate[];
+    }
+);
+
+export interface SectionDefinition<Context> {
+  name: SectionName;
+  buildContent(context: Context, read: ReadResource): SectionContent;
+}
+
+export type ReportHeader = Pick<
+  Report,
+  'place' | 'title' | 'subtitle' | 'headerFacts' | 'coverageNotes' | 'relatedLinks' | 'officialLinks'
+>;
+
+export interface AssembledReport {
+  report: Report;
+  /** The keys of the resources that each section read, to retry that section alone. */
+  resourceKeysBySection: Partial<Record<SectionName, string[]>>;
+}
+
+interface Reading {
+  scope: ResourceScope;
+  state: ResourceState<unknown>;
+}
+
+const MAX_QUESTION_COUNT = 5;
+
+function listReadyStates(readings: Iterable<Reading>, scopes: ResourceScope[]): ReadyState<unknown>[] {
+  return [...readings].flatMap(({ scope, state }) =>
+    state.status === 'ready' && scopes.includes(scope) ? [state] : [],
+  );
+}
+
+function createSection(name: SectionName, content: SectionContent, readings: Iterable<Reading>): Section {
+  const title = SECTION_TITLES[name];
+  if (!('rows' in content)) return { name, title, status: content.status };
+  const unreadableRowCount = sum(
+    listReadyStates(readings, ['place', 'citywide']),
+    (state) => state.unreadableRowCount,
+  );
+  if (unreadableRowCount === 0)
+    return { name, title, status: content.status, asOf: content.asOf, rows: content.rows };
+  const note: ReportRow = {
+    kind: 'note',
+    key: `${name}UnreadableRows`,
+    text: `${formatQuantity(unreadableRowCount, 'entry', 'entries')} in the city’s data couldn’t be read, so these figures may be too low.`,
+  };
+  return { name, title, status: 'ok', asOf: content.asOf, rows: [...content.rows, note] };
+}
+
+function summarizeFreshness(readings: readonly Reading[]): Freshness {
+  const placeStates = listReadyStates(readings, ['place']);
+  return {
+    fetchedAt: min(placeStates, (state) => state.fetchedAt) ?? null,
+    isRefreshing: placeStates.some((state) => state.isRefreshing),
+    refreshFailure: placeStates.find((state) => state.refreshFailure !== null)?.refreshFailure ?? null,
+    isStored: placeStates.every((state) => state.isStored),
+  };
+}
+
+function selectQuestions(questions: Question[]): Question[] {
+  return questions
+    .sort((first, second) => descending(first.priority, second.priority))
+    .slice(0, MAX_QUESTION_COUNT)
+    .map((question) => ({
+      ...question,
+      text: redactBlockedWords(question.text),
+      finding: redactBlockedWords(question.finding),
+    }));
+}
+
+/** Builds each section, and derives the standouts, questions, source dates and age from what they read. */
+export function assembleReport<Context>(
+  header: ReportHeader,
+  definitions: readonly SectionDefinition<Context>[],
+  context: Context,
+  read: ReadResource,
+): AssembledReport {
+  const results = definitions.map(({ name, buildContent }) => {
+    const readings = new Map<string, Reading>();
+    const content = buildContent(context, (resource) => {
+      const state = read(resource);
+      readings.set(resource.key, { scope: resource.scope, state });
+      return state;
+    });
+    return { content, readings, section: createSection(name, content, readings.values()) };
+  });
+
+  const sections = results.map(({ section }) => section);
+  const loadedContents = results.flatMap(({ content }) => ('rows' in content ? [content] : []));
+  const allReadings = results.flatMap(({ readings }) => [...readings.values()]);
+  const pinnedStatuses = results.flatMap(({ content }) => content.pinnedStatuses ?? []);
+  const isBuilding = header.place.kind === 'building';
+  // A building's raw figures never come from a baseline, so an older baseline does not date them.
+  const sourceScopes: ResourceScope[] = isBuilding
+    ? ['place', 'citywide']
+    : ['place', 'citywide', 'baseline'];
+
+  return {
+    report: {
+      ...header,
+      pinnedStatuses,
+      sections,
+      standouts: summarizeStandouts({
+        sections,
+        hasPinnedStatus: pinnedStatuses.length > 0,
+        comparisonArea: isBuilding ? 'the ZIP' : 'the city',
+      }),
+      questions: selectQuestions(loadedContents.flatMap((content) => content.questions ?? [])),
+      sources: mergeSourceDates([
+        ...listReadyStates(allReadings, sourceScopes).flatMap((state) => state.sources),
+        ...loadedContents.flatMap((content) => content.bundledSources ?? []),
+      ]),
+      freshness: summarizeFreshness(allReadings),
+    },
+    resourceKeysBySection: Object.fromEntries(
+      results.map(({ section, readings }) => [section.name, [...readings.keys()]]),
+    ),
+  };
+}

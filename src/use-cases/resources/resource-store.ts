@@ -1,0 +1,128 @@
+import { QueryClient, type FetchQueryOptions } from '@tanstack/query-core';
+
+import type { PageSummary } from '../../api/portal-client';
+import type { DataServices } from '../../services/data-services';
+import { fetchSnapshot } from './fetch-snapshot';
+import type { Resource, ResourceState, Snapshot } from './resource';
+import { readSnapshot, storeSnapshot } from './snapshot-cache';
+
+/** The first element of the query key of every resource. */
+export const RESOURCE_QUERY_KEY = 'resource';
+
+const MAX_BASELINE_DELAY_MS = 1_500;
+const BASELINE_POLL_INTERVAL_MS = 25;
+
+class OfflineError extends Error {}
+
+/** Holds the in-memory state of every resource, over the SQLite cache and the network. */
+export interface ResourceStore {
+  services: DataServices;
+  queryClient: QueryClient;
+  getQueryOptions<Data>(resource: Resource<Data>): FetchQueryOptions<Snapshot<Data>>;
+  getState<Data>(resource: Resource<Data>): ResourceState<Data>;
+  /** Returns a fresh copy, or the last good copy when the fetch fails. Rejects when there is neither. */
+  load<Data>(resource: Resource<Data>): Promise<Snapshot<Data>>;
+  /** Fetches the resources regardless of their age. A failure shows in their state. */
+  refresh(resources: readonly Resource<unknown>[]): Promise<void>;
+  /** Calls `listener` for each downloaded page, to show progress. Returns the function that unsubscribes it. */
+  subscribeToPages(listener: (page: PageSummary) => void): () => void;
+}
+
+export function createResourceStore(services: DataServices): ResourceStore {
+  const { database, clock, network } = services;
+  const pageListeners = new Set<(page: PageSummary) => void>();
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      queries: { retry: false, networkMode: 'always' },
+      mutations: { networkMode: 'always' },
+    },
+  });
+
+  function isFresh({ fetchedAt, expiresAt }: Snapshot<unknown>): boolean {
+    const now = clock.getTime();
+    return now >= fetchedAt && now < expiresAt;
+  }
+
+  function getQueryKey(resource: Resource<unknown>) {
+    return [RESOURCE_QUERY_KEY, resource.scope, resource.key];
+  }
+
+  async function waitForPlaceRequests(): Promise<void> {
+    for (let waitedMs = 0; waitedMs < MAX_BASELINE_DELAY_MS; waitedMs += BASELINE_POLL_INTERVAL_MS) {
+      if (queryClient.isFetching({ queryKey: [RESOURCE_QUERY_KEY, 'place'] }) === 0) return;
+      await new Promise((resolve) => setTimeout(resolve, BASELINE_POLL_INTERVAL_MS));
+    }
+  }
+
+  async function runQuery<Data>(resource: Resource<Data>, signal: AbortSignal | undefined) {
+    const queryKey = getQueryKey(resource);
+    // With a copy in memory, this run is a refresh and skips the cache.
+    if (queryClient.getQueryData(queryKey) === undefined) {
+      const cachedSnapshot = await readSnapshot(database, resource);
+      if (cachedSnapshot !== null && isFresh(cachedSnapshot)) return cachedSnapshot;
+      if (cachedSnapshot !== null) queryClient.setQueryData(queryKey, cachedSnapshot);
+    }
+    if (!network.isOnline()) throw new OfflineError('The device is offline');
+    if (resource.scope === 'baseline') await waitForPlaceRequests();
+    try {
+      const onPage = (page: PageSummary) => pageListeners.forEach((listener) => listener(page));
+      const snapshot = await fetchSnapshot(services, resource, { signal, loadSnapshot: load, onPage });
+      return await storeSnapshot(database, resource, snapshot);
+    } catch (error) {
+      throw network.isOnline() ? error : new OfflineError('The device went offline');
+    }
+  }
+
+  function getQueryOptions<Data>(resource: Resource<Data>): FetchQueryOptions<Snapshot<Data>> {
+    return {
+      queryKey: getQueryKey(resource),
+      // TanStack Query cancels an unobserved query only if its function has read `context.signal`.
+      queryFn: (context) => runQuery(resource, resource.scope === 'place' ? context.signal : undefined),
+      staleTime: ({ state }) => (state.data !== undefined && isFresh(state.data) ? Infinity : 0),
+      structuralSharing: false,
+    };
+  }
+
+  function getState<Data>(resource: Resource<Data>): ResourceState<Data> {
+    const state = queryClient.getQueryState<Snapshot<Data>>(getQueryKey(resource));
+    const isFetching = state?.fetchStatus === 'fetching';
+    const hasFailed = state?.status === 'error' && !isFetching;
+    const failure = state?.error instanceof OfflineError ? 'offline' : 'error';
+    if (state?.data === undefined) return { status: hasFailed ? failure : 'loading' };
+    return {
+      ...state.data,
+      status: 'ready',
+      isRefreshing: isFetching,
+      refreshFailure: hasFailed ? failure : null,
+    };
+  }
+
+  async function load<Data>(resource: Resource<Data>): Promise<Snapshot<Data>> {
+    try {
+      return await queryClient.fetchQuery(getQueryOptions(resource));
+    } catch (error) {
+      const lastGoodSnapshot = queryClient.getQueryData<Snapshot<Data>>(getQueryKey(resource));
+      if (lastGoodSnapshot === undefined) throw error;
+      return lastGoodSnapshot;
+    }
+  }
+
+  return {
+    services,
+    queryClient,
+    getQueryOptions,
+    getState,
+    load,
+    async refresh(resources) {
+      await Promise.all(
+        resources.map((resource) =>
+          queryClient.prefetchQuery({ ...getQueryOptions(resource), staleTime: 0 }),
+        ),
+      );
+    },
+    subscribeToPages(listener) {
+      pageListeners.add(listener);
+      return () => pageListeners.delete(listener);
+    },
+  };
+}

@@ -1,0 +1,20 @@
+import type { DataServices } from '../../src/services/data-services';
+import type { Services } from '../../src/services/services';
+
+/** Stand-ins for the phone's own services, which record what the app asks of them. */
+export function createFakeDevice() {
+  const playedHaptics: string[] = [];
+  const openedUrls: string[] = [];
+
+  const services = {
+    haptics: {
+      playSelection: () => void playedHaptics.push('selection'),
+      playSuccess: () => void playedHaptics.push('success'),
+    },
+    openExternalUrl: async (url) => void openedUrls.push(url),
+  } satisfies Omit<Services, keyof DataServices>;
+
+  return { services, playedHaptics, openedUrls };
+}
+
+export type FakeDevice = ReturnType<typeof createFakeDevice>;
