@@ -4,6 +4,7 @@ import { createFakeNetwork, type FakeNetwork } from './fake-network';
 import { createFakeRainfallFlood, type FakeRainfallFlood } from './flood/fake-rainfall-flood';
 import { createFakeGeocoder, type FakeGeocoder } from './geocoder/fake-geocoder';
 import { createFakePortal } from './portal/fake-portal';
+import { populateSampleCity, type SampleCity } from './sample-city';
 import { TABLE_NAMES, TABLES, type TableName } from './tables';
 
 export interface FakeCityOptions {
@@ -15,11 +16,7 @@ export interface FakeCityOptions {
   dataDirectories?: readonly string[];
 }
 
-export interface FeaturedAddress {
-  address: string;
-  bbl: string;
-  description: string;
-}
+export type FeaturedAddress = SampleCity['featuredAddresses'][number];
 
 export interface FakeCity extends FakeNetwork {
   now: number;
@@ -37,6 +34,7 @@ export interface FakeCity extends FakeNetwork {
 }
 
 const DEFAULT_SEED = 1;
+const EMPTY_SAMPLE_CITY: SampleCity = { featuredAddresses: [], rainfallFloods: [], extraAddresses: [] };
 
 /** Creates the open data portals, the geocoder and the rainfall flood layers behind one `fetch`. */
 export async function createFakeCity({
@@ -53,7 +51,17 @@ export async function createFakeCity({
   const loadedData = await loadDataDirectories(dataDirectories, database, rainfallFlood);
   const sampleTableNames =
     scale === 'empty' ? [] : TABLE_NAMES.filter((name) => !loadedData.tableNames.includes(name));
-  let featuredAddresses: FeaturedAddress[] = [];
+  const sampleCity =
+    scale === 'empty'
+      ? EMPTY_SAMPLE_CITY
+      : await database.withConnection((connection) =>
+          populateSampleCity(connection, { now, seed, scale, tableNames: sampleTableNames }),
+        );
+  sampleCity.extraAddresses.forEach(geocoder.addAddress);
+  for (const { scenario, category, geometry } of sampleCity.rainfallFloods) {
+    if (!loadedData.rainfallScenarios.includes(scenario))
+      rainfallFlood.addFlood(scenario, category, geometry);
+  }
 
   return {
     ...network,
@@ -67,7 +75,7 @@ export async function createFakeCity({
     addAddress: geocoder.addAddress,
     addRainfallFlood: rainfallFlood.addFlood,
     sampleTableNames,
-    featuredAddresses,
+    featuredAddresses: sampleCity.featuredAddresses,
     async close() {
       network.setOffline(true);
       database.close();

@@ -27,7 +27,13 @@ function translateToken(token: string): string {
 }
 
 function translateClause(keyword: string, text: string | null): string {
-  return text === null ? '' : `${keyword} ${(text.match(TOKEN) ?? []).map(translateToken).join(' ')}`;
+  if (text === null) return '';
+  const tokens = (text.match(TOKEN) ?? []).map(translateToken);
+  // PostgreSQL reads a name that follows a value as an alias. SoQL requires AS.
+  if (tokens.some((token, index) => token.startsWith('"') && /["')\d]$/.test(tokens[index - 1] ?? ''))) {
+    throw createMalformedError(`expected an operator, a comma or AS in ${text}`);
+  }
+  return `${keyword} ${tokens.join(' ')}`;
 }
 
 function readRowCount(parameters: URLSearchParams, name: string, defaultCount: number): number {
