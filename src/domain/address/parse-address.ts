@@ -1,0 +1,122 @@
+import type { Borough } from '../bbl';
+import { type AddressCandidate, findAddressCandidates } from './address-candidates';
+import { type Locality, namesUnlistedTown, readLocality } from './locality';
+import { SEPARATOR, isBoundary, tokenize } from './tokenize';
+import { STREET_TYPES } from './vocabulary';
+import { parseZip } from './zip-code';
+
+export const MAX_SEARCH_TEXT_LENGTH = 200;
+
+/** What the text states, in the style of the city's Property Address Directory. The building may not exist. */
+export interface StreetAddress {
+  kind: 'address';
+  /** Keeps its suffix and its Queens hyphen: "12A", "12 1/2", "35-01". */
+  houseNumber: string;
+  /** Upper case, full words and bare numerals: "WEST 42 STREET". */
+  street: string;
+  borough?: Borough;
+  zip?: string;
+}
+
+export interface OutsideNyc {
+  kind: 'outsideNyc';
+}
+
+/** `other` is a name, a neighborhood, an intersection or a street without a number. */
+export type ParsedAddress = StreetAddress | OutsideNyc | { kind: 'zip'; zip: string } | { kind: 'other' };
+
+/** A Queens number has a hyphen; listing sites drop it, which leaves more digits than Nassau County uses. */
+const QUEENS_HOUSE_NUMBER_PATTERN = /^(\d+-\d|\d{5}|[78]\d{3})/;
+const MAX_LEADING_TOKEN_COUNT = 6;
+
+/** A name that can stand for a street without its type: "Parkside", "North 7", "Saint Marks", "Gramercy Park". */
+const SHORT_STREET_NAME_PATTERN = /^((NORTH|SOUTH|EAST|WEST|SAINT|FORT|BEACH) )?\S+( PARK)?$/;
+
+/** Reads the locality after the street or, when there is none, before the number: "Brooklyn, 393 Dean St". */
+function readCandidateLocality(
+  tokens: readonly string[],
+  { startIndex, trailingTokens }: AddressCandidate,
+): Locality {
+  const locality = readLocality(trailingTokens);
+  if (locality.region !== 'unknown') return locality;
+  if (namesUnlistedTown(trailingTokens)) return { ...locality, region: 'outside' };
+  if (startIndex > MAX_LEADING_TOKEN_COUNT) return locality;
+  const leadingLocality = readLocality(tokens.slice(0, startIndex));
+  return leadingLocality.isFullyRecognized ? leadingLocality : locality;
+}
+
+function resolveCandidate(
+  tokens: readonly string[],
+  candidate: AddressCandidate,
+): StreetAddress | OutsideNyc {
+  const { houseNumber, street } = candidate;
+  const { region, borough: namedBorough, zip } = readCandidateLocality(tokens, candidate);
+  if (region === 'outside' || (region === 'border' && !QUEENS_HOUSE_NUMBER_PATTERN.test(houseNumber))) {
+    return { kind: 'outsideNyc' };
+  }
+  const borough = region === 'border' ? 'Queens' : namedBorough;
+  return { kind: 'address', houseNumber, street, ...(borough && { borough }), ...(zip && { zip }) };
+}
+
+/** Prefers digits to a spelled number, which is often a building's name: "One Manhattan Square, 252 South St". */
+function selectCandidate(tokens: readonly string[], candidates: readonly AddressCandidate[]) {
+  const completeCandidates = candidates.filter((candidate) => candidate.isComplete);
+  return (
+    completeCandidates.find(({ startIndex }) => /^\d/.test(tokens[startIndex] ?? '')) ??
+    completeCandidates[0] ??
+    candidates.find(({ street, trailingTokens }) => {
+      const { zip, isFullyRecognized } = readLocality(trailingTokens);
+      return zip !== null && isFullyRecognized && SHORT_STREET_NAME_PATTERN.test(street);
+    })
+  );
+}
+
+/** Returns whether text without a street address ends in an outside place: "Carlo's Bakery, Hoboken". */
+function endsInOutsidePlace(tokens: readonly string[]): boolean {
+  const hasAddressWord = tokens.some((token) => /^\d/.test(token) || STREET_TYPES.has(token));
+  const firstIndex = Math.max(0, tokens.length - MAX_LEADING_TOKEN_COUNT * 2);
+  if (readLocality(tokens.slice(firstIndex)).region !== 'outside') return false;
+
+  return tokens.slice(firstIndex).some((token, offset) => {
+    const index = firstIndex + offset;
+    const startsPhrase = isBoundary(tokens, index - 1);
+    // A number at the end of a name is no ZIP code: "Order 12345".
+    if (parseZip(token) && !startsPhrase && !STREET_TYPES.has(tokens[index - 1] ?? '')) return false;
+    const endsInState = token === 'NJ' || parseZip(tokens[index + 1] ?? '') !== null;
+    if (token === SEPARATOR || !(startsPhrase || hasAddressWord || endsInState)) return false;
+    const { region, isFullyRecognized } = readLocality(tokens.slice(index));
+    return (
+      (region === 'outside' && isFullyRecognized) ||
+      (startsPhrase && /^[A-Z]{2}$/.test(token) && index === tokens.length - 1)
+    );
+  });
+}
+
+/**
+ * Finds an address inside longer text, such as a message, a page title or the words of a URL. Unlike `parseAddress`
+ * it has no length limit, and it needs a street type or a ZIP code, so "2 stops away" is no address.
+ */
+export function findAddress(text: string): StreetAddress | OutsideNyc | null {
+  const tokens = tokenize(text);
+  const candidate = selectCandidate(tokens, findAddressCandidates(tokens));
+  if (candidate) return resolveCandidate(tokens, candidate);
+  return endsInOutsidePlace(tokens) ? { kind: 'outsideNyc' } : null;
+}
+
+/** Classifies typed or pasted `text`. Text longer than `MAX_SEARCH_TEXT_LENGTH` is `other`, without being read. */
+export function parseAddress(text: string): ParsedAddress {
+  if (text.length > MAX_SEARCH_TEXT_LENGTH) return { kind: 'other' };
+  const tokens = tokenize(text);
+  const candidates = findAddressCandidates(tokens);
+  const candidate =
+    selectCandidate(tokens, candidates) ??
+    candidates.find(
+      ({ startIndex, street }) =>
+        startIndex === 0 && /^\d/.test(tokens[0] ?? '') && SHORT_STREET_NAME_PATTERN.test(street),
+    );
+  if (candidate) return resolveCandidate(tokens, candidate);
+  if (endsInOutsidePlace(tokens)) return { kind: 'outsideNyc' };
+
+  const { zip, isFullyRecognized } = readLocality(tokens);
+  return zip !== null && isFullyRecognized ? { kind: 'zip', zip } : { kind: 'other' };
+}

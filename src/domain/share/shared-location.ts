@@ -1,0 +1,58 @@
+import type { OutsideNyc, StreetAddress } from '../address/parse-address';
+import type { Bbl } from '../bbl';
+import { isInsideCity } from '../city-limits';
+
+export type SharedLocation =
+  | OutsideNyc
+  | { kind: 'bbl'; bbl: Bbl }
+  | StreetAddress
+  /** A pin without a numbered address. */
+  | { kind: 'coordinates'; lat: number; lon: number }
+  /** One listing or place that only its page, or the target of its short link, can identify. */
+  | { kind: 'needsPage' }
+  | { kind: 'none' };
+
+const KINDS_BY_PRIORITY: readonly SharedLocation['kind'][] = [
+  'outsideNyc',
+  'bbl',
+  'address',
+  'coordinates',
+  'needsPage',
+];
+
+/** Completes `address` with the borough and ZIP code of another mention of it. */
+function mergeAddress(address: StreetAddress, other: SharedLocation | null): StreetAddress {
+  const isSameAddress =
+    other?.kind === 'address' &&
+    other.street === address.street &&
+    other.houseNumber.replace('-', '') === address.houseNumber.replace('-', '');
+  return isSameAddress ? { ...other, ...address } : address;
+}
+
+/** Returns the first of `locations` that has the most decisive kind. */
+export function selectLocation(locations: readonly (SharedLocation | null)[]): SharedLocation {
+  const [location] = KINDS_BY_PRIORITY.flatMap(
+    (kind) => locations.find((candidate) => candidate?.kind === kind) ?? [],
+  );
+  if (!location) return { kind: 'none' };
+  return location.kind === 'address' ? locations.reduce(mergeAddress, location) : location;
+}
+
+/** Returns null for an impossible position, and for 0, 0, which links use to mean "no position". */
+export function createPinLocation(lat: number, lon: number): SharedLocation | null {
+  if (!(Math.abs(lat) <= 90 && Math.abs(lon) <= 180) || (lat === 0 && lon === 0)) return null;
+  return isInsideCity({ lat, lon }) ? { kind: 'coordinates', lat, lon } : { kind: 'outsideNyc' };
+}
+
+/** Reads "40.7231,-74.0028" at the start of `text`, with the prefixes and labels that map links add. */
+export function parsePin(text: string): SharedLocation | null {
+  const match =
+    /^(?:ll\.|loc: ?|[@(])?(-?\d{1,2}(?:\.\d+)?), {0,2}(-?\d{1,3}(?:\.\d+)?)(?:$|[,;)]| ?\()/.exec(
+      text.trim(),
+    );
+  return match ? createPinLocation(Number(match[1]), Number(match[2])) : null;
+}
+
+export function createBblLocation(bbl: Bbl | null): SharedLocation | null {
+  return bbl && { kind: 'bbl', bbl };
+}
