@@ -89,6 +89,14 @@ test('sends no cookies', async () => {
   expect(fetch.mock.calls[0][1].credentials).toBe('omit');
 });
 
+test('sends text that was cut inside an emoji', async () => {
+  const fetch = jest.fn(async () => new Response('[]'));
+
+  await startRequest(fetch, { query: { text: 'pizza 🍕🍕'.slice(0, -1) } });
+
+  expect(new URL(fetch.mock.calls[0][0]).searchParams.get('text')).toBe('pizza 🍕');
+});
+
 describe('cancellation', () => {
   test('an aborted signal sends no request', async () => {
     const fetch = createUnresponsiveFetch();

@@ -46,6 +46,13 @@ export function throwIfAborted(signal: AbortSignal | undefined): void {
   if (signal?.aborted) throw Object.assign(new Error('The request was canceled'), { name: 'AbortError' });
 }
 
+/** Text that was cut inside an emoji has an unpaired surrogate, which URL encoding rejects. */
+function removeUnpairedSurrogates(query: Record<string, string>): Record<string, string> {
+  return Object.fromEntries(
+    Object.entries(query).map(([name, text]) => [name, text.replace(/[\uD800-\uDFFF]/gu, '')]),
+  );
+}
+
 /** Resolves after `delayMs`, or as soon as `signal` aborts. */
 function waitForDelay(delayMs: number, signal: AbortSignal | undefined): Promise<void> {
   return new Promise((resolve) => {
@@ -69,7 +76,7 @@ export function createHttpClient(fetch: typeof globalThis.fetch): HttpClient {
     const timer = setTimeout(() => timeoutController.abort(), timeoutMs);
     const response = await ofetch
       .raw<unknown>(url, {
-        query,
+        query: removeUnpairedSurrogates(query),
         headers,
         credentials: 'omit',
         retry: false,

@@ -6,13 +6,16 @@ import { quoteText } from '../portal/typed-sql';
 import { TABLES } from '../tables';
 import { tokenizeStreet } from './search-text';
 
-export interface GeocoderAddress extends Coordinates {
-  houseNumber: string;
-  street: string;
-  bbl: string;
-  bin: string;
-  zip: string;
-}
+export const geocoderAddressSchema = z.object({
+  houseNumber: z.string(),
+  street: z.string(),
+  bbl: z.string(),
+  bin: z.string(),
+  zip: z.string(),
+  lat: z.number(),
+  lon: z.number(),
+});
+export type GeocoderAddress = z.infer<typeof geocoderAddressSchema>;
 
 export interface AddressIndex {
   addAddress(address: GeocoderAddress): void;
@@ -25,18 +28,6 @@ export interface AddressIndex {
 }
 
 const ADDRESSES_PER_STREET = 40;
-
-const addressesSchema = z.array(
-  z.object({
-    houseNumber: z.string(),
-    street: z.string(),
-    bbl: z.string(),
-    bin: z.string(),
-    zip: z.string(),
-    lat: z.number(),
-    lon: z.number(),
-  }),
-);
 
 /** A lot takes the BIN registered at its house number, then any BIN on record, then the placeholder. */
 const BUILD_INDEX_SQL = `
@@ -85,7 +76,7 @@ export function createAddressIndex(database: CityDatabase): AddressIndex {
   async function selectAddresses(clauses: string): Promise<GeocoderAddress[]> {
     await getLotStreets();
     const rows = await database.runSql(`SELECT * FROM geocoder_addresses ${clauses}`);
-    return [...addressesSchema.parse(rows), ...addedAddresses];
+    return [...rows.map((row) => geocoderAddressSchema.parse(row)), ...addedAddresses];
   }
 
   return {
