@@ -1,0 +1,1 @@
+export { BuildingReportScreen as default } from '../../../features/report/building-report-screen';

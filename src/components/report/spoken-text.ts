@@ -1,0 +1,6 @@
+/** Joins the parts that are present into the one utterance that a screen reader gives for a row. */
+export function joinSpokenParts(...parts: (string | null | undefined | false)[]): string {
+  return parts
+    .flatMap((part) => (part ? [`${part.replace(/\.$/, '').replaceAll(' · ', ', ')}.`] : []))
+    .join(' ');
+}

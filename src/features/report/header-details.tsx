@@ -1,0 +1,43 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { StyleSheet, View } from 'react-native';
+
+import { joinDetails } from '../../domain/format';
+import type { Report } from '../../domain/report/report-model';
+import { useServices } from '../../services/services-context';
+import { IconButton } from '../../ui/icon-button';
+import { Text } from '../../ui/text';
+import { spacing } from '../../ui/theme';
+import { describeUpdateTime } from './freshness-text';
+
+/** Keeps the height of a line whose text has not arrived. */
+const NO_BREAK_SPACE = '\u00A0';
+
+export function HeaderDetails({ report, onRefresh }: { report: Report; onRefresh: () => void }) {
+  const { clock } = useServices();
+  return (
+    <View style={styles.row}>
+      <View accessible style={styles.lines}>
+        <Text variant="caption" color="onBandSecondary">
+          {joinDetails(...report.headerFacts) || NO_BREAK_SPACE}
+        </Text>
+        <Text variant="caption" color="onBandSecondary">
+          {describeUpdateTime(report.freshness, clock.getTime()) ?? NO_BREAK_SPACE}
+        </Text>
+      </View>
+      <IconButton
+        icon={RefreshCw}
+        label="Refresh"
+        isOnBand
+        color="onBandSecondary"
+        isDisabled={report.freshness.isRefreshing}
+        onPress={onRefresh}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The negative margins align the icon with the bar's icons, and absorb the button's touch padding.
+  row: { flexDirection: 'row', alignItems: 'center', marginRight: -10, marginVertical: -spacing.sm },
+  lines: { flex: 1 },
+});
