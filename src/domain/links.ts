@@ -1,4 +1,5 @@
 import type { Bbl, Bin } from './bbl';
+import { serializeLandlord, type Landlord } from './owner/landlord';
 import type { Place } from './place';
 
 // Paths of the app's routes. Each is also a deep link: see `toDeepLink`.
@@ -45,6 +46,10 @@ export function getRecordsPath(
   filters: PathParameters = {},
 ): string {
   return createPath(`/building/${building.bbl}/${kind}`, { bin: building.bin, ...filters });
+}
+
+export function getLandlordPath(landlord: Landlord): string {
+  return createPath('/landlord', serializeLandlord(landlord));
 }
 
 export function getRestaurantPath(restaurantId: string): string {

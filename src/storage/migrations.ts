@@ -21,5 +21,10 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
       visited_at INTEGER NOT NULL,
       PRIMARY KEY (bbl, bin)
     )`,
+    `CREATE TABLE recent_searches (
+      id INTEGER PRIMARY KEY,
+      result_id TEXT NOT NULL UNIQUE,
+      result TEXT NOT NULL
+    )`,
   ],
 ];

@@ -25,3 +25,10 @@ export const visitedBuildings = sqliteTable(
   },
   (table) => [primaryKey({ columns: [table.bbl, table.bin] })],
 );
+
+/** A higher `id` is a newer search. `result` is a `SearchResult`. */
+export const recentSearches = sqliteTable('recent_searches', {
+  id: integer('id').primaryKey(),
+  resultId: text('result_id').notNull().unique(),
+  result: text('result', { mode: 'json' }).notNull(),
+});

@@ -1,0 +1,62 @@
+import { z } from 'zod';
+
+import { findZipArea } from '../areas';
+import { bblSchema, binSchema, getBorough } from '../bbl';
+import { joinDetails } from '../format';
+import { getPlacePath } from '../links';
+import { getPlaceLabel, type Place } from '../place';
+
+const buildingPlaceSchema = z.object({
+  kind: z.literal('building'),
+  bbl: bblSchema,
+  bin: binSchema.nullable(),
+  label: z.string(),
+  zip: z.string().nullable(),
+  coordinates: z.object({ lat: z.number(), lon: z.number() }).nullable(),
+});
+
+const listedResultSchema = z.object({
+  kind: z.enum(['neighborhood', 'restaurant', 'school', 'landlord']),
+  title: z.string(),
+  subtitle: z.string(),
+  path: z.string(),
+});
+
+/** Recent searches are stored in this shape, so a change to it needs a migration. */
+export const searchResultSchema = z.union([
+  buildingPlaceSchema,
+  z.object({ kind: z.literal('zip'), zip: z.string() }),
+  listedResultSchema,
+]);
+
+/** Anything that the search box can open. */
+export type SearchResult = Place | z.infer<typeof listedResultSchema>;
+
+export function isPlace(result: SearchResult): result is Place {
+  return result.kind === 'building' || result.kind === 'zip';
+}
+
+/** Returns "Flatbush, Brooklyn 11226" for a building and "Gowanus, Park Slope · Brooklyn" for a ZIP area. */
+export function describePlace(place: Place): string {
+  const area = place.zip === null ? null : findZipArea(place.zip);
+  if (place.kind === 'zip') return joinDetails(area?.name, area?.borough);
+  const boroughAndZip = [getBorough(place.bbl), place.zip].filter(Boolean).join(' ');
+  return [area?.neighborhoods[0], boroughAndZip].filter(Boolean).join(', ');
+}
+
+export function getResultTitle(result: SearchResult): string {
+  return isPlace(result) ? getPlaceLabel(result) : result.title;
+}
+
+export function getResultSubtitle(result: SearchResult): string {
+  return isPlace(result) ? describePlace(result) : result.subtitle;
+}
+
+export function getResultPath(result: SearchResult): string {
+  return isPlace(result) ? getPlacePath(result) : result.path;
+}
+
+/** All addresses of one building share an id. Two neighborhoods of one ZIP area do not. */
+export function getResultId(result: SearchResult): string {
+  return result.kind === 'neighborhood' ? `${result.path}#${result.title}` : getResultPath(result);
+}
