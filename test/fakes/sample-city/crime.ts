@@ -22,10 +22,12 @@ function buildComplaintsSql(yearOperator: '=' | '<'): string {
       FROM sites
     ), complaints AS (
       SELECT site_id, precinct, south, west, ky_cd, law_cat_cd,
-        unnest(range(draw_count(hash(site_id, ky_cd), 'complaints', yearly_count * ${PERIOD_DAYS} / 365 * weight / total_weight))) AS row_index
+        unnest(range(draw_count(hash(site_id, ky_cd), 'complaints',
+          yearly_count * ${PERIOD_DAYS} / 365 * weight / total_weight))) AS row_index
       FROM weighted, (SELECT round(sum(weight)) AS total_weight FROM weighted), ${OFFENSES}
     )
-    SELECT ${LATEST_DATE} - draw_integer(hash(site_id, ky_cd, row_index), 'reported', 0, ${PERIOD_DAYS - 1}) AS rpt_dt,
+    SELECT ${LATEST_DATE} - draw_integer(hash(site_id, ky_cd, row_index), 'reported', 0, ${PERIOD_DAYS - 1})
+      AS rpt_dt,
       precinct AS addr_pct_cd, law_cat_cd, ky_cd,
       -- Like the police, report a few fixed positions on each block.
       draw_latitude(hash(site_id, row_index % 4), south) AS latitude,

@@ -23,7 +23,8 @@ function buildRectangleSql(horizontalInset: number, verticalInset: number): stri
 
 export const FLOOD_QUERIES: TableQueries = {
   sandyInundation: `
-    SELECT json_object('type', 'MultiPolygon', 'coordinates', list(${buildRectangleSql(0.01, 0.01)} ORDER BY block_id)) AS the_geom, 0 AS id
+    SELECT json_object('type', 'MultiPolygon', 'coordinates',
+      list(${buildRectangleSql(0.01, 0.01)} ORDER BY block_id)) AS the_geom, 0 AS id
     FROM blocks WHERE coastal_rank < 0.06 OR coastal_rank BETWEEN 0.076 AND 0.085 GROUP BY zip`,
 };
 
@@ -38,7 +39,8 @@ export async function readRainfallFloods(connection: DuckDBConnection): Promise<
   const reader = await connection.runAndReadAll(`
     SELECT scenario, category, list(${buildRectangleSql(0.2, 0.42)} ORDER BY block_id) AS coordinates
     FROM (
-      SELECT *, 'moderate' AS scenario, if(rainfall_rank < 0.025, 2, 1) AS category FROM blocks WHERE rainfall_rank < 0.075
+      SELECT *, 'moderate' AS scenario,
+      if(rainfall_rank < 0.025, 2, 1) AS category FROM blocks WHERE rainfall_rank < 0.075
       UNION ALL
       SELECT *, 'extreme', if(rainfall_rank < 0.12, 2, 1) FROM blocks WHERE rainfall_rank < 0.29
       UNION ALL

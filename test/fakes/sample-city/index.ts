@@ -77,7 +77,8 @@ function buildTableQueries(volumes: Volumes): TableQueries {
 
 async function readExtraAddresses(connection: DuckDBConnection) {
   const reader = await connection.runAndReadAll(`
-    SELECT house_number AS houseNumber, street, bbl::TEXT AS bbl, bin::TEXT AS bin, zip, latitude AS lat, longitude AS lon
+    SELECT house_number AS houseNumber, street, bbl::TEXT AS bbl, bin::TEXT AS bin, zip, latitude AS lat,
+    longitude AS lon
     FROM buildings WHERE building_index > 0 ORDER BY bin`);
   return z.array(extraAddressSchema).parse(reader.getRowObjectsJS());
 }

@@ -62,15 +62,18 @@ function buildPlacedLotsSql({ lotCount, sizeClassShares }: Volumes): string {
     ), ranked AS (
       SELECT *,
         percent_rank() OVER (
-          ORDER BY draw_uniform(bbl, 'size') + if(draw_uniform(bbl, 'mixed') < 0.4, 0, [0.35, 0.15, 0.1, 0, -0.15][borough_code]), bbl
+          ORDER BY draw_uniform(bbl, 'size')
+            + if(draw_uniform(bbl, 'mixed') < 0.4, 0, [0.35, 0.15, 0.1, 0, -0.15][borough_code]), bbl
         ) AS size_rank,
-        borough_code * 1000000 + 701000 + (block - 20100) * lots_per_block + lot_index AS bin
+        borough_code * 1000000 + 701000 + row_number() OVER (PARTITION BY borough_code ORDER BY bbl) AS bin
       FROM identified
     )
     SELECT *, ${sizeIndex} AS size_index,
-      house_prefix || printf(if(house_prefix = '', '%d', '%02d'), first_house_number + 2 * lot_index) AS house_number,
+      house_prefix || printf(if(house_prefix = '', '%d', '%02d'), first_house_number + 2 * lot_index)
+        AS house_number,
       round(south + ${BLOCK_HEIGHT_DEGREES} * if(lot_index % 2 = 0, 0.3, 0.7), 7) AS latitude,
-      round(west + ${BLOCK_WIDTH_DEGREES} * (0.12 + 0.8 * (lot_index // 2) / ceil(lots_per_block / 2)), 7) AS longitude
+      round(west + ${BLOCK_WIDTH_DEGREES} * (0.12 + 0.8 * (lot_index // 2) / ceil(lots_per_block / 2)), 7)
+        AS longitude
     FROM ranked;`;
 }
 
@@ -90,18 +93,23 @@ export function buildLotsSql(volumes: Volumes): string {
           WHEN 4 THEN 20 + floor(30 * pow(draw_uniform(bbl, 'units'), 1.5))
           ELSE floor(50 / pow(1 - 0.99 * draw_uniform(bbl, 'units'), 0.6))
         END::INTEGER AS unit_count,
-        percent_rank() OVER (PARTITION BY size_index ORDER BY draw_uniform(bbl, 'severity') * pow(relative_violation_rate, 0.3), bbl) AS severity
+        percent_rank() OVER (PARTITION BY size_index
+          ORDER BY draw_uniform(bbl, 'severity') * pow(relative_violation_rate, 0.3), bbl) AS severity
       FROM placed_lots JOIN (SELECT zip, relative_violation_rate FROM zip_areas) USING (zip)
     ), counted AS (
       SELECT *,
         1 AS building_count,
-        if(draw_uniform(bbl, 'era') < 0.7, draw_integer(bbl, 'year', 1890, 1940), draw_integer(bbl, 'year', 1941, year(get_today()) - 4)) AS year_built,
+        if(draw_uniform(bbl, 'era') < 0.7, draw_integer(bbl, 'year', 1890, 1940),
+          draw_integer(bbl, 'year', 1941, year(get_today()) - 4)) AS year_built,
         ${buildCountSql(DISTRIBUTIONS.open)} AS open_count,
         least(open_count, ${buildCountSql(DISTRIBUTIONS.classC)}) AS class_c_count,
         least(open_count - class_c_count, draw_count(bbl, 'bedbugs', open_count * 0.001)) AS bedbug_count,
-        draw_count(bbl, 'requests', (0.5 + unit_count * 0.18 + open_count * 0.3) * 3 * pow(draw_uniform(bbl, 'callers'), 2)) AS request_count,
+        draw_count(bbl, 'requests',
+          (0.5 + unit_count * 0.18 + open_count * 0.3) * 3 * pow(draw_uniform(bbl, 'callers'), 2))
+          AS request_count,
         draw_count(bbl, 'cases', open_count * 0.04 * draw_uniform(bbl, 'litigation')) AS case_count,
-        draw_count(bbl, 'evictions', unit_count * severity * 0.08 * draw_uniform(bbl, 'turnover')) AS eviction_count
+        draw_count(bbl, 'evictions', unit_count * severity * 0.08 * draw_uniform(bbl, 'turnover'))
+          AS eviction_count
       FROM sized
     )
     SELECT * FROM counted WHERE featured_name IS NULL
@@ -123,7 +131,8 @@ export function buildLotsSql(volumes: Volumes): string {
     CREATE VIEW buildings AS
     SELECT * REPLACE (
       bin + building_index AS bin,
-      if(building_index = 0, house_number, house_prefix || (first_house_number - 2 * building_index)) AS house_number
+      if(building_index = 0, house_number, house_prefix || (first_house_number - 2 * building_index))
+        AS house_number
     )
     FROM (SELECT *, unnest(range(building_count)) AS building_index FROM lots);
   `;

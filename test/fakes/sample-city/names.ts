@@ -21,12 +21,15 @@ const SURNAME_ENDS = toWordList(`
   ANDRIK BRISK CASTRE DOVAN ESKAR FORTHE GRAVEN HAVIK IMORE KESSEL LUNDY MIREK NOVAR OWICK PRELL QUIST
   RIDAN STAVE TREVIN URIAN VESKO WYND YARRO ZELLI THORNE`);
 
+/** 47 plants times 7 street types. Higher indexes add a landform to the name. */
+export const SHORT_STREET_NAME_COUNT = 47 * 7;
+
 /** Invented names. The list lengths are coprime, so consecutive indexes go through every combination. */
 export const NAME_MACRO_SQL = `
   CREATE MACRO get_cyclic_item(items, item_index) AS items[1 + item_index % len(items)];
   CREATE MACRO get_plant_name(name_index) AS get_cyclic_item(${PLANTS}, name_index);
   CREATE MACRO get_locality_name(name_index) AS
-    get_plant_name(name_index) || get_cyclic_item(${LANDFORMS}, name_index // 329);
+    get_plant_name(name_index) || get_cyclic_item(${LANDFORMS}, name_index // ${SHORT_STREET_NAME_COUNT});
   CREATE MACRO get_street_name(name_index) AS
     get_locality_name(name_index) || ' ' || get_cyclic_item(${STREET_TYPES}, name_index);
   CREATE MACRO get_first_name(name_index) AS get_cyclic_item(${FIRST_NAMES}, name_index);

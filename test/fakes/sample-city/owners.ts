@@ -1,4 +1,4 @@
-import { PERSON_NAME_COUNT } from './names';
+import { PERSON_NAME_COUNT, SHORT_STREET_NAME_COUNT } from './names';
 import type { TableQueries } from './sql';
 import type { Volumes } from './volumes';
 
@@ -62,7 +62,8 @@ function buildNamedOwnersSql({ largePortfolioLotCounts: [largeCount, largestCoun
 export function buildOwnersSql(volumes: Volumes): string {
   return `
     CREATE TABLE registered_buildings AS
-    SELECT bin, bbl, borough_code, block, lot, zip, house_number, street, unit_count, severity, featured_name, building_index
+    SELECT bin, bbl, borough_code, block, lot, zip, house_number, street, unit_count, severity,
+    featured_name, building_index
     FROM buildings
     WHERE if(
       featured_name IS NULL,
@@ -78,17 +79,20 @@ export function buildOwnersSql(volumes: Volumes): string {
         CASE
           WHEN last_name IS NOT NULL OR featured_name IS NOT NULL THEN 'GEN.PART'
           WHEN unit_count < 6 AND draw_uniform(bin, 'form') < 0.6 THEN 'INDIV'
-          WHEN severity < 0.6 AND draw_uniform(bin, 'form') > 0.75 THEN draw_item(bin, 'board', ['CONDO', 'CO-OP'])
+          WHEN severity < 0.6 AND draw_uniform(bin, 'form') > 0.75
+            THEN draw_item(bin, 'board', ['CONDO', 'CO-OP'])
           ELSE draw_item(bin, 'company', ['GEN.PART', 'CORP'])
         END AS ownership_form,
         -- A squared uniform value gives a few large portfolios and many with one building.
-        floor(count(*) OVER () * if(ownership_form = 'INDIV', 0.4 + 0.6 * draw_uniform(bin, 'owner'), 0.4 * pow(draw_uniform(bin, 'owner'), 2)))::INTEGER AS person_index
+        floor(count(*) OVER () * if(ownership_form = 'INDIV', 0.4 + 0.6 * draw_uniform(bin, 'owner'),
+          0.4 * pow(draw_uniform(bin, 'owner'), 2)))::INTEGER AS person_index
       FROM registered_buildings LEFT JOIN named_owners USING (bin)
     )
     SELECT * REPLACE (
       coalesce(first_name, get_first_name(person_index)) AS first_name,
       coalesce(last_name, get_last_name(person_index)) AS last_name,
-      coalesce(business_zip, get_cyclic_item(${BUSINESS_ZIPS}, person_index % ${PERSON_NAME_COUNT} + person_index // ${PERSON_NAME_COUNT})) AS business_zip,
+      coalesce(business_zip, get_cyclic_item(${BUSINESS_ZIPS},
+        person_index % ${PERSON_NAME_COUNT} + person_index // ${PERSON_NAME_COUNT})) AS business_zip,
       -- The suffix differs by borough because an address is unique only within one.
       coalesce(corporation, house_number || ' ' || street || CASE ownership_form
         WHEN 'INDIV' THEN NULL
@@ -114,17 +118,20 @@ export function buildOwnersSql(volumes: Volumes): string {
 
 export const OWNER_QUERIES: TableQueries = {
   pluto: `
-    SELECT bbl, ['MN', 'BX', 'BK', 'QN', 'SI'][borough_code] AS borough, house_number || ' ' || street AS address,
+    SELECT bbl, ['MN', 'BX', 'BK', 'QN', 'SI'][borough_code] AS borough,
+    house_number || ' ' || street AS address,
       zip AS zipcode, precinct AS policeprct, owner_name AS ownername,
       CASE
-        WHEN unit_count = 0 THEN if(featured_name IS NULL, draw_item(bbl, 'use', ['K1', 'O5', 'G7', 'M1']), 'O5')
+        WHEN unit_count = 0 THEN if(featured_name IS NULL, draw_item(bbl, 'use', ['K1', 'O5', 'G7', 'M1']),
+          'O5')
         WHEN unit_count <= 4 THEN ['A1', 'B1', 'C0', 'C3'][unit_count]
         WHEN unit_count <= 6 THEN 'C2'
         WHEN unit_count < 50 THEN 'C1'
         ELSE 'D1'
       END AS bldgclass,
       unit_count * draw_integer(bbl, 'area', 650, 1200) AS resarea, building_count AS numbldgs,
-      unit_count AS unitsres, greatest(unit_count, 1) AS unitstotal, year_built AS yearbuilt, latitude, longitude,
+      unit_count AS unitsres, greatest(unit_count, 1) AS unitstotal, year_built AS yearbuilt, latitude,
+      longitude,
       if(coastal_rank < 0.04, 1, NULL) AS firm07_flag, if(coastal_rank < 0.076, 1, NULL) AS pfirm15_flag,
       strftime(get_today() - 60, '%y') || 'v' || quarter(get_today() - 60) AS version
     FROM lots_with_owners`,
@@ -134,8 +141,10 @@ export const OWNER_QUERIES: TableQueries = {
     SELECT registration_id AS registrationid, get_building_id(bin) AS buildingid, borough_code AS boroid,
       house_number AS housenumber, street AS streetname, zip, block, lot, bin,
       if(featured_name IS NULL AND draw_uniform(bin, 'lapsed') < 0.15,
-        draw_past_date(bin, 'registered', 500, 2500), draw_past_date(bin, 'registered', 60, 170)) AS lastregistrationdate,
-      make_date(year(lastregistrationdate) + if(month(lastregistrationdate) >= 3, 1, 0), 9, 1) AS registrationenddate
+        draw_past_date(bin, 'registered', 500, 2500), draw_past_date(bin, 'registered', 60, 170))
+          AS lastregistrationdate,
+      make_date(year(lastregistrationdate) + if(month(lastregistrationdate) >= 3, 1, 0), 9, 1)
+        AS registrationenddate
     FROM owners`,
 
   registrationContacts: `
@@ -144,23 +153,33 @@ export const OWNER_QUERIES: TableQueries = {
         NULL AS first_name, NULL AS last_name, business_zip, hash(last_name) AS office_key
       FROM owners WHERE corporation IS NOT NULL
       UNION ALL
-      SELECT registration_id, ownership_form, 2, if(corporation IS NULL, 'IndividualOwner', 'HeadOfficer'), NULL,
+      SELECT registration_id, ownership_form, 2, if(corporation IS NULL, 'IndividualOwner', 'HeadOfficer'),
+      NULL,
         if(draw_uniform(bin, 'case') < 0.15, to_title_case(first_name), first_name),
-        if(draw_uniform(bin, 'case') < 0.15, to_title_case(last_name), last_name), business_zip, hash(last_name)
+        if(draw_uniform(bin, 'case') < 0.15, to_title_case(last_name), last_name), business_zip,
+        hash(last_name)
       FROM owners
       UNION ALL
-      SELECT registration_id, ownership_form, 3, 'Agent', get_plant_name(agent_index) || ' PROPERTY MANAGEMENT INC',
-        get_first_name(agent_index), get_last_name(agent_index * 7), get_cyclic_item(${BUSINESS_ZIPS}, agent_index), hash(agent_index)
-      FROM (SELECT *, draw_integer(last_name, 'agent', 0, 46) AS agent_index FROM owners WHERE corporation IS NOT NULL)
+      SELECT registration_id, ownership_form, 3, 'Agent',
+      get_plant_name(agent_index) || ' PROPERTY MANAGEMENT INC',
+        get_first_name(agent_index), get_last_name(agent_index * 7),
+        get_cyclic_item(${BUSINESS_ZIPS}, agent_index), hash(agent_index)
+      FROM (SELECT *, draw_integer(last_name, 'agent', 0, 46) AS agent_index FROM owners
+        WHERE corporation IS NOT NULL)
       UNION ALL
-      SELECT registration_id, ownership_form, 4, 'SiteManager', NULL, get_first_name(bin), get_last_name(bin), NULL, NULL
+      SELECT registration_id, ownership_form, 4, 'SiteManager', NULL, get_first_name(bin),
+      get_last_name(bin), NULL, NULL
       FROM owners
     )
-    SELECT registration_id * 10 + contact_index AS registrationcontactid, registration_id AS registrationid, type,
-      ownership_form AS contactdescription, corporation AS corporationname, first_name AS firstname, last_name AS lastname,
-      1 + office_key % 900 AS businesshousenumber, get_street_name((office_key % 329)::INTEGER) AS businessstreetname,
+    SELECT registration_id * 10 + contact_index AS registrationcontactid, registration_id AS registrationid,
+    type,
+      ownership_form AS contactdescription, corporation AS corporationname, first_name AS firstname,
+      last_name AS lastname,
+      1 + office_key % 900 AS businesshousenumber,
+      get_street_name((office_key % ${SHORT_STREET_NAME_COUNT})::INTEGER) AS businessstreetname,
       CASE business_zip[:3]
-        WHEN '100' THEN 'NEW YORK' WHEN '103' THEN 'STATEN ISLAND' WHEN '104' THEN 'BRONX' WHEN '109' THEN 'MONSEY'
+        WHEN '100' THEN 'NEW YORK' WHEN '103' THEN 'STATEN ISLAND' WHEN '104' THEN 'BRONX' WHEN '109'
+          THEN 'MONSEY'
         WHEN '110' THEN 'GREAT NECK' WHEN '112' THEN 'BROOKLYN' WHEN '113' THEN 'FOREST HILLS'
       END AS businesscity,
       if(business_zip IS NULL, NULL, 'NY') AS businessstate, business_zip AS businesszip

@@ -12,14 +12,17 @@ export function buildSchoolsSql({ schoolsPerZip }: Volumes): string {
 
     CREATE TABLE schools AS
     WITH candidates AS (
-      SELECT *, row_number() OVER (PARTITION BY zip ORDER BY rank_in_zip > 3, draw_uniform(block_id, 'school'), block_id) - 1 AS candidate_index,
+      SELECT *, row_number() OVER (PARTITION BY zip ORDER BY rank_in_zip > 3,
+        draw_uniform(block_id, 'school'), block_id) - 1 AS candidate_index,
         count(*) OVER (PARTITION BY zip) AS candidate_count
       FROM blocks
     ), numbered AS (
       SELECT *, hash(zip, school_index) AS key, draw_district(zip, borough_code) AS district,
         row_number() OVER (PARTITION BY borough_code ORDER BY school_index, zip) AS school_number,
-        get_cyclic_item(['Elementary', 'Middle', 'High School', 'Elementary', 'K-8'], school_index) AS school_type
-      FROM candidates JOIN range(${schoolsPerZip}) AS indexes (school_index) ON school_index % candidate_count = candidate_index
+        get_cyclic_item(['Elementary', 'Middle', 'High School', 'Elementary', 'K-8'], school_index)
+          AS school_type
+      FROM candidates JOIN range(${schoolsPerZip})
+        AS indexes (school_index) ON school_index % candidate_count = candidate_index
     )
     SELECT *, printf('%02d%s%03d', district, 'MXKQR'[borough_code], school_number) AS dbn,
       to_title_case(get_locality_name(school_number + 500 * borough_code)) AS locality,
@@ -27,7 +30,8 @@ export function buildSchoolsSql({ schoolsPerZip }: Volumes): string {
         WHEN 'Elementary' THEN printf('P.S. %03d %s', school_number, to_title_case(street))
         WHEN 'Middle' THEN printf('I.S. %03d %s', school_number, locality)
         WHEN 'K-8' THEN printf('P.S./I.S. %03d The %s School', school_number, locality)
-        ELSE locality || draw_skewed_item(key, 'theme', [' High School', ' Academy of Arts and Letters', ' High School for Law and Public Safety'])
+        ELSE locality || draw_skewed_item(key, 'theme',
+          [' High School', ' Academy of Arts and Letters', ' High School for Law and Public Safety'])
       END AS school_name,
       0.25 + 0.4 * draw_uniform(zip, 'results') + 0.25 * draw_uniform(key, 'results') AS proficiency
     FROM numbered;
@@ -38,7 +42,8 @@ export const SCHOOL_QUERIES: TableQueries = {
   // A few schools with results are missing from the older list of locations.
   schoolLocations: `
     SELECT dbn AS system_code, school_name AS location_name,
-      CASE school_type WHEN 'Middle' THEN 'Junior High-Intermediate-Middle' WHEN 'High School' THEN 'High school' ELSE school_type END AS location_category_description,
+      CASE school_type WHEN 'Middle' THEN 'Junior High-Intermediate-Middle' WHEN 'High School'
+        THEN 'High school' ELSE school_type END AS location_category_description,
       CASE school_type
         WHEN 'Elementary' THEN 'PK,0K,01,02,03,04,05' WHEN 'Middle' THEN '06,07,08'
         WHEN 'K-8' THEN '0K,01,02,03,04,05,06,07,08' ELSE '09,10,11,12'
@@ -57,7 +62,8 @@ export const SCHOOL_QUERIES: TableQueries = {
           + 0.08 * (draw_uniform(hash(key, year_offset), metric_variable_name) - 0.5), 3)) AS metric_value,
       draw_integer(key, 'students', 60, 520) AS number_of_students
     FROM (
-      SELECT *, unnest(if(school_type = 'High School', ['grad_pct_4_all'], ['prof_pct_ela_all', 'prof_pct_mth_all'])) AS metric_variable_name
+      SELECT *, unnest(if(school_type = 'High School', ['grad_pct_4_all'],
+        ['prof_pct_ela_all', 'prof_pct_mth_all'])) AS metric_variable_name
       FROM schools
     ), (VALUES (2), (3)) AS years (year_offset)`,
 
@@ -70,11 +76,13 @@ export const SCHOOL_QUERIES: TableQueries = {
       WHERE zoned.school_index = 0 AND partner.school_index = 3
     )
     SELECT the_geom,
-      CASE WHEN is_choice THEN NULL WHEN is_shared THEN dbn || draw_item(zip, 'comma', [',', ', ']) || partner_dbn ELSE dbn END AS dbn,
+      CASE WHEN is_choice THEN NULL WHEN is_shared
+        THEN dbn || draw_item(zip, 'comma', [',', ', ']) || partner_dbn ELSE dbn END AS dbn,
       if(is_choice, 'D' || district, school_number::TEXT) AS label,
       CASE
         WHEN is_choice THEN 'District ' || district || ' is a choice district with no zoned schools'
-        WHEN is_shared THEN 'Grades K-2 are zoned to ' || zones.dbn || '; grades 3-5 are zoned to ' || partner_dbn
+        WHEN is_shared THEN 'Grades K-2 are zoned to ' || zones.dbn || '; grades 3-5 are zoned to '
+          || partner_dbn
       END AS remarks,
       district AS zoned_dist
     FROM zones
@@ -82,8 +90,10 @@ export const SCHOOL_QUERIES: TableQueries = {
     SELECT the_geom, 'park' AS remarks FROM zip_areas WHERE population = 0`,
 
   middleZones: `
-    SELECT the_geom, dbn, coalesce(school_number::TEXT, 'D' || draw_district(precinct, precincts.borough_code)) AS label,
-      if(dbn IS NULL, 'No zoned school; students apply to the middle schools of their district', NULL) AS remarks,
+    SELECT the_geom, dbn, coalesce(school_number::TEXT,
+      'D' || draw_district(precinct, precincts.borough_code)) AS label,
+      if(dbn IS NULL, 'No zoned school; students apply to the middle schools of their district', NULL)
+        AS remarks,
       coalesce(district, draw_district(precinct, precincts.borough_code)) AS zoned_dist
     FROM precincts LEFT JOIN (
       SELECT DISTINCT ON (precinct) * FROM schools
@@ -95,6 +105,7 @@ export const SCHOOL_QUERIES: TableQueries = {
       district AS zoned_dist, coalesce(upper(school_name), 'Citywide High School Choice') AS sch_name
     FROM precincts LEFT JOIN (
       SELECT DISTINCT ON (precinct) * FROM schools
-      WHERE school_type = 'High School' AND borough_code > 1 AND draw_uniform(precinct, 'high') < 0.35 ORDER BY precinct, dbn
+      WHERE school_type = 'High School' AND borough_code > 1 AND draw_uniform(precinct, 'high') < 0.35
+        ORDER BY precinct, dbn
     ) USING (precinct)`,
 };

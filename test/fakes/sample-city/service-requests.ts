@@ -48,11 +48,13 @@ export function buildServiceRequestQueries({ yearlyStreetRequestCount }: Volumes
     serviceRequests: `
       WITH lot_candidates AS (
         SELECT *, hash(bbl, row_index) AS key, row_index < request_count AS is_recent,
-          if(is_recent, draw_past_date(key, 'created', 2, 360), draw_past_date(key, 'created', 370, 1825)) AS created_on,
+          if(is_recent, draw_past_date(key, 'created', 2, 360), draw_past_date(key, 'created', 370, 1825))
+            AS created_on,
           is_rental AND draw_uniform(key, 'heat') < ${HEAT_SHARES}[month(created_on)] * severity AS is_heat
         FROM (
           SELECT bbl, zip, precinct, house_number || ' ' || street AS address, severity, request_count,
-            (unit_count >= 3 OR open_count > 0) AND coalesce(featured_name, '') NOT IN ('publicHousing', 'newBuilding') AS is_rental,
+            (unit_count >= 3 OR open_count > 0)
+              AND coalesce(featured_name, '') NOT IN ('publicHousing', 'newBuilding') AS is_rental,
             unnest(range(request_count * if(is_rental, 4, 1))) AS row_index
           FROM lots
         )
@@ -60,28 +62,33 @@ export function buildServiceRequestQueries({ yearlyStreetRequestCount }: Volumes
         SELECT key, bbl, zip, precinct, address, created_on,
           CASE
             WHEN is_heat THEN ${buildTypeIndexSql(HEAT_TYPES)}
-            WHEN is_rental AND draw_uniform(key, 'indoors') < 0.4 + severity / 2 THEN ${buildTypeIndexSql(BUILDING_TYPES)}
+            WHEN is_rental AND draw_uniform(key, 'indoors') < 0.4 + severity / 2
+              THEN ${buildTypeIndexSql(BUILDING_TYPES)}
             ELSE ${buildTypeIndexSql(STREET_TYPES)}
           END AS type_index
         FROM lot_candidates WHERE is_recent OR is_heat
         UNION ALL BY NAME
-        SELECT hash(site_id, row_index, 'street') AS key, zip, precinct, draw_past_date(key, 'created', 2, 364) AS created_on,
+        SELECT hash(site_id, row_index, 'street') AS key, zip, precinct,
+        draw_past_date(key, 'created', 2, 364) AS created_on,
           ${buildTypeIndexSql(STREET_TYPES)} AS type_index
         FROM (
           SELECT *, unnest(range(draw_count(site_id, 'requests',
-            ${yearlyStreetRequestCount} * zip_resident_count / get_city_population() * (0.5 + draw_uniform(zip, 'requests'))))) AS row_index
+            ${yearlyStreetRequestCount} * zip_resident_count / get_city_population()
+              * (0.5 + draw_uniform(zip, 'requests'))))) AS row_index
           FROM sites WHERE zip_resident_count > 0
         )
       )
       SELECT 80000000 + row_number() OVER (ORDER BY created_on, key, bbl) AS unique_key,
         created_on + to_seconds(draw_integer(key, 'time', 0, 86399)) AS created_date,
-        ${buildTypeFieldSql(0)} AS agency, ${buildTypeFieldSql(1)} AS complaint_type, ${buildTypeFieldSql(2)} AS descriptor,
+        ${buildTypeFieldSql(0)} AS agency, ${buildTypeFieldSql(1)} AS complaint_type,
+        ${buildTypeFieldSql(2)} AS descriptor,
         CASE
           WHEN agency = 'NYPD' OR created_on < get_today() - 21 THEN 'Closed'
           WHEN agency = 'HPD' THEN 'Open'
           ELSE 'In Progress'
         END AS status,
-        if(status = 'Closed', created_date + to_hours(draw_integer(key, 'duration', 1, if(agency = 'NYPD', 8, 400))), NULL) AS closed_date,
+        if(status = 'Closed', created_date
+          + to_hours(draw_integer(key, 'duration', 1, if(agency = 'NYPD', 8, 400))), NULL) AS closed_date,
         CASE
           WHEN status <> 'Closed' THEN NULL
           WHEN agency = 'NYPD' THEN 'Officers responded and found that no action was needed.'

@@ -11,16 +11,20 @@ function buildPermitsSql({ lotCount, shedCount, constructionSiteCount }: Volumes
   return `
     WITH jobs AS (
       SELECT *, 'Sidewalk Shed' AS work_type FROM lots
-      WHERE draw_uniform(bbl, 'shed') < activity * ${shedCount / lotCount} OR (is_on_featured_block AND lot = 3)
+      WHERE draw_uniform(bbl, 'shed') < activity * ${shedCount / lotCount}
+        OR (is_on_featured_block AND lot = 3)
       UNION ALL
-      SELECT *, draw_skewed_item(bbl, 'work', ['General Construction', 'General Construction', 'Structural', 'Foundation', 'Earth Work', 'Full Demolition']) FROM lots
+      SELECT *, draw_skewed_item(bbl, 'work',
+        ['General Construction', 'General Construction', 'Structural', 'Foundation', 'Earth Work',
+        'Full Demolition']) FROM lots
       WHERE draw_uniform(bbl, 'construction') < activity * ${constructionSiteCount / lotCount}
       UNION ALL
       SELECT *, draw_item(bbl, 'trade', ['Plumbing', 'Mechanical Systems', 'Solar']) FROM lots
       WHERE draw_uniform(bbl, 'installation') < ${constructionSiteCount / lotCount}
     )
     -- A renewal adds a row, and the expired permit keeps its status.
-    SELECT bin, bbl, house_number AS house_no, street AS street_name, zip AS zip_code, latitude, longitude, work_type,
+    SELECT bin, bbl, house_number AS house_no, street AS street_name, zip AS zip_code, latitude, longitude,
+    work_type,
       if(renewal_age = 2, 'Signed-off', 'Permit Issued') AS permit_status,
       draw_past_date(hash(bbl, work_type), 'issued', 2, 330) - 365 * renewal_age::INTEGER AS issued_date,
       issued_date + 365 AS expired_date,
@@ -39,7 +43,8 @@ export function buildStreetQueries(volumes: Volumes): TableQueries {
         SELECT *, hash(block_id, row_index) AS key, draw_uniform(key, 'position') < 0.93 AS has_position
         FROM (
           SELECT *, unnest(range(draw_count(block_id, 'crashes',
-            ${crashCount} / (SELECT count(*) FROM blocks) * activity * (0.4 + 1.2 * draw_uniform(block_id, 'traffic'))))) AS row_index
+            ${crashCount} / (SELECT count(*) FROM blocks) * activity
+              * (0.4 + 1.2 * draw_uniform(block_id, 'traffic'))))) AS row_index
           FROM blocks
         )
       )
@@ -61,15 +66,20 @@ export function buildStreetQueries(volumes: Volumes): TableQueries {
         UNION ALL
         SELECT borough_code, south, west, draw_uniform(site_id, 'station') FROM sites
       ), complexes AS (
-        SELECT *, row_number() OVER (ORDER BY priority, south, west) AS complex_id FROM positions QUALIFY complex_id <= 445
+        SELECT *, row_number() OVER (ORDER BY priority, south, west) AS complex_id
+          FROM positions QUALIFY complex_id <= 445
       ), stations AS (
-        SELECT *, unnest(range(if(complex_id % 8 = 0 AND borough_code < 5, 2, 1))) AS station_index FROM complexes
+        SELECT *, unnest(range(if(complex_id % 8 = 0 AND borough_code < 5, 2, 1))) AS station_index
+          FROM complexes
       )
       SELECT ['A', 'B'][station_index + 1] || printf('%03d', complex_id) AS gtfs_stop_id, complex_id,
-        to_title_case(get_locality_name(complex_id * 3)) || get_cyclic_item([' St', ' Av', ' Sq', ' Rd', ' Pkwy'], complex_id) AS stop_name,
-        get_cyclic_item(${ROUTES_BY_BOROUGH}[borough_code], draw_integer(complex_id, 'route', 0, 39) + station_index) AS daytime_routes,
+        to_title_case(get_locality_name(complex_id * 3))
+          || get_cyclic_item([' St', ' Av', ' Sq', ' Rd', ' Pkwy'], complex_id) AS stop_name,
+        get_cyclic_item(${ROUTES_BY_BOROUGH}[borough_code],
+          draw_integer(complex_id, 'route', 0, 39) + station_index) AS daytime_routes,
         round(south + station_index * 0.0004, 6) AS gtfs_latitude, round(west, 6) AS gtfs_longitude,
-        CASE WHEN complex_id % 55 = 0 THEN '2' WHEN draw_uniform(gtfs_stop_id, 'ada') < 0.33 THEN '1' ELSE '0' END AS ada,
+        CASE WHEN complex_id % 55 = 0 THEN '2' WHEN draw_uniform(gtfs_stop_id, 'ada') < 0.33
+          THEN '1' ELSE '0' END AS ada,
         if(ada = '2', if(borough_code = 1, 'Uptown only', 'Manhattan-bound only'), 'NaN') AS ada_notes
       FROM stations`,
   };

@@ -66,8 +66,10 @@ export const VIOLATION_QUERIES: TableQueries = {
   violations: `
     WITH totals AS (
       SELECT *,
-        open_count + draw_count(bbl, 'closed', open_count * 0.5 + if(severity > 0, unit_count * 0.05, 0)) AS repair_count,
-        repair_count + (featured_name IS NULL AND unit_count > 0 AND draw_uniform(bbl, 'order') < severity * 0.2)::INTEGER AS row_count,
+        open_count + draw_count(bbl, 'closed', open_count * 0.5 + if(severity > 0, unit_count * 0.05, 0))
+          AS repair_count,
+        repair_count + (featured_name IS NULL AND unit_count > 0 AND draw_uniform(bbl, 'order') < severity
+          * 0.2)::INTEGER AS row_count,
         sum(row_count) OVER (ORDER BY bbl) AS last_id
       FROM lots_with_owners
     ), numbered AS (
@@ -85,23 +87,30 @@ export const VIOLATION_QUERIES: TableQueries = {
         END AS class,
         -- An inspector writes about three violations a visit.
         get_today() - if(is_open, 4, 90)
-          - floor(pow(draw_uniform(hash(bbl, row_index // 3), 'visit'), 2.5) * if(is_bedbug OR class = 'C', 1400, 3600))::INTEGER AS inspected_on
+          - floor(pow(draw_uniform(hash(bbl, row_index // 3), 'visit'), 2.5)
+            * if(is_bedbug OR class = 'C', 1400, 3600))::INTEGER AS inspected_on
       FROM numbered
     ), described AS (
       SELECT *,
-        CASE WHEN class = 'I' THEN '${UNREGISTERED_TEXT}' WHEN is_bedbug THEN '${BEDBUG_TEXT}' ELSE ${buildOrderSql(1)} END AS order_text,
-        if(ends_with(order_text, 'IN THE'), draw_apartment(hash(bbl, row_index // 3), unit_count), NULL) AS apartment
+        CASE WHEN class = 'I' THEN '${UNREGISTERED_TEXT}' WHEN is_bedbug
+          THEN '${BEDBUG_TEXT}' ELSE ${buildOrderSql(1)} END AS order_text,
+        if(ends_with(order_text, 'IN THE'), draw_apartment(hash(bbl, row_index // 3), unit_count), NULL)
+          AS apartment
       FROM classified
     )
     SELECT 30000000 + last_id - row_index AS violationid, get_building_id(bin + building_index) AS buildingid,
       coalesce(registration_id + building_index, 0) AS registrationid, borough_code AS boroid, block, lot,
-      if(building_index = 0, house_number, house_prefix || (first_house_number - 2 * building_index)) AS housenumber,
+      if(building_index = 0, house_number, house_prefix || (first_house_number - 2 * building_index))
+        AS housenumber,
       street AS streetname, zip, apartment, apartment[1] AS story, class,
       inspected_on AS inspectiondate, inspected_on + draw_integer(key, 'approval', 0, 2) AS approveddate,
-      CASE WHEN class = 'I' THEN '780' WHEN is_bedbug THEN if(unit_count > 2, '570', '870') ELSE ${buildOrderSql(0)} END AS ordernumber,
-      concat(order_text, ' ' || draw_item(key, 'room', ['KITCHEN', 'BATHROOM', 'ENTIRE APARTMENT', 'FOYER']) || ' LOCATED AT APT ' || apartment) AS novdescription,
+      CASE WHEN class = 'I' THEN '780' WHEN is_bedbug
+        THEN if(unit_count > 2, '570', '870') ELSE ${buildOrderSql(0)} END AS ordernumber,
+      concat(order_text, ' ' || draw_item(key, 'room', ['KITCHEN', 'BATHROOM', 'ENTIRE APARTMENT', 'FOYER'])
+        || ' LOCATED AT APT ' || apartment) AS novdescription,
       if(class = 'I', NULL, inspected_on + 3) AS novissueddate,
-      if(is_open, draw_skewed_item(key, 'status', ${OPEN_STATUSES}), draw_item(key, 'status', ['VIOLATION CLOSED', 'VIOLATION DISMISSED'])) AS currentstatus,
+      if(is_open, draw_skewed_item(key, 'status', ${OPEN_STATUSES}),
+        draw_item(key, 'status', ['VIOLATION CLOSED', 'VIOLATION DISMISSED'])) AS currentstatus,
       inspected_on + if(is_open, 3, draw_integer(key, 'closure', 20, 85)) AS currentstatusdate,
       if(is_open, 'Open', 'Close') AS violationstatus,
       if(class IN ('B', 'C') AND draw_uniform(key, 'rent') < 0.05, 'Y', 'N') AS rentimpairing,
