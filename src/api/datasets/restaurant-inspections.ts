@@ -1,0 +1,110 @@
+import { groups } from 'd3-array';
+import { z } from 'zod';
+
+import type { CityPoint } from '../../domain/city-points';
+import { toCityCoordinates, type BoundingBox } from '../../domain/coordinates';
+import {
+  countGrades,
+  findCurrentGrade,
+  POSTED_GRADES,
+  type GradeCountName,
+  type GradedInspection,
+  type PostedGrade,
+  type Restaurant,
+} from '../../domain/restaurant';
+import { formatName, formatStreetAddress } from '../../domain/text-case';
+import type { Dataset, PortalClient } from '../portal-client';
+import { matchBoundingBox, soql } from '../soql';
+import { dateColumn, optionalNumberColumn, optionalTextColumn } from './column-schemas';
+import { pointColumns, POSITION_ALIASES, readPoint } from './point-columns';
+
+// One row per violation. `camis` identifies the restaurant, and only open restaurants are listed.
+const DATASET: Dataset = { id: '43nn-pn8j', source: 'restaurantInspections', portal: 'cityPortal' };
+
+const UNINSPECTED_DATE = '1900-01-01';
+
+const GRADE_CODES: Record<PostedGrade, string[]> = {
+  A: ['A'],
+  B: ['B'],
+  C: ['C'],
+  pending: ['Z', 'P'],
+  ungraded: ['N'],
+};
+
+function parseGrade(code: string | undefined): PostedGrade | null {
+  return POSTED_GRADES.find((grade) => GRADE_CODES[grade].includes(code ?? '')) ?? null;
+}
+
+const inspectionDateColumn = dateColumn.transform((date) => (date === UNINSPECTED_DATE ? null : date));
+const gradeColumn = z.string().optional().transform(parseGrade);
+
+const restaurantColumns = z.object({
+  camis: z.string(),
+  dba: optionalTextColumn,
+  building: optionalTextColumn,
+  street: optionalTextColumn,
+  cuisine_description: optionalTextColumn,
+  latitude: optionalNumberColumn,
+  longitude: optionalNumberColumn,
+});
+
+function createRestaurant(
+  row: z.infer<typeof restaurantColumns>,
+  inspections: readonly GradedInspection[],
+): Restaurant {
+  return {
+    id: row.camis,
+    name: row.dba === null ? 'Unnamed restaurant' : formatName(row.dba),
+    address: row.street === null ? null : formatStreetAddress(`${row.building ?? ''} ${row.street}`),
+    cuisine: row.cuisine_description,
+    coordinates: toCityCoordinates(row.latitude, row.longitude),
+    ...findCurrentGrade(inspections),
+  };
+}
+
+/** Fetches every restaurant in `box` with its current grade. */
+export async function fetchRestaurantsInBox(portal: PortalClient, box: BoundingBox): Promise<Restaurant[]> {
+  const group = [...Object.keys(restaurantColumns.shape), 'grade'];
+  const rows = await portal.fetchAllRows(
+    DATASET,
+    {
+      select: [...group, 'max(inspection_date) AS latest'],
+      where: matchBoundingBox(box),
+      group,
+      order: group,
+    },
+    restaurantColumns.extend({ grade: gradeColumn, latest: inspectionDateColumn }),
+  );
+  return groups(rows, (row) => row.camis).flatMap(([, restaurantRows]) => {
+    const inspections = restaurantRows.map(({ latest, grade }) => ({ date: latest, grade }));
+    return restaurantRows.slice(0, 1).map((row) => createRestaurant(row, inspections));
+  });
+}
+
+function matchNewestGrade(grade: PostedGrade) {
+  return soql`max(inspection_date) = max(case(grade IN ${GRADE_CODES[grade]}, inspection_date))`;
+}
+
+/** `findCurrentGrade` on the server, which sends one short row per restaurant. It is null for "N". */
+const CURRENT_GRADE = soql`case(${matchNewestGrade('A')}, 'A', ${matchNewestGrade('B')}, 'B',
+  ${matchNewestGrade('C')}, 'C', ${matchNewestGrade('pending')}, 'Z')`;
+
+const restaurantPointSchema = z
+  .object({ ...pointColumns, g: z.enum(['A', 'B', 'C', 'Z']) })
+  .transform((row): CityPoint<GradeCountName> => ({
+    ...readPoint(row),
+    counts: countGrades([row.g === 'Z' ? 'pending' : row.g]),
+  }));
+
+/** Fetches one point for each restaurant of the city whose current grade is A, B, C or pending. */
+export function fetchRestaurantPoints(portal: PortalClient): Promise<CityPoint<GradeCountName>[]> {
+  const group = ['latitude', 'longitude', 'zipcode', 'camis'];
+  const query = {
+    select: [...POSITION_ALIASES, 'zipcode AS z', soql`${CURRENT_GRADE} AS g`],
+    where: soql`grade IN ${Object.values(GRADE_CODES).flat()}`,
+    group,
+    having: soql`${CURRENT_GRADE} IS NOT NULL`,
+    order: group,
+  };
+  return portal.fetchAllRows(DATASET, query, restaurantPointSchema);
+}

@@ -1,0 +1,41 @@
+import { CRASH_COUNT_NAMES, fetchCrashPoints, type CrashCountName } from '../../api/datasets/crashes';
+import { fetchPermitPoints } from '../../api/datasets/permits';
+import { fetchRestaurantPoints } from '../../api/datasets/restaurant-inspections';
+import { packCityPoints, type CityPoints } from '../../domain/city-points';
+import type { PermitKind } from '../../domain/permit';
+import type { DateRange } from '../../domain/reporting-period';
+import { GRADE_COUNT_NAMES, type GradeCountName } from '../../domain/restaurant';
+import type { Resource } from '../resources/resource';
+import { CRASH_PERIOD_RESOURCE } from './crash-period';
+
+// These are the largest downloads. Load them inside another resource's `fetch`, and show only the reduction.
+
+/** Crashes by position. Many have a position and no ZIP code. */
+export const CRASH_POINTS_RESOURCE: Resource<CityPoints<CrashCountName> & { period: DateRange }> = {
+  key: 'crash-points',
+  version: 1,
+  scope: 'baseline',
+  async fetch({ portal, load }) {
+    const period = await load(CRASH_PERIOD_RESOURCE);
+    return { ...(await packCityPoints(CRASH_COUNT_NAMES, await fetchCrashPoints(portal, period))), period };
+  },
+};
+
+/** One point per graded restaurant. */
+export const RESTAURANT_POINTS_RESOURCE: Resource<CityPoints<GradeCountName>> = {
+  key: 'restaurant-points',
+  version: 1,
+  scope: 'baseline',
+  fetch: async ({ portal }) => packCityPoints(GRADE_COUNT_NAMES, await fetchRestaurantPoints(portal)),
+};
+
+/** One point per building with an active permit of `kind`. */
+export function createPermitPointsResource(kind: PermitKind): Resource<CityPoints<'buildingCount'>> {
+  return {
+    key: `permit-points:${kind}`,
+    version: 1,
+    scope: 'baseline',
+    fetch: async ({ portal, today }) =>
+      packCityPoints(['buildingCount'], await fetchPermitPoints(portal, kind, today)),
+  };
+}
