@@ -1,7 +1,7 @@
 import type { DuckDBConnection } from '@duckdb/node-api';
-import { z } from 'zod';
 
 import { toCalendarDate } from '../../../src/domain/calendar';
+import { geocoderAddressSchema, type GeocoderAddress } from '../geocoder/address-index';
 import { TABLES, type TableName } from '../tables';
 import { BLOCKS_SQL } from './blocks';
 import { CRIME_QUERIES } from './crime';
@@ -31,21 +31,11 @@ export interface SampleCityOptions {
   tableNames: readonly TableName[];
 }
 
-const extraAddressSchema = z.object({
-  houseNumber: z.string(),
-  street: z.string(),
-  bbl: z.string(),
-  bin: z.string(),
-  zip: z.string(),
-  lat: z.number(),
-  lon: z.number(),
-});
-
 export interface SampleCity {
   featuredAddresses: { address: string; bbl: string; description: string }[];
   rainfallFloods: RainfallFlood[];
   /** The buildings that share a lot with another, whose address is the one in PLUTO. */
-  extraAddresses: z.infer<typeof extraAddressSchema>[];
+  extraAddresses: GeocoderAddress[];
 }
 
 const WORKING_SCHEMA = 'sample_city';
@@ -80,7 +70,7 @@ async function readExtraAddresses(connection: DuckDBConnection) {
     SELECT house_number AS houseNumber, street, bbl::TEXT AS bbl, bin::TEXT AS bin, zip, latitude AS lat,
     longitude AS lon
     FROM buildings WHERE building_index > 0 ORDER BY bin`);
-  return z.array(extraAddressSchema).parse(reader.getRowObjectsJS());
+  return geocoderAddressSchema.array().parse(reader.getRowObjectsJS());
 }
 
 /**

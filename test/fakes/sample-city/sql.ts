@@ -1,5 +1,6 @@
 import type { DuckDBConnection } from '@duckdb/node-api';
 
+import { quoteText } from '../portal/typed-sql';
 import type { TableName } from '../tables';
 
 /** One SELECT per portal table, whose column names are those of the table. Omitted columns stay NULL. */
@@ -8,7 +9,7 @@ export type TableQueries = Partial<Record<TableName, string>>;
 type WorkingRow = Record<string, string | number>;
 
 export function toSqlList(values: readonly string[]): string {
-  return `[${values.map((value) => `'${value.replaceAll("'", "''")}'`).join(', ')}]`;
+  return `[${values.map(quoteText).join(', ')}]`;
 }
 
 /** Creates a working table with a VARCHAR, BIGINT or DOUBLE column for each property of `rows`. */
