@@ -5,6 +5,7 @@ import { createNetworkSwitch } from '../../src/services/network-switch';
 import type { Services } from '../../src/services/services';
 import { createFakeDevice, type FakeDevice } from '../../test/fakes/fake-device';
 import { openMemoryDatabase } from '../../test/fakes/memory-database';
+import { PreviewAreaMap } from './preview-area-map';
 import { CLOCK_OFFSET_MS, readEndpoints } from './preview-settings';
 
 /** What the frame and the browser tests can do to the running app. */
@@ -36,6 +37,7 @@ export async function createPreviewServices(): Promise<Services> {
     database: await openMemoryDatabase(),
     clock: { getTime: () => Date.now() + clockOffsetMs },
     network,
+    AreaMap: PreviewAreaMap,
     openExternalUrl: async (url) => void window.open(url, '_blank', 'noopener'),
   };
 

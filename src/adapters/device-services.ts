@@ -6,6 +6,7 @@ import type { Services } from '../services/services';
 import { openDeviceDatabase } from './device-database';
 import { deviceHaptics } from './device-haptics';
 import { createDeviceNetworkMonitor } from './device-network';
+import { DeviceAreaMap } from './map/device-area-map';
 
 export type DeviceOptions = Pick<ClientOptions, 'endpoints' | 'appToken'>;
 
@@ -17,6 +18,7 @@ export async function createDeviceServices(options: DeviceOptions): Promise<Serv
     network,
     clock: systemClock,
     haptics: deviceHaptics,
+    AreaMap: DeviceAreaMap,
     openExternalUrl: (url) => Linking.openURL(url),
   };
 }

@@ -1,5 +1,7 @@
 import type { Bbl, Bin } from './bbl';
 import { serializeLandlord, type Landlord } from './owner/landlord';
+import type { Coordinates } from './coordinates';
+import type { Geography, MapLayer } from './maps/map-layers';
 import type { Place } from './place';
 
 // Paths of the app's routes. Each is also a deep link: see `toDeepLink`.
@@ -58,6 +60,26 @@ export function getRestaurantPath(restaurantId: string): string {
 
 export function getSchoolPath(dbn: string): string {
   return `/school/${encodeURIComponent(dbn)}`;
+}
+
+export interface MapPathOptions {
+  layer?: MapLayer;
+  geography?: Geography;
+  /** The ZIP code or precinct number to select and zoom to. */
+  area?: string | null;
+  /** A point to mark and zoom to. Without `area`, the area around it is selected. */
+  pin?: Coordinates | null;
+  /** The name of what `pin` marks. */
+  pinLabel?: string | null;
+}
+
+/** Open it with `router.navigate`. */
+export function getMapPath({ layer, geography, area, pin, pinLabel }: MapPathOptions = {}): string {
+  return createPath('/maps', { layer, geography, area, pin: pin && `${pin.lat},${pin.lon}`, pinLabel });
+}
+
+export function getRankedListPath(layer: MapLayer, geography: Geography): string {
+  return createPath('/ranked-list', { layer, geography });
 }
 
 export function toDeepLink(path: string): string {

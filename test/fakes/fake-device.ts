@@ -1,5 +1,6 @@
 import type { DataServices } from '../../src/services/data-services';
 import type { Services } from '../../src/services/services';
+import { FakeAreaMap } from './fake-area-map';
 
 /** Stand-ins for the phone's own services, which record what the app asks of them. */
 export function createFakeDevice() {
@@ -11,6 +12,7 @@ export function createFakeDevice() {
       playSelection: () => void playedHaptics.push('selection'),
       playSuccess: () => void playedHaptics.push('success'),
     },
+    AreaMap: FakeAreaMap,
     openExternalUrl: async (url) => void openedUrls.push(url),
   } satisfies Omit<Services, keyof DataServices>;
 
