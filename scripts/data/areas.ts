@@ -33,7 +33,12 @@ const precinctRowSchema = z.object({
   borough: z.enum(BOROUGHS),
   main_neighborhoods: createListCellSchema(';'),
 });
-const ntaRowSchema = z.object({ nta2020: z.string(), name: z.string(), borough: z.string(), ntatype: z.string() });
+const ntaRowSchema = z.object({
+  nta2020: z.string(),
+  name: z.string(),
+  borough: z.string(),
+  ntatype: z.string(),
+});
 const ntaOverlapRowSchema = z.object({
   nta2020: z.string(),
   modzcta: z.string(),
@@ -51,17 +56,22 @@ export function readZipCrosswalk(dataDirectory: string): Map<string, string> {
   const pairs = [
     ...readZipAreaRows(dataDirectory).flatMap(({ label, modzcta }) => label.map((zip) => ({ zip, modzcta }))),
     ...readCsvTable(dataDirectory, 'geography/zip_to_modzcta_supplement.csv', supplementRowSchema),
-    ...readCsvTable(dataDirectory, 'geography/zcta_to_modzcta.csv', zctaRowSchema).map(({ zcta, modzcta }) => ({
-      zip: zcta,
-      modzcta,
-    })),
+    ...readCsvTable(dataDirectory, 'geography/zcta_to_modzcta.csv', zctaRowSchema).map(
+      ({ zcta, modzcta }) => ({
+        zip: zcta,
+        modzcta,
+      }),
+    ),
   ];
   const mappedPairs = pairs.filter(({ modzcta }) => modzcta !== '' && modzcta !== UNPOPULATED_AREA_ID);
   return new Map(mappedPairs.map(({ zip, modzcta }) => [zip, modzcta]));
 }
 
 /** Returns each key's share of the homes on `lots`, largest first. The shares sum to 1. */
-function computeHomeShares<Key>(lots: readonly ResidentialLot[], getKey: (lot: ResidentialLot) => Key | null) {
+function computeHomeShares<Key>(
+  lots: readonly ResidentialLot[],
+  getKey: (lot: ResidentialLot) => Key | null,
+) {
   const countHomes = (groupLots: readonly ResidentialLot[]) => sum(groupLots, (lot) => lot.unitCount);
   const minUnitCount = countHomes(lots) * MIN_HOME_SHARE;
   const overlaps = rollups(lots, countHomes, getKey).flatMap(([key, unitCount]) =>
@@ -129,7 +139,10 @@ function buildNeighborhoods(dataDirectory: string) {
     borough,
     zips: namedAreas.filter((area) => area.name === name && area.borough === borough).map((area) => area.zip),
   }));
-  const entries = deduplicateBy([...healthEntries, ...ntaEntries], ({ name, borough }) => `${name}|${borough}`);
+  const entries = deduplicateBy(
+    [...healthEntries, ...ntaEntries],
+    ({ name, borough }) => `${name}|${borough}`,
+  );
   return sort(entries, (entry) => entry.name);
 }
 
