@@ -24,8 +24,7 @@ const MAX_TRAILING_TOKEN_COUNT = 24;
 
 function parseHouseNumber(token: string): string | null {
   if (HOUSE_NUMBER_PATTERN.test(token)) return token;
-  const spelledIndex = SPELLED_HOUSE_NUMBERS.indexOf(token);
-  return spelledIndex < 0 ? null : String(spelledIndex + 1);
+  return SPELLED_HOUSE_NUMBERS.get(token)?.toString() ?? null;
 }
 
 /** Returns whether the number at `index` is a unit ("Apt 4") or part of a street ("West 42 Street"). */
@@ -73,6 +72,8 @@ function readCandidate(tokens: readonly string[], startIndex: number): AddressCa
 
   const endIndex = streetIndex + match.tokenCount;
   if (COMPANY_SUFFIXES.has(tokens[endIndex] ?? '')) return null;
+  // "2 Broadway tickets"
+  if (/^(TICKET|SHOW|MUSICAL|PLAY)S$/.test(tokens[endIndex] ?? '')) return null;
   // "11215 Park Slope" names no street, but "100 Flushing" can be a half-typed avenue.
   if (!match.isComplete && number.length === 5 && matchLocalityName(tokens, streetIndex)) return null;
   const trailingTokens = tokens.slice(endIndex, endIndex + MAX_TRAILING_TOKEN_COUNT);

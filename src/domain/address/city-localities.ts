@@ -26,14 +26,19 @@ export const NEIGHBORHOOD_NICKNAMES: Readonly<Record<string, string>> = {
 };
 
 export const BOROUGH_NAMES: Readonly<Record<Borough, string>> = {
-  Manhattan: 'Manhattan, Manh, Mnhtn, Mhtn, Manhatten, Manhatan, Manhattn, Mahattan, New York County',
+  Manhattan: 'Manhattan, Manh, Mnhtn, Mhtn, New York County',
   Bronx: 'Bronx, The Bronx, BX, Bnx, Brnx, Bronks, Bronxs',
-  Brooklyn:
-    'Brooklyn, BK, Bkln, Bklyn, Bkyln, Bkn, Brklyn, Brookyln, Brookyn, Brooklin, Broklyn, Brooklynn, Kings County',
+  Brooklyn: 'Brooklyn, BK, Bkln, Bklyn, Bkyln, Bkn, Kings, Kings County',
   Queens: 'Queens, QN, Qns, Quens, Queen, Qeens',
   'Staten Island':
-    'Staten Island, SI, Staten, Staten Is, Staten Isl, Statenisland, Staton Island, Richmond County',
+    'Staten Island, SI, Staten, Staten Is, Staten Isl, Statenisland, Staton Island, Richmond, Richmond County',
 };
+
+/** The two borough names that people misspell in too many ways to list: "Brookyln", "Manhatten". */
+export const BOROUGH_MISSPELLING_PATTERNS: readonly (readonly [Borough, RegExp])[] = [
+  ['Brooklyn', /^BR[OKL]{2,5}[YIL]{0,3}N{1,2}Y?$/],
+  ['Manhattan', /^MAN?H[AT]{2,5}[AEO]?N$/],
+];
 
 /**
  * Postal and real estate names that the bundled neighborhoods lack, and names that two boroughs share, which are

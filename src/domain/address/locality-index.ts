@@ -2,6 +2,7 @@ import { NEIGHBORHOODS } from '../areas';
 import { BOROUGHS, type Borough } from '../bbl';
 import {
   BORDER_TOWN_NAMES,
+  BOROUGH_MISSPELLING_PATTERNS,
   BOROUGH_NAMES,
   NEIGHBORHOOD_NAMES,
   NEIGHBORHOOD_NICKNAMES,
@@ -70,5 +71,9 @@ export function matchLocalityName(tokens: readonly string[], startIndex: number)
     const localityName = NAME_INDEX.get(key);
     if (localityName) longestMatch = { ...localityName, tokenCount };
   }
-  return longestMatch;
+  if (longestMatch) return longestMatch;
+  const borough = BOROUGH_MISSPELLING_PATTERNS.find(([, pattern]) =>
+    pattern.test(tokens[startIndex] ?? ''),
+  )?.[0];
+  return borough ? { kind: 'borough', borough, tokenCount: 1 } : null;
 }

@@ -1,6 +1,7 @@
 import type { Borough } from '../bbl';
 import type { StreetAddress } from './parse-address';
 import { normalizeStreet } from './street';
+import { findZipBorough } from './zip-code';
 
 /** An address as the Property Address Directory spells it. */
 export interface DirectoryAddress {
@@ -42,7 +43,8 @@ export function computeMatchLevel(typed: StreetAddress, listed: DirectoryAddress
   const typedStreetKey = createStreetKey(typed.street);
   const listedStreetKey = createStreetKey(listed.street);
   // A few ZIP codes cross a borough line: mail to Marble Hill, Manhattan, says "Bronx, NY 10463".
-  const hasSameBorough = !typed.borough || typed.borough === listed.borough || typed.zip === listed.zip;
+  const isPostalBorough = typed.zip === listed.zip && findZipBorough(typed.zip) === typed.borough;
+  const hasSameBorough = !typed.borough || typed.borough === listed.borough || isPostalBorough;
 
   if (typedStreetKey === listedStreetKey) {
     if (!hasSameNumber) return 'sameStreet';

@@ -27,7 +27,7 @@ const LONG_ISLAND_TOWNS =
   'Long Island, Nassau, Nassau County, Suffolk, Suffolk County, Amityville, Atlantic Beach, Babylon, Baldwin, ' +
   'Bay Shore, Bellmore, Bethpage, Brentwood, Cedarhurst, Commack, East Hampton, East Meadow, East Rockaway, Elmont, ' +
   'Farmingdale, Franklin Square, Freeport, Garden City, Glen Cove, Great Neck, Hempstead, Hewlett, Hicksville, ' +
-  'Huntington, Islip, Jericho, Lake Success, Lawrence, Levittown, Long Beach, Lynbrook, Malverne, Manhasset, ' +
+  'Huntington, Islip, Jericho, Kings Park, Kings Point, Lake Success, Lawrence, Levittown, Long Beach, Lynbrook, Malverne, Manhasset, ' +
   'Massapequa, Melville, Merrick, Mineola, Montauk, Oceanside, Oyster Bay, Patchogue, Plainview, Port Jefferson, ' +
   'Port Washington, Riverhead, Rockville Centre, Ronkonkoma, Roslyn, Smithtown, Southampton, Stony Brook, Syosset, ' +
   'Uniondale, Valley Stream, Wantagh, West Hempstead, Westbury, Woodmere';
@@ -62,3 +62,9 @@ export const OUTSIDE_PLACE_NAMES = [
   OTHER_US_CITIES,
   FOREIGN_PLACES,
 ].join(', ');
+
+/** Outside places that are also personal names, city streets or the first word of common business names. */
+export const AMBIGUOUS_PLACE_NAMES = createWordSet(
+  'AMSTERDAM AUSTIN BALDWIN BEACON CHARLOTTE CHINA COLUMBUS EDISON ELIZABETH GEORGIA HARRISON INDIA ISRAEL JC JERSEY ' +
+    'KINGSTON LAWRENCE LINDEN NASSAU ORLANDO PELHAM ROMA ROSLYN RYE SUFFOLK SYDNEY TROY UTICA VIRGINIA WASHINGTON',
+);

@@ -1,7 +1,8 @@
 import type { Borough } from '../bbl';
 import { type AddressCandidate, findAddressCandidates } from './address-candidates';
 import { type Locality, namesUnlistedTown, readLocality } from './locality';
-import { SEPARATOR, isBoundary, tokenize } from './tokenize';
+import { AMBIGUOUS_PLACE_NAMES, OTHER_STATE_CODES } from './outside-localities';
+import { isBoundary, tokenize } from './tokenize';
 import { STREET_TYPES } from './vocabulary';
 import { parseZip } from './zip-code';
 
@@ -28,6 +29,7 @@ export type ParsedAddress = StreetAddress | OutsideNyc | { kind: 'zip'; zip: str
 /** A Queens number has a hyphen; listing sites drop it, which leaves more digits than Nassau County uses. */
 const QUEENS_HOUSE_NUMBER_PATTERN = /^(\d+-\d|\d{5}|[78]\d{3})/;
 const MAX_LEADING_TOKEN_COUNT = 6;
+const MAX_ENDING_TOKEN_COUNT = 12;
 
 /** A name that can stand for a street without its type: "Parkside", "North 7", "Saint Marks", "Gramercy Park". */
 const SHORT_STREET_NAME_PATTERN = /^((NORTH|SOUTH|EAST|WEST|SAINT|FORT|BEACH) )?\S+( PARK)?$/;
@@ -64,31 +66,39 @@ function selectCandidate(tokens: readonly string[], candidates: readonly Address
   return (
     completeCandidates.find(({ startIndex }) => /^\d/.test(tokens[startIndex] ?? '')) ??
     completeCandidates[0] ??
-    candidates.find(({ street, trailingTokens }) => {
+    candidates.find(({ startIndex, trailingTokens }) => {
+      if (!isBoundary(tokens, startIndex - 1)) return false;
       const { zip, isFullyRecognized } = readLocality(trailingTokens);
-      return zip !== null && isFullyRecognized && SHORT_STREET_NAME_PATTERN.test(street);
+      return zip !== null && isFullyRecognized;
     })
   );
 }
 
-/** Returns whether text without a street address ends in an outside place: "Carlo's Bakery, Hoboken". */
-function endsInOutsidePlace(tokens: readonly string[]): boolean {
-  const hasAddressWord = tokens.some((token) => /^\d/.test(token) || STREET_TYPES.has(token));
-  const firstIndex = Math.max(0, tokens.length - MAX_LEADING_TOKEN_COUNT * 2);
-  if (readLocality(tokens.slice(firstIndex)).region !== 'outside') return false;
+/** Returns whether `tokens[index]` can be the first word of the locality that ends a text. */
+function canStartLocality(tokens: readonly string[], index: number, hasAddressWord: boolean): boolean {
+  const token = tokens[index] ?? '';
+  const startsPhrase = isBoundary(tokens, index - 1);
+  // A number at the end of a name is no ZIP code: "Order 12345".
+  if (parseZip(token)) return startsPhrase || STREET_TYPES.has(tokens[index - 1] ?? '');
+  if (hasAddressWord || token === 'NJ') return true;
+  // "Smith, Elizabeth" is a person.
+  if (index === tokens.length - 1 && AMBIGUOUS_PLACE_NAMES.has(token)) return false;
+  return startsPhrase || /^(NY|NJ|CT)$/.test(tokens.at(-1) ?? '');
+}
 
-  return tokens.slice(firstIndex).some((token, offset) => {
-    const index = firstIndex + offset;
-    const startsPhrase = isBoundary(tokens, index - 1);
-    // A number at the end of a name is no ZIP code: "Order 12345".
-    if (parseZip(token) && !startsPhrase && !STREET_TYPES.has(tokens[index - 1] ?? '')) return false;
-    const endsInState = token === 'NJ' || parseZip(tokens[index + 1] ?? '') !== null;
-    if (token === SEPARATOR || !(startsPhrase || hasAddressWord || endsInState)) return false;
+/** Returns whether text without a street address ends in an outside place: "Carlo's Bakery, Hoboken". */
+function endsInOutsidePlace(allTokens: readonly string[]): boolean {
+  const tokens = allTokens.slice(-MAX_ENDING_TOKEN_COUNT);
+  if (readLocality(tokens).region !== 'outside') return false;
+  // "Tempe, AZ" and "Tempe AZ 85281" name a state, although the town is not listed.
+  const stateCode = /(?:, ([A-Z]{2})| ([A-Z]{2}) \d{5})$/.exec(tokens.join(' '))?.slice(1).join('') ?? '';
+  if (OTHER_STATE_CODES.has(stateCode)) return true;
+
+  const hasAddressWord = tokens.some((token) => /^\d/.test(token) || STREET_TYPES.has(token));
+  return tokens.some((_, index) => {
+    if (!canStartLocality(tokens, index, hasAddressWord)) return false;
     const { region, isFullyRecognized } = readLocality(tokens.slice(index));
-    return (
-      (region === 'outside' && isFullyRecognized) ||
-      (startsPhrase && /^[A-Z]{2}$/.test(token) && index === tokens.length - 1)
-    );
+    return region === 'outside' && isFullyRecognized;
   });
 }
 
@@ -100,7 +110,9 @@ export function findAddress(text: string): StreetAddress | OutsideNyc | null {
   const tokens = tokenize(text);
   const candidate = selectCandidate(tokens, findAddressCandidates(tokens));
   if (candidate) return resolveCandidate(tokens, candidate);
-  return endsInOutsidePlace(tokens) ? { kind: 'outsideNyc' } : null;
+  // Without a state code or a number, a place name can be the name of a restaurant or a building.
+  const hasStateOrNumber = /\b[A-Z]{2}\b|\d/.test(text);
+  return hasStateOrNumber && endsInOutsidePlace(tokens) ? { kind: 'outsideNyc' } : null;
 }
 
 /** Classifies typed or pasted `text`. Text longer than `MAX_SEARCH_TEXT_LENGTH` is `other`, without being read. */

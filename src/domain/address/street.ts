@@ -86,9 +86,10 @@ function continuesStreet(words: readonly string[], index: number): boolean {
 
   const direction = word === 'NO' ? undefined : DIRECTIONS.get(word);
   if (direction) {
-    // No street of the city has these endings, so the word is a unit or begins a locality.
+    // Brooklyn has a Plaza Street East and a Plaza Street West.
+    if (words[0] === 'PLAZA') return true;
+    // No other street of the city has these endings, so the word is a unit or begins a locality.
     if (previousType === 'STREET' || previousType === 'BROADWAY') return false;
-    if (previousType === 'AVENUE' && /^[EW]$/.test(word)) return false;
     // "Union Square East New York" keeps its direction; "Atlantic Avenue East New York" does not.
     return !startsLocality || !/^(AVENUE|BOULEVARD|ROAD|PLACE|BOWERY)$/.test(previousType);
   }
@@ -102,6 +103,7 @@ function findTypeIndex(words: readonly string[]): number {
   const typeIndex = words.findIndex((word, index) => {
     if (STANDALONE_STREETS.has(word)) return index <= 1;
     if (index === 0) return STREET_NICKNAMES.has(word);
+    if (words[0] === 'COLUMBIA' && NAME_ABBREVIATIONS.get(word) === 'HEIGHTS') return true;
     // "Central Park West", "Concourse Village East"
     return (
       STREET_TYPES.has(word) || (/^(PARK|PK|VILLAGE)$/.test(word) && DIRECTIONS.has(words[index + 1] ?? ''))
@@ -141,7 +143,11 @@ export function matchStreet(tokens: readonly string[], startIndex: number): Stre
   if (wordCount > 0)
     return { street: formatStreet(words.slice(0, wordCount)), tokenCount: wordCount, isComplete: true };
 
-  const localityIndex = words.findIndex((_, index) => matchLocalityName(words, index) !== null && index > 0);
+  // A street can be named after a place: "West Houston".
+  const nameIndex = DIRECTIONS.has(firstWord) ? 1 : 0;
+  const localityIndex = words.findIndex(
+    (_, index) => matchLocalityName(words, index) !== null && index > nameIndex,
+  );
   const nameWords = localityIndex < 0 ? words : words.slice(0, localityIndex);
   if (nameWords.length === 0 || (nameWords.length === 1 && STREET_TYPES.has(firstWord))) return null;
   const street = formatStreet(nameWords);

@@ -47,6 +47,9 @@ const REWRITE_RULES: readonly (readonly [RegExp, string])[] = [
   [/(^ ?|, )(\d{1,3}) ?- ?(\d\d)(?= [a-z\d])/g, '$1$2-$3'],
   [/(^ ?|, )(\d{1,5})-([a-d])(?= [a-z\d])/g, '$1$2$3'],
   [/-1\/2\b/g, ' 1/2'],
+  // "120/122 w 3rd st" names two entrances of one building.
+  [/(\d\d)\/\d{2,5}\b/g, '$1'],
+  [/\bzip( ?code)?\b/g, ''],
   [/(^| )[-/]+/g, ' , '],
   // A hyphen or slash stays only between digits.
   [/([a-z])[-/]|[-/](?!\d)/g, '$1 '],

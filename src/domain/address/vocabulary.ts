@@ -27,7 +27,7 @@ export const SECONDARY_STREET_TYPES = createSpellingMap(
 /** Streets whose names need no street type. */
 export const STANDALONE_STREETS = createSpellingMap('BROADWAY BWAY BDWY BRDWY BROADWY, BOWERY');
 
-export const DIRECTIONS = createSpellingMap('NORTH N NO, SOUTH S SO, EAST E, WEST W');
+export const DIRECTIONS = createSpellingMap('NORTH N NO, SOUTH S SO, EAST E, WEST W, SOUTHWEST SW');
 
 /** Words that can continue a street after its type: "Flatbush Avenue Extension". */
 export const STREET_SUFFIXES = createSpellingMap('EXTENSION EXT, VILLAGE, LANDING');
@@ -43,9 +43,14 @@ export const STREET_NICKNAMES: ReadonlyMap<string, string> = new Map([
   ['RSD', 'RIVERSIDE DRIVE'],
 ]);
 
-export const SPELLED_HOUSE_NUMBERS = 'ONE TWO THREE FOUR FIVE SIX SEVEN EIGHT NINE TEN ELEVEN TWELVE'.split(
-  ' ',
-);
+export const SPELLED_HOUSE_NUMBERS: ReadonlyMap<string, number> = new Map([
+  ...'ONE TWO THREE FOUR FIVE SIX SEVEN EIGHT NINE TEN ELEVEN TWELVE THIRTEEN FOURTEEN FIFTEEN'
+    .split(' ')
+    .map((word, index) => [word, index + 1] as const),
+  ...'TWENTY THIRTY FORTY FIFTY SIXTY SEVENTY EIGHTY NINETY'
+    .split(' ')
+    .map((word, index) => [word, (index + 2) * 10] as const),
+]);
 
 /** Words that a unit's id follows. */
 export const UNIT_DESIGNATORS = createWordSet(
@@ -72,7 +77,7 @@ export const REMARK_WORDS = createWordSet(
 /** Words of sentences and listings that no street name contains: "2 beds on Kent Ave". */
 export const NON_STREET_WORDS = createWordSet(
   'ON IN AT OR ARE MY YOUR OUR THIS THAT AM PM AWAY LATE BEST REASONS THINGS WAYS PEOPLE ' +
-    'BED BEDS BEDROOM BEDROOMS BR BD BDRM BA BATHS BATHROOM ROOMS UNITS FAMILY STORY SQFT FEE RENT SALE ' +
-    'MIN MINS MINUTE MINUTES HOUR HOURS DAY DAYS WEEK WEEKS MONTH MONTHS YEAR YEARS BLOCK BLOCKS STOP STOPS MILE MILES ' +
+    'BED BEDS BEDROOM BEDROOMS BR BD BDRM BA BATHS BATHROOM ROOMS UNITS FAMILY SQFT FEE RENT SALE ' +
+    'MIN MINS MINUTE MINUTES HOUR HOURS DAYS WEEK WEEKS MONTH MONTHS YEAR YEARS BLOCK BLOCKS STOP STOPS MILES ' +
     'TRAIN APARTMENTS HOMES RENTALS LISTINGS',
 );

@@ -1,5 +1,6 @@
 import { OTHER_STATE_CODES } from '../address/outside-localities';
 import { findAddress } from '../address/parse-address';
+import { normalizeStreet } from '../address/street';
 import { type Link, isOnDomain } from './link';
 import { type SharedLocation, selectLocation } from './shared-location';
 
@@ -25,13 +26,20 @@ function convertSlug(slug: string): string {
 /** Returns whether `words[index]` is where a slug has its state: after a town, and before a ZIP code, unit or id. */
 function isStatePosition(words: string[], index: number): boolean {
   const [previousWord = '', word, nextWord] = words.slice(index - 1, index + 2);
-  if (word === 'NY') return true;
+  if (word === 'NY') return words.length - index <= 3 || /^(\d{5}|UNIT)$/.test(nextWord ?? '');
   if (words.includes('NY') || !/^[A-Z]{3,}$/.test(previousWord) || /^(UNIT|APT)$/.test(previousWord))
     return false;
   if (/^\d{5}$/.test(nextWord ?? '')) return true;
   // "20-kyle-ct" ends in a street type, "20-elm-st-greenwich-ct" in a state.
   if (word === 'CT' && !/ (ST|AVE|RD|DR|LN|PL|BLVD|STREET|AVENUE|ROAD) /.test(words.join(' '))) return false;
   return nextWord === undefined || nextWord === 'UNIT' || (index === words.length - 2 && /\d/.test(nextWord));
+}
+
+/** "/b/<slug>-<id>" ends in a mixed-case id, and "/apartments/<town>-<state>/<name>/<id>" has the town first. */
+function extractZillowPhrases({ segments }: Link): string[] {
+  const [type, slug = '', name = ''] = segments;
+  if (type === 'b') return [convertSlug(slug.replace(/(-[a-z]{2})-[A-Za-z\d]{6}$/, '$1'))];
+  return type === 'apartments' ? [convertSlug(`${name}-${slug}`)] : segments.map(convertSlug);
 }
 
 /** A slug keeps its Queens hyphen as "_", and its "-new_york" suffix means Manhattan. */
@@ -78,7 +86,10 @@ const LISTING_SITES: Readonly<Record<string, ListingSite>> = {
     extractPhrases: (link) =>
       extractStreetEasyPhrases({ ...link, segments: link.segments.filter((segment) => segment !== 'nyc') }),
   },
-  'zillow.com': { listingPath: /^\/(homedetails\/.|b\/.|apartments\/[^/]+\/[^/]+\/.)|_zpid/ },
+  'zillow.com': {
+    listingPath: /^\/(homedetails\/.|b\/.|apartments\/[^/]+\/[^/]+\/.)|_zpid/,
+    extractPhrases: extractZillowPhrases,
+  },
   'redfin.com': { listingPath: /\/(home|apartment|building)\/\d/, extractPhrases: extractRedfinPhrases },
   'realtor.com': {
     listingPath: /^\/(realestateandhomes-detail|rentals\/details)\/./,
@@ -148,10 +159,13 @@ export function parseListingLink(link: Link): SharedLocation {
   const location = selectLocation([...parsePhrases(phrases), isListing ? { kind: 'needsPage' } : null]);
   if (isListing) return location;
 
-  // Outside a listing, only a slug that also names its town is an address: "5-ways-wall-street-wins" is none.
+  // Outside a listing, a slug must end in its street or name its town: "5-lessons-wall-street-learned" is none.
   const namesTown = phrases.some(
     (phrase) => phrase.includes(', ') && (site !== undefined || /\d/.test(phrase)),
   );
-  const hasBorough = location.kind === 'address' && location.borough !== undefined;
-  return namesTown || hasBorough ? location : { kind: 'none' };
+  const isDelimitedAddress =
+    location.kind === 'address' &&
+    (location.borough !== undefined ||
+      phrases.some((phrase) => normalizeStreet(phrase).endsWith(location.street)));
+  return namesTown || isDelimitedAddress ? location : { kind: 'none' };
 }

@@ -58,7 +58,9 @@ function parseGoogleMapsLink(link: Link): SharedLocation {
   // "@" is the center of the viewport, which can be a kilometer from the place.
   const viewport = parsePin(link.segments.find((segment) => segment.startsWith('@')) ?? '');
   if (!viewport || (location.kind !== 'needsPage' && location.kind !== 'none')) return location;
-  return viewport.kind === 'outsideNyc' || mode?.startsWith('@') ? viewport : location;
+  // A dropped pin is named by its position in degrees and minutes, and the viewport is centered on it.
+  const isViewportThePlace = mode?.startsWith('@') || /^\d+°/.test(text ?? '');
+  return viewport.kind === 'outsideNyc' || isViewportThePlace ? viewport : location;
 }
 
 /** Returns the center of the geohash's cell. Its bits alternate between longitude and latitude. */

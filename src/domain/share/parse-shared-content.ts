@@ -37,6 +37,11 @@ export function parseProse(prose: string): SharedLocation {
   return selectLocation([createBblLocation(bbl), address, pinText ? parsePin(pinText) : null]);
 }
 
+function isInCity(location: SharedLocation): boolean {
+  if (location.kind === 'address') return location.borough !== undefined;
+  return location.kind === 'bbl' || location.kind === 'coordinates';
+}
+
 function readContent({ text, url, title }: SharedContent): { links: Link[]; proseTexts: string[] } {
   const urlLink = parseLink(url ?? '');
   const parts = [urlLink ? '' : url, title, text].map((value) => splitLinks(value ?? ''));
@@ -50,7 +55,12 @@ function readContent({ text, url, title }: SharedContent): { links: Link[]; pros
 export function parseSharedContent(content: SharedContent): SharedLocation {
   if (exceedsSharedTextLimit(content)) return { kind: 'none' };
   const { links, proseTexts } = readContent(content);
-  return selectLocation([...links.map(parseLinkLocation), ...proseTexts.map(parseProse)]);
+  const linkLocation = selectLocation(links.map(parseLinkLocation));
+  // A remark about another town does not override a link that points into the city.
+  const proseLocations = proseTexts
+    .map(parseProse)
+    .filter(({ kind }) => kind !== 'outsideNyc' || !isInCity(linkLocation));
+  return selectLocation([linkLocation, ...proseLocations]);
 }
 
 /** Returns the link that a `needsPage` result refers to or, failing that, the first web link in `content`. */

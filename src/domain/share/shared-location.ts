@@ -47,7 +47,7 @@ export function createPinLocation(lat: number, lon: number): SharedLocation | nu
 /** Reads "40.7231,-74.0028" at the start of `text`, with the prefixes and labels that map links add. */
 export function parsePin(text: string): SharedLocation | null {
   const match =
-    /^(?:ll\.|loc: ?|[@(])?(-?\d{1,2}(?:\.\d+)?), {0,2}(-?\d{1,3}(?:\.\d+)?)(?:$|[,;)]| ?\()/.exec(
+    /^(?:ll\.|loc: ?|[@(])?(-?\d{1,2}(?:\.\d+)?)(?:, {0,2}| (?=-))(-?\d{1,3}(?:\.\d+)?)(?:$|[,;)]| ?\()/.exec(
       text.trim(),
     );
   return match ? createPinLocation(Number(match[1]), Number(match[2])) : null;

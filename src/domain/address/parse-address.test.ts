@@ -1,0 +1,296 @@
+import fc from 'fast-check';
+
+import { BOROUGHS } from '../bbl';
+import { findAddress, parseAddress } from './parse-address';
+
+/** Returns "<number>|<street>|<borough>|<zip>" without the absent fields, or the kind. */
+function summarize(result) {
+  if (result?.kind !== 'address') return result?.zip ?? result?.kind ?? null;
+  return [result.houseNumber, result.street, result.borough, result.zip].filter(Boolean).join('|');
+}
+
+function testExamples(examples) {
+  test.each(examples)('%j is %s', (text, expected) => {
+    expect(summarize(parseAddress(text))).toBe(expected);
+  });
+}
+
+describe('street spellings', () => {
+  testExamples([
+    ['410 w57th', '410|WEST 57 STREET'],
+    ['410W57thSt', '410|WEST 57 STREET'],
+    ['410 W. 57 St.', '410|WEST 57 STREET'],
+    ['410 west 57st', '410|WEST 57 STREET'],
+    ['300 E 21st St', '300|EAST 21 STREET'],
+    ['88 3 rd ave', '88|3 AVENUE'],
+    ['88 2d Ave', '88|2 AVENUE'],
+    ['12 West Twenty-Third Street', '12|WEST 23 STREET'],
+    ['2 East One Hundred Twenty Fifth St', '2|EAST 125 STREET'],
+    ['9 west fortieth st', '9|WEST 40 STREET'],
+    ['One Fifth Avenue', '1|5 AVENUE'],
+    ['Two Penn Plaza', '2|PENN PLAZA'],
+    ['1 World Trade Center', '1|WORLD TRADE CENTER'],
+    ['1 New York Plaza', '1|NEW YORK PLAZA'],
+    ['770 B’way', '770|BROADWAY'],
+    ['40 E Bway', '40|EAST BROADWAY'],
+    ['16 Broadway Terrace', '16|BROADWAY TERRACE'],
+    ['310 Bowery NYC', '310|BOWERY'],
+    ["77 St. Mark's Pl", '77|SAINT MARKS PLACE'],
+    ['20 St Pauls Ct', '20|SAINT PAULS COURT'],
+    ['960 Ave St John', '960|AVENUE SAINT JOHN'],
+    ['1802 Ave N', '1802|AVENUE N'],
+    ['120 Avenue C East Village', '120|AVENUE C|Manhattan'],
+    ['200 Park Ave S', '200|PARK AVENUE SOUTH'],
+    ['30 Central Park S', '30|CENTRAL PARK SOUTH'],
+    ['15 CPW', '15|CENTRAL PARK WEST'],
+    ['55 Little W 12th St', '55|LITTLE WEST 12 STREET'],
+    ['150 S Oxford St', '150|SOUTH OXFORD STREET'],
+    ['500 Thomas S. Boyland St', '500|THOMAS S BOYLAND STREET'],
+    ['2100 Adam Clayton Powell Jr. Blvd', '2100|ADAM CLAYTON POWELL JR BOULEVARD'],
+    ['1600 Dr Martin Luther King Jr Blvd', '1600|DR MARTIN LUTHER KING JR BOULEVARD'],
+    ['455 F.D.R. Dr', '455|FDR DRIVE'],
+    ['380 Flatbush Ave Ext', '380|FLATBUSH AVENUE EXTENSION'],
+    ['3100 Brighton 3rd St', '3100|BRIGHTON 3 STREET'],
+    ['140 B 116th St', '140|BEACH 116 STREET'],
+    ['30 Terrace View Ave', '30|TERRACE VIEW AVENUE'],
+    ['250 Court St', '250|COURT STREET'],
+    ['60 Plaza St E', '60|PLAZA STREET EAST'],
+    ['900 Concourse Village W', '900|CONCOURSE VILLAGE WEST'],
+    ['3 Washington Sq Village', '3|WASHINGTON SQUARE VILLAGE'],
+    ['26 Gramercy Park', '26|GRAMERCY PARK'],
+    ['15 Park Row', '15|PARK ROW'],
+    ['70 Bath Ave', '70|BATH AVENUE'],
+    ['2000 Five Corners Rd', '2000|FIVE CORNERS ROAD'],
+    ['480 Parkside', '480|PARKSIDE'],
+    ['100 W Houston', '100|WEST HOUSTON'],
+    ['1900 Story Ave', '1900|STORY AVENUE'],
+    ['80 Columbia Hts', '80|COLUMBIA HEIGHTS'],
+    ['90 Prospect Park SW', '90|PROSPECT PARK SOUTHWEST'],
+    ['90 Van Cortlandt Ave W', '90|VAN CORTLANDT AVENUE WEST'],
+    ['Twenty Exchange Place', '20|EXCHANGE PLACE'],
+    ['9 Bronx Terminal Market, Bronx, NY 10451', '9|BRONX TERMINAL MARKET|Bronx|10451'],
+  ]);
+});
+
+describe('house numbers', () => {
+  testExamples([
+    ['31–12 Ditmars Blvd', '31-12|DITMARS BOULEVARD'],
+    ['31 - 12 23rd Ave', '31-12|23 AVENUE'],
+    ['31 12 23 ave', '31-12|23 AVENUE'],
+    ['25 10 Crescent St', '25-10|CRESCENT STREET'],
+    ['40 12 Broadway Astoria', '40-12|BROADWAY|Queens'],
+    ['3112 23rd Ave Astoria', '3112|23 AVENUE|Queens'],
+    ['31 12 ave', '31|12 AVENUE'],
+    ['44½ Bedford St', '44 1/2|BEDFORD STREET'],
+    ['44-1/2 Bedford St', '44 1/2|BEDFORD STREET'],
+    ['44 1/2 Avenue A', '44 1/2|AVENUE A'],
+    ['44 1/2 St Marks Pl', '44 1/2|SAINT MARKS PLACE'],
+    ['44-A Monroe St', '44A|MONROE STREET'],
+    ['44 A Monroe St', '44A|MONROE STREET'],
+    ['44 rear Monroe St', '44 REAR|MONROE STREET'],
+    ['44 Front St', '44|FRONT STREET'],
+    ['44, Monroe Street', '44|MONROE STREET'],
+    ['#44 Monroe Street', '44|MONROE STREET'],
+    ['44/46 Monroe St', '44|MONROE STREET'],
+    ['44Monroe St', '44|MONROE STREET'],
+  ]);
+});
+
+describe('units and building names', () => {
+  testExamples(
+    [
+      '70 Clark St Apt. #4-B',
+      '70 Clark St#4B',
+      '70 Clark St 4B',
+      '70 Clark St apt4b',
+      '70 Clark St, PH',
+      '70 Clark St 2 FL',
+      '70 Clark St second floor',
+      '70 Clark St garden level',
+      '70 Clark St (rear)',
+      '70 Clark St Unit LA',
+      '70 Clark St Suite 10200',
+      '70 Clark St E',
+      '70 Clark St, Apt 4, NY',
+      '70 Clark St, The Standish, New York',
+      'Apt 4 70 Clark St',
+      '#12 70 Clark St',
+      '4B 70 Clark St',
+      'Suite 200, 70 Clark St',
+      'Floor 3 70 Clark St',
+      '3rd floor 70 Clark St',
+      'The Standish 70 Clark St',
+      'One Clinton Square, 70 Clark St',
+      '99 Cent Store, 70 Clark St',
+      'Studio 54\n70 Clark St',
+      'Address: 70 Clark St.',
+      '70 Clark St between Henry and Hicks',
+      '70 Clark St at Georgia Ave',
+    ].map((text) => [text, '70|CLARK STREET']),
+  );
+});
+
+describe('localities in the city', () => {
+  testExamples([
+    ['\ufeff70\u00a0Clark\u200b St,\u202fBrooklyn\u200e', '70|CLARK STREET|Brooklyn'],
+    ['70\tClark St\tBrooklyn\tNY\t11201', '70|CLARK STREET|Brooklyn|11201'],
+    ['70 clark st bk ny11201-1234 usa', '70|CLARK STREET|Brooklyn|11201'],
+    ['70 Clark St, 2nd Fl 11201', '70|CLARK STREET|Brooklyn|11201'],
+    ['Brooklyn, 70 Clark St', '70|CLARK STREET|Brooklyn'],
+    ['70 Clark St, Brookyln, NY', '70|CLARK STREET|Brooklyn'],
+    ['70 Clark St, Brooklyn, NY 12201', '70|CLARK STREET|Brooklyn'],
+    ['70 Clark St, Brooklyn, NY 10001', '70|CLARK STREET|Brooklyn|10001'],
+    ['70 Clark St, New York, NY', '70|CLARK STREET'],
+    ['70 Clark St, Brooklyn, Ne', '70|CLARK STREET|Brooklyn'],
+    ['70 Clark St, Ma', '70|CLARK STREET'],
+    ['9 Halsey St bed-stuy', '9|HALSEY STREET|Brooklyn'],
+    ['9 Halsey St, Crown Heights, NY', '9|HALSEY STREET|Brooklyn'],
+    ['9 W 85th St UWS', '9|WEST 85 STREET|Manhattan'],
+    ['9 W 180th St Washington Heights', '9|WEST 180 STREET|Manhattan'],
+    ['9 Oriental Blvd Manhattan Beach', '9|ORIENTAL BOULEVARD|Brooklyn'],
+    ['9 Bay St St. George', '9|BAY STREET|Staten Island'],
+    ['9 Seventh Ave West Village', '9|7 AVENUE|Manhattan'],
+    ['2900 Atlantic Ave East New York', '2900|ATLANTIC AVENUE|Brooklyn'],
+    ['10 Union Sq East New York NY', '10|UNION SQUARE EAST'],
+    ['55 Central Park West New York NY', '55|CENTRAL PARK WEST'],
+    ['900 Pelham Pkwy South Bronx', '900|PELHAM PARKWAY SOUTH|Bronx'],
+    ['5-11 47th Ave L.I.C.', '5-11|47 AVENUE|Queens'],
+    ['5-11 47th Ave Long Island City New York', '5-11|47 AVENUE|Queens'],
+    ['90-10 Merrick Blvd, Jamaica', '90-10|MERRICK BOULEVARD|Queens'],
+    ['80-10 260th St, Floral Park, NY', '80-10|260 STREET|Queens'],
+    ['80-10 260th St, Floral Park, NY 11004', '80-10|260 STREET|Queens|11004'],
+    ['500 Pennsylvania Ave', '500|PENNSYLVANIA AVENUE'],
+    ['12 Virginia Pl Brooklyn', '12|VIRGINIA PLACE|Brooklyn'],
+    ['140 Greenwich Ave', '140|GREENWICH AVENUE'],
+    ['60 Albany Ct', '60|ALBANY COURT'],
+    ['200 Park Ave, New York, NY 10166', '200|PARK AVENUE|Manhattan|10166'],
+    ['Brooklyn, NY 11215', '11215'],
+    ['11215 Park Slope', '11215'],
+    ['zip code 11215', '11215'],
+    ['70 Clark St, Kings, NY', '70|CLARK STREET|Brooklyn'],
+    ['9 W 85th St, Manhatten, NY', '9|WEST 85 STREET|Manhattan'],
+    ['10166', '10166'],
+  ]);
+});
+
+test.each([
+  '300 Grand St Hoboken',
+  '300 grand st jersey city nj',
+  '300 Grand St, N.J.',
+  '300 Grand St, New Jersey',
+  '6000 Bergenline Ave West New York',
+  '6000 Boulevard East, West New York, NJ',
+  '100 Avenue at Port Imperial, West New York, NJ 07093',
+  '500 Avenue C, Bayonne',
+  '20 Main St, Ft. Lee',
+  '20 Gramatan Ave, Mt Vernon',
+  '20 Main St White Plains New York',
+  '20 Main St, Cold Spring, NY',
+  '20 Main St Cold Spring NY',
+  '20 Main St, Cold Spring, New York',
+  '20 Main St 10516',
+  '20 Tulip Ave, Floral Park, NY 11001',
+  '20 Doughty Blvd, Inwood, NY 11096',
+  '20 Park Ave, Long Beach, Long Island',
+  '20 Elm St Stamford CT',
+  '20 Elm St Darien CT',
+  '20 Ocean Dr Naples FL',
+  '20 Main St, Brooklyn, OH',
+  '20 Main St, Astoria, Oregon',
+  '20 Broadway, Chelsea, MA',
+  '1600 Pennsylvania Ave NW, Washington, D.C.',
+  '1 Capitol Square, Columbus, OH 43215',
+  '10 Downing Street, London',
+  '221B Baker St, NW1 6XE',
+  '290 Bremner Blvd, Toronto, ON M5V 3L9',
+  'Unter den Linden 77, 10117 Berlin',
+  '99 Rue de Rivoli, 75001 Paris, France',
+  'Hoboken',
+  'Hoboken, 62 Newark St',
+  'Ridgewood, NJ',
+  'Manhattan, KS',
+  'Main Street Yonkers',
+  '07030',
+  '90210-1234',
+])('%j is outside the city', (text) => {
+  expect(parseAddress(text)).toEqual({ kind: 'outsideNyc' });
+});
+
+test.each([
+  '',
+  ' , # ',
+  '530',
+  '42nd Street',
+  '42 street',
+  '5 ave brooklyn',
+  'W 42 St Manhattan',
+  'Beach 116 Street',
+  'Avenue J',
+  '5th Ave & 42nd St',
+  '14 St and 8 Ave',
+  'New Jersey Avenue',
+  'White Plains Road, Bronx',
+  'Main St, Staten Island, NY 10307',
+  'Washington Heights',
+  'Long Island City',
+  'Boston Market',
+  "Jersey Mike's",
+  'Acme Holding Co',
+  '2 Bros Pizza',
+  'P.S. 11 Brooklyn',
+  '480 Parkside Avenue LLC',
+  'Smith, Elizabeth',
+  'Order 12345',
+  'constructor',
+])('%j is no address', (text) => {
+  expect(parseAddress(text)).toEqual({ kind: 'other' });
+});
+
+test('text over 200 characters is refused', () => {
+  expect(parseAddress('70 Clark St'.padEnd(200)).kind).toBe('address');
+  expect(parseAddress('70 Clark St'.padEnd(201)).kind).toBe('other');
+});
+
+test('no text makes the parser throw', () => {
+  fc.assert(fc.property(fc.fullUnicodeString({ maxLength: 120 }), (text) => 'kind' in parseAddress(text)));
+});
+
+test('units, separators and letter case do not change the address', () => {
+  const streets = fc.constantFrom(
+    ['E 9th St', 'EAST 9 STREET'],
+    ['Ave S', 'AVENUE S'],
+    ['St. Johns Pl.', 'SAINT JOHNS PLACE'],
+    ['Delaware Ave', 'DELAWARE AVENUE'],
+    ['Prospect Park W', 'PROSPECT PARK WEST'],
+  );
+  fc.assert(
+    fc.property(
+      fc.integer({ min: 1, max: 9999 }),
+      streets,
+      fc.constantFrom('', 'Apt 4B', '#12', '3rd Fl', 'Unit PH-A'),
+      fc.constantFrom(...BOROUGHS),
+      fc.constantFrom(' ', ', ', '\n', '\u00a0'),
+      fc.boolean(),
+      (number, [typedStreet, street], unit, borough, separator, isLowerCase) => {
+        const text = [`${number} ${typedStreet}`, unit, borough, 'NY'].filter(Boolean).join(separator);
+        const expected = { kind: 'address', houseNumber: String(number), street, borough };
+
+        expect(parseAddress(isLowerCase ? text.toLowerCase() : text)).toEqual(expected);
+      },
+    ),
+    { numRuns: 500 },
+  );
+});
+
+test.each([
+  ['Open house Sunday 2:30 at 70 Clark St in Brooklyn Heights, $3,400', '70|CLARK STREET|Brooklyn'],
+  ['2 bed 1 bath at 70 Clark St is nicer than anything in Hoboken', '70|CLARK STREET'],
+  ['meet me at 70 Clark St ok', '70|CLARK STREET'],
+  ['3 beds on Kent Ave', null],
+  ['got 2 Broadway tickets', null],
+  ['$2,500 Bedford Ave studio', null],
+  ['only 2 blocks from Ocean Parkway', null],
+  ['480 Parkside', null],
+])('the address in the message %j is %s', (text, expected) => {
+  expect(summarize(findAddress(text))).toBe(expected);
+});
