@@ -44,14 +44,12 @@ export function fetchZoneAt(portal: PortalClient, level: ZoneLevel, point: Coord
     order: ['dbn'],
     limit: MAX_OVERLAPPING_ZONE_COUNT,
   };
-  return portal
-    .fetchRows(DATASETS[level], query, zoneColumns)
-    .then(
-      (rows) => ({
-        status: 'found',
-        dbns: [...new Set(rows.flatMap((row) => row.dbn))],
-        remarks: listRemarks(rows),
-      }),
-      recoverFromWithdrawal,
-    );
+  return portal.fetchRows(DATASETS[level], query, zoneColumns).then(
+    (rows) => ({
+      status: 'found',
+      dbns: [...new Set(rows.flatMap((row) => row.dbn))],
+      remarks: listRemarks(rows),
+    }),
+    recoverFromWithdrawal,
+  );
 }
