@@ -1,7 +1,7 @@
 const BAND_COLOR = '#141416';
 const STAR_COLOR = '#F6BC26';
 const WHITE = '#FFFFFF';
-const SECONDARY_TEXT_COLOR = '#A6A9B1';
+const SECONDARY_TEXT_COLOR = '#C4C6CC';
 
 export interface Artwork {
   fileName: string;

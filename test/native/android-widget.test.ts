@@ -2,7 +2,15 @@ import { setImmediate } from 'node:timers/promises';
 import { AppRegistry, NativeModules } from 'react-native';
 
 import { registerWidget, updateWidget } from '../../src/adapters/widget/index.android';
-import { EXPECTED_EMPTY_TEXTS, EXPECTED_LINKS, EXPECTED_TEXTS, WIDGET_ROWS } from './widget-rows';
+import { darkTheme, lightTheme } from '../../src/ui/theme';
+import {
+  EXPECTED_EMPTY_TEXTS,
+  EXPECTED_LINKS,
+  EXPECTED_TEXTS,
+  listBandColors,
+  listColors,
+  WIDGET_ROWS,
+} from './widget-fixtures';
 
 // The library's JavaScript runs as it is, above a fake of its native module.
 jest.mock('react-native', () => ({
@@ -92,4 +100,10 @@ test('removing the widget reads no rows', async () => {
   await runWidgetTask('WIDGET_DELETED', loadRows);
 
   expect(loadRows).not.toHaveBeenCalled();
+});
+
+test.each([lightTheme, darkTheme])("the $scheme widget uses the theme's band colors", async (theme) => {
+  const tree = (await renderRows(WIDGET_ROWS))[theme.scheme];
+
+  expect(listColors(tree)).toEqual(listBandColors(theme));
 });

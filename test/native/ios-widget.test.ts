@@ -5,8 +5,16 @@ import { setImmediate } from 'node:timers/promises';
 import vm from 'node:vm';
 
 import { registerWidget, updateWidget } from '../../src/adapters/widget/index.ios';
+import { darkTheme, lightTheme } from '../../src/ui/theme';
 import { REPOSITORY_ROOT, runPackageScript } from './native-project';
-import { EXPECTED_EMPTY_TEXTS, EXPECTED_LINKS, EXPECTED_TEXTS, WIDGET_ROWS } from './widget-rows';
+import {
+  EXPECTED_EMPTY_TEXTS,
+  EXPECTED_LINKS,
+  EXPECTED_TEXTS,
+  listBandColors,
+  listColors,
+  WIDGET_ROWS,
+} from './widget-fixtures';
 
 // These libraries load native modules on import. The layout runs in the widget extension's real runtime below.
 jest.mock('expo-widgets', () => ({ createWidget: jest.fn(() => ({ updateSnapshot: jest.fn() })) }));
@@ -107,4 +115,10 @@ test('unreadable rows leave the last snapshot in place', async () => {
   await setImmediate();
 
   expect(updateSnapshot).not.toHaveBeenCalled();
+});
+
+test.each([lightTheme, darkTheme])("the $scheme widget uses the theme's band colors", async (theme) => {
+  const tree = await renderRows(WIDGET_ROWS, { colorScheme: theme.scheme });
+
+  expect(listColors(tree)).toEqual(listBandColors(theme));
 });

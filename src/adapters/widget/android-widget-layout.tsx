@@ -10,10 +10,11 @@ import {
 
 import { MAX_LINE_COUNT, type WidgetLine } from './widget-lines';
 
+// The theme's band tokens, as the literal types that the library requires. test/native checks that they match.
 const LIGHT_BAND_COLOR = '#141416';
 const DARK_BAND_COLOR = '#000000';
 const TEXT_COLOR = '#FFFFFF';
-const SECONDARY_TEXT_COLOR = '#A6A9B1';
+const SECONDARY_TEXT_COLOR = '#C4C6CC';
 const BADGE_COLOR = '#F6BC26';
 const MARGIN = 16;
 const EMPTY_TEXT = 'Star an address or ZIP to follow it.';

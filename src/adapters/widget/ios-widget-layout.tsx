@@ -27,8 +27,9 @@ export function IosWidgetLayout(props: { lines?: WidgetLine[] }, environment: Wi
   const lines = props.lines ?? [];
   const bandColor = environment.colorScheme === 'dark' ? '#000000' : '#141416';
   const textColor = '#FFFFFF';
-  const secondaryTextColor = '#A6A9B1';
+  const secondaryTextColor = '#C4C6CC';
   const badgeColor = '#F6BC26';
+  const badgeTextColor = '#141416';
   // A tinted home screen paints every opaque pixel in one color, which would hide text on a fill.
   const isFullColor = (environment.widgetRenderingMode ?? 'fullColor') === 'fullColor';
 
@@ -43,7 +44,7 @@ export function IosWidgetLayout(props: { lines?: WidgetLine[] }, environment: Wi
       <Text
         modifiers={[
           font({ textStyle: 'footnote', weight: 'bold' }),
-          foregroundStyle(isFullColor ? bandColor : textColor),
+          foregroundStyle(isFullColor ? badgeTextColor : textColor),
         ]}
       >
         {line.statusText}

@@ -19,3 +19,11 @@ export const EXPECTED_LINKS = [
   ['cityaddress://whats-new/3000010001', '120 Alder Street, 1 new'],
   ['cityaddress://building/4000020002', '34-12 Juniper Court, Nothing new'],
 ];
+
+export function listColors(tree) {
+  return new Set(JSON.stringify(tree).match(/#[0-9A-F]{6}/gi));
+}
+
+export function listBandColors({ colors }) {
+  return new Set([colors.band, colors.onBand, colors.onBandSecondary, colors.star, colors.onStar]);
+}
