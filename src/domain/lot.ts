@@ -1,9 +1,10 @@
-import type { Bbl } from './bbl';
+import { splitBbl, type Bbl } from './bbl';
 import { getYear, type CalendarDate } from './calendar';
 import type { Coordinates } from './coordinates';
 import { formatCount } from './format';
 import type { ComparisonGroup } from './report/ranking';
 import { getSizeClass } from './size-class';
+import { formatStreetAddress } from './text-case';
 
 /** A tax lot, as PLUTO records it. */
 export interface Lot {
@@ -66,4 +67,11 @@ export function listCoverageNotes(lot: Lot | null, today: CalendarDate): string[
 
 export function getComparisonGroup(lot: Lot | null): ComparisonGroup {
   return lot?.unitCount ? getSizeClass(lot.unitCount) : 'all';
+}
+
+/** Returns the street address in title case, or "Block 5001, Lot 10" for a lot without one. */
+export function formatLotLabel(bbl: Bbl, address: string | null): string {
+  if (address !== null) return formatStreetAddress(address);
+  const { block, lot } = splitBbl(bbl);
+  return `Block ${block}, Lot ${lot}`;
 }

@@ -56,6 +56,22 @@ export async function fetchLot(portal: PortalClient, bbl: Bbl): Promise<Lot | nu
   return lot ?? null;
 }
 
+export type LotSummary = Pick<Lot, 'bbl' | 'address' | 'unitCount'>;
+
+const lotSummaryColumns = lotColumns.pick({ bbl: true, address: true, unitsres: true, resarea: true });
+
+const lotSummaryRowSchema = lotSummaryColumns.transform((row): LotSummary => ({
+  bbl: row.bbl,
+  address: row.address,
+  unitCount: validateUnitCount(row.unitsres, row.resarea),
+}));
+
+/** A lot that PLUTO does not list is absent from the result. */
+export function fetchLotSummaries(portal: PortalClient, bbls: readonly Bbl[]): Promise<LotSummary[]> {
+  const query = { select: Object.keys(lotSummaryColumns.shape), where: soql`bbl IN ${bbls.map(Number)}` };
+  return portal.fetchRows(DATASET, { ...query, limit: bbls.length }, lotSummaryRowSchema);
+}
+
 function matchComparisonGroup(group: ComparisonGroup): SoqlExpression {
   if (group === 'all') return soql`unitsres >= 1`;
   const { minUnitCount, maxUnitCount } = SIZE_CLASS_RANGES[group];

@@ -16,6 +16,7 @@ import { formatName, formatStreetAddress } from '../../domain/text-case';
 import type { Dataset, PortalClient } from '../portal-client';
 import { matchBoundingBox, soql } from '../soql';
 import { dateColumn, optionalNumberColumn, optionalTextColumn } from './column-schemas';
+import { matchNameWords, type NameQuery } from './name-conditions';
 import { pointColumns, POSITION_ALIASES, readPoint } from './point-columns';
 
 // One row per violation. `camis` identifies the restaurant, and only open restaurants are listed.
@@ -62,23 +63,42 @@ function createRestaurant(
   };
 }
 
-/** Fetches every restaurant in `box` with its current grade. */
-export async function fetchRestaurantsInBox(portal: PortalClient, box: BoundingBox): Promise<Restaurant[]> {
-  const group = [...Object.keys(restaurantColumns.shape), 'grade'];
-  const rows = await portal.fetchAllRows(
-    DATASET,
-    {
-      select: [...group, 'max(inspection_date) AS latest'],
-      where: matchBoundingBox(box),
-      group,
-      order: group,
-    },
-    restaurantColumns.extend({ grade: gradeColumn, latest: inspectionDateColumn }),
-  );
+const GRADE_GROUP = [...Object.keys(restaurantColumns.shape), 'grade'];
+const GRADE_SELECT = [...GRADE_GROUP, 'max(inspection_date) AS latest'];
+const gradeRowSchema = restaurantColumns.extend({ grade: gradeColumn, latest: inspectionDateColumn });
+
+function mergeGradeRows(rows: readonly z.infer<typeof gradeRowSchema>[]): Restaurant[] {
   return groups(rows, (row) => row.camis).flatMap(([, restaurantRows]) => {
     const inspections = restaurantRows.map(({ latest, grade }) => ({ date: latest, grade }));
     return restaurantRows.slice(0, 1).map((row) => createRestaurant(row, inspections));
   });
+}
+
+/** Fetches every restaurant in `box` with its current grade. */
+export async function fetchRestaurantsInBox(portal: PortalClient, box: BoundingBox): Promise<Restaurant[]> {
+  const query = {
+    select: GRADE_SELECT,
+    where: matchBoundingBox(box),
+    group: GRADE_GROUP,
+    order: GRADE_GROUP,
+  };
+  return mergeGradeRows(await portal.fetchAllRows(DATASET, query, gradeRowSchema));
+}
+
+const SEARCH_ROW_COUNT = 150;
+
+/** Fetches restaurants whose names contain the words. The shortest names, which are the closest, come first. */
+export async function fetchRestaurantsByName(portal: PortalClient, name: NameQuery): Promise<Restaurant[]> {
+  const query = {
+    select: [...GRADE_SELECT, 'length(dba) AS name_length'],
+    where: matchNameWords([soql`dba`], name),
+    group: GRADE_GROUP,
+    order: ['name_length', 'camis'],
+    limit: SEARCH_ROW_COUNT,
+  };
+  const rows = await portal.fetchRows(DATASET, query, gradeRowSchema);
+  // The limit can cut off the last restaurant's newest grade.
+  return mergeGradeRows(rows).slice(0, rows.length === SEARCH_ROW_COUNT ? -1 : undefined);
 }
 
 function matchNewestGrade(grade: PostedGrade) {

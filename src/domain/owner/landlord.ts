@@ -4,7 +4,7 @@ import { deduplicateBy } from '../collections';
 import { formatList } from '../format';
 import { formatName } from '../text-case';
 import { cleanOwnerName, isPlaceholderName, toNameKey } from './owner-name';
-import type { Contact } from './registration';
+import type { ContactIdentity } from './registration';
 
 /** Two people with one name are the same person only at the same business ZIP code. */
 export interface Person {
@@ -49,8 +49,6 @@ function createLandlord(corporationNames: readonly string[], people: readonly Pe
   };
 }
 
-type ContactIdentity = Omit<Contact, 'registrationId'>;
-
 function getLinkingCorporation(contact: ContactIdentity): string | null {
   return contact.role === 'owner' ? contact.corporationName : null;
 }
@@ -74,7 +72,7 @@ export function identifyLandlord(contacts: readonly ContactIdentity[]): Landlord
 }
 
 /** Creates a function that returns why a contact links its registration to `landlord`, or null. */
-export function createLinkMatcher(landlord: Landlord): (contact: Contact) => LinkReason | null {
+export function createLinkMatcher(landlord: Landlord): (contact: ContactIdentity) => LinkReason | null {
   const corporationKeys = new Set(landlord.corporationNames.map(toNameKey));
   const personKeys = new Set(landlord.people.map(getPersonKey));
   return (contact) => {

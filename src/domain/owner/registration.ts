@@ -20,8 +20,7 @@ export interface Registration {
 
 export type ContactRole = 'owner' | 'headOfficer' | 'agent';
 
-export interface Contact {
-  registrationId: number;
+export interface ContactIdentity {
   role: ContactRole;
   corporationName: string | null;
   firstName: string | null;
@@ -29,6 +28,10 @@ export interface Contact {
   businessZip: string | null;
   /** The officers of such a building are often employees of its management company. */
   isCondoOrCoop: boolean;
+}
+
+export interface Contact extends ContactIdentity {
+  registrationId: number;
 }
 
 /** Keeps each building's registration with the latest end date. Expired rows stay in the city's table. */

@@ -5,6 +5,7 @@ import { bblSchema, binSchema, getBorough } from '../bbl';
 import { joinDetails } from '../format';
 import { getPlacePath } from '../links';
 import { getPlaceLabel, type Place } from '../place';
+import type { RestaurantGrade } from '../restaurant';
 
 const buildingPlaceSchema = z.object({
   kind: z.literal('building'),
@@ -31,6 +32,9 @@ export const searchResultSchema = z.union([
 
 /** Anything that the search box can open. */
 export type SearchResult = Place | z.infer<typeof listedResultSchema>;
+
+/** A restaurant's grade can change, so it shows in fresh results and not in the recent searches. */
+export type SearchHit = SearchResult & { grade?: RestaurantGrade };
 
 export function isPlace(result: SearchResult): result is Place {
   return result.kind === 'building' || result.kind === 'zip';

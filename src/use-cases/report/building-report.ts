@@ -1,23 +1,15 @@
 import { findZipArea } from '../../domain/areas';
-import { getBorough, splitBbl } from '../../domain/bbl';
+import { getBorough } from '../../domain/bbl';
 import { formatQuantity } from '../../domain/format';
 import { getZipPath } from '../../domain/links';
-import { listCoverageNotes, type Lot } from '../../domain/lot';
+import { formatLotLabel, listCoverageNotes, type Lot } from '../../domain/lot';
 import { formatSizeClass, getSizeClass } from '../../domain/size-class';
-import { formatStreetAddress } from '../../domain/text-case';
 import type { ReadResource } from '../resources/resource';
 import { assembleReport, type AssembledReport, type ReportHeader } from './assemble-report';
 import { getPostalZip, readLot, type BuildingContext } from './building-context';
 import { BUILDING_SECTIONS } from './building-sections';
 
 export type ReportResult = ({ status: 'found' } & AssembledReport) | { status: 'notFound' };
-
-function createLabel({ bbl, searchedPlace }: BuildingContext, lot: Lot | null): string {
-  if (searchedPlace !== null) return searchedPlace.label;
-  if (lot?.address) return formatStreetAddress(lot.address);
-  const parts = splitBbl(bbl);
-  return `Block ${parts.block}, Lot ${parts.lot}`;
-}
 
 function describeUnits({ unitCount, hasResidentialUse }: Lot): string {
   if (unitCount === null) return hasResidentialUse ? 'Number of homes unknown' : 'No homes listed';
@@ -29,7 +21,7 @@ export function buildBuildingHeader(context: BuildingContext, read: ReadResource
   const { bbl, bin, searchedPlace, today } = context;
   const lotState = readLot(context, read);
   const lot = lotState.status === 'ready' ? lotState.data : null;
-  const label = createLabel(context, lot);
+  const label = searchedPlace?.label ?? formatLotLabel(bbl, lot?.address ?? null);
   const zip = searchedPlace?.zip ?? getPostalZip(context, lot);
   const zipArea = zip === null ? null : findZipArea(zip);
   const coordinates = searchedPlace?.coordinates ?? lot?.coordinates ?? null;

@@ -1,5 +1,6 @@
 import type { SectionDefinition } from './assemble-report';
 import type { BuildingContext } from './building-context';
+import { OWNER_SECTION } from './owner/owner-section';
 import { CRIME_SECTION } from './crime/crime-section';
 import { FLOOD_SECTION } from './flood/flood-section';
 import { NEARBY_SECTION } from './nearby/nearby-section';
@@ -7,6 +8,7 @@ import { SCHOOLS_SECTION } from './schools/schools-section';
 
 /** In display order. */
 export const BUILDING_SECTIONS: SectionDefinition<BuildingContext>[] = [
+  OWNER_SECTION,
   CRIME_SECTION,
   FLOOD_SECTION,
   SCHOOLS_SECTION,

@@ -1,0 +1,148 @@
+import { formatDate, type CalendarDate } from '../../../domain/calendar';
+import { formatCount, formatQuantity, formatRate } from '../../../domain/format';
+import { listCoverageGaps, type CoverageGap, type Lot } from '../../../domain/lot';
+import { hasLapsed, type Ownership } from '../../../domain/owner/ownership';
+import { CITY_VIOLATIONS_PER_UNIT, type LinkedLot, type Portfolio } from '../../../domain/owner/portfolio';
+import type { Question, ReportRow } from '../../../domain/report/report-model';
+import { formatName } from '../../../domain/text-case';
+import { createPortfolioResource } from '../../landlord/portfolio-resource';
+import { getAsOf, type ReadResource } from '../../resources/resource';
+import type { SectionContent, SectionDefinition } from '../assemble-report';
+import { readLot, type BuildingContext } from '../building-context';
+import { createFactRow, createOwnershipRows, createPortfolioRows } from './owner-rows';
+import { createOwnershipResource } from './ownership-resource';
+
+const MIN_QUESTION_RATIO = 2;
+const MIN_QUESTION_VIOLATION_COUNT = 20;
+
+const EXEMPTION_TEXT: Partial<Record<CoverageGap, string>> = {
+  publicHousing: 'Public housing doesn’t register with the city’s housing department',
+  smallHouse: 'A one- or two-family home need not register if the owner or their family lives in it',
+  nonResidential: 'A building with no homes need not register',
+};
+
+interface Findings {
+  rows: ReportRow[];
+  questions: Question[];
+}
+
+function createRegistrationQuestion(finding: string): Question {
+  const text = 'Who is the legal owner, and is the building’s registration with the city up to date?';
+  return { key: 'ownerRegistration', text, finding, priority: 55 };
+}
+
+function createTaxOwnerRows(lot: Lot | null): ReportRow[] {
+  if (!lot?.ownerName) return [];
+  const fields = { icon: 'owner', detail: 'Owner in the city’s tax records' } as const;
+  return [createFactRow('taxOwnerName', formatName(lot.ownerName), fields)];
+}
+
+function describeUnregisteredLot(lot: Lot | null, today: CalendarDate): Findings {
+  const [exemptionText] = listCoverageGaps(lot, today).flatMap((gap) => EXEMPTION_TEXT[gap] ?? []);
+  const isRequired = exemptionText === undefined && Boolean(lot?.unitCount);
+  const statusRow =
+    exemptionText === undefined
+      ? createFactRow('ownerUnregistered', 'No registration found', {
+          icon: 'info',
+          detail: 'Buildings with three or more homes must register with the city every year',
+        })
+      : createFactRow('ownerExempt', 'Registration not required', { icon: 'info', detail: exemptionText });
+  return {
+    rows: [...createTaxOwnerRows(lot), statusRow],
+    questions: isRequired
+      ? [createRegistrationQuestion('The city lists no registration for this building.')]
+      : [],
+  };
+}
+
+function listRegistrationQuestions(ownership: Ownership, today: CalendarDate): Question[] {
+  if (ownership.ownerNames.length === 0)
+    return [createRegistrationQuestion('The registration names no owner.')];
+  if (ownership.endsOn === null || !hasLapsed(ownership, today)) return [];
+  return [
+    createRegistrationQuestion(`The latest registration on file ended on ${formatDate(ownership.endsOn)}.`),
+  ];
+}
+
+function listPortfolioQuestions({ totals }: Portfolio, otherLots: LinkedLot[]): Question[] {
+  const ratio = (totals.violationsPerUnit ?? 0) / CITY_VIOLATIONS_PER_UNIT;
+  const hasViolationsElsewhere = otherLots.some((lot) => lot.openViolationCount > 0);
+  if (!hasViolationsElsewhere || ratio < MIN_QUESTION_RATIO) return [];
+  if (totals.openViolationCount < MIN_QUESTION_VIOLATION_COUNT) return [];
+  return [
+    {
+      key: 'ownerPortfolio',
+      text: 'Who handles repairs here, and how long do they usually take?',
+      finding: `The ${formatCount(totals.lotCount)} buildings linked to this owner have ${formatQuantity(totals.openViolationCount, 'open violation')}, ${formatRate(ratio)}× the city’s rate per home.`,
+      priority: 50,
+    },
+  ];
+}
+
+function describeLinkedBuildings(
+  context: BuildingContext,
+  ownership: Ownership,
+  read: ReadResource,
+): Findings {
+  const { landlord } = ownership;
+  if (landlord === null) {
+    const text = 'This registration has no name and business address that can link other buildings.';
+    return { rows: [{ kind: 'note', key: 'linkedBuildings', text }], questions: [] };
+  }
+  const portfolio = read(createPortfolioResource(landlord));
+  if (portfolio.status !== 'ready') {
+    const { status } = portfolio;
+    return {
+      rows: [{ kind: 'unavailable', key: 'linkedBuildings', label: 'Other buildings', status }],
+      questions: [],
+    };
+  }
+  const ownBbls = new Set([context.bbl, ...ownership.bbls]);
+  const otherLots = portfolio.data.lots.filter((lot) => !ownBbls.has(lot.bbl));
+  return {
+    rows: createPortfolioRows(landlord, portfolio.data, otherLots),
+    questions: listPortfolioQuestions(portfolio.data, otherLots),
+  };
+}
+
+function describeOwnership(context: BuildingContext, ownership: Ownership, read: ReadResource): Findings {
+  const lot = ownership.ownerNames.length === 0 ? readLot(context, read) : null;
+  const linkedBuildings = describeLinkedBuildings(context, ownership, read);
+  return {
+    rows: [
+      ...createOwnershipRows(ownership, 'owner', false),
+      ...createTaxOwnerRows(lot?.status === 'ready' ? lot.data : null),
+      ...linkedBuildings.rows,
+    ],
+    questions: [...listRegistrationQuestions(ownership, context.today), ...linkedBuildings.questions],
+  };
+}
+
+function buildOwnerContent(context: BuildingContext, read: ReadResource): SectionContent {
+  const state = read(createOwnershipResource(context.bbl, context.bin));
+  if (state.status !== 'ready') return { status: state.status };
+  const asOf = getAsOf(state, 'registrations');
+  const { ownerships, isOfOtherBuildings } = state.data;
+  const [firstOwnership] = ownerships;
+
+  if (firstOwnership === undefined) {
+    const lot = readLot(context, read);
+    if (lot.status !== 'ready') return { status: lot.status };
+    return { status: 'empty', asOf, ...describeUnregisteredLot(lot.data, context.today) };
+  }
+  if (ownerships.length === 1 && !isOfOtherBuildings)
+    return { status: 'ok', asOf, ...describeOwnership(context, firstOwnership, read) };
+
+  const text = isOfOtherBuildings
+    ? 'This building has no registration of its own. These are on file for the rest of its tax lot.'
+    : 'The buildings on this tax lot are registered separately. Open an owner to see their other buildings.';
+  const ownerRows = ownerships.flatMap((ownership, index) =>
+    createOwnershipRows(ownership, `owner${index}`, true),
+  );
+  return { status: 'ok', asOf, rows: [{ kind: 'note', key: 'ownerScope', text }, ...ownerRows] };
+}
+
+export const OWNER_SECTION: SectionDefinition<BuildingContext> = {
+  name: 'owner',
+  buildContent: buildOwnerContent,
+};
