@@ -8,6 +8,7 @@ import { SIZE_CLASS_RANGES, validateUnitCount } from '../../domain/size-class';
 import type { Dataset, PortalClient } from '../portal-client';
 import { matchAll, soql, type SoqlExpression } from '../soql';
 import { bblColumn, numberColumn, optionalNumberColumn, optionalTextColumn } from './column-schemas';
+import { fetchCountsByZip, type ZipCount } from './record-counts';
 
 const DATASET: Dataset = { id: '64uk-42ks', source: 'pluto', portal: 'cityPortal' };
 
@@ -116,4 +117,9 @@ export async function fetchSampleLots(
     unitCount: row.unitsres,
     coordinates: toCityCoordinates(row.latitude, row.longitude),
   }));
+}
+
+/** Sums the homes of each postal ZIP code. */
+export function fetchUnitCountsByZip(portal: PortalClient): Promise<ZipCount[]> {
+  return fetchCountsByZip(portal, DATASET, 'zipcode', soql`unitsres >= 1`, soql`sum(unitsres)`);
 }

@@ -1,6 +1,7 @@
 import { findZipArea } from '../../domain/areas';
 import { getBorough } from '../../domain/bbl';
 import { formatQuantity } from '../../domain/format';
+import { listOfficialLinks } from '../../domain/housing/official-links';
 import { getZipPath } from '../../domain/links';
 import { formatLotLabel, listCoverageNotes, type Lot } from '../../domain/lot';
 import { formatSizeClass, getSizeClass } from '../../domain/size-class';
@@ -37,7 +38,7 @@ export function buildBuildingHeader(context: BuildingContext, read: ReadResource
     relatedLinks: zipArea
       ? [{ label: `See the report for ZIP ${zipArea.zip}`, href: getZipPath(zipArea.zip) }]
       : [],
-    officialLinks: [],
+    officialLinks: listOfficialLinks(bbl, bin),
   };
 }
 

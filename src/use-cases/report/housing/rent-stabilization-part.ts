@@ -1,0 +1,32 @@
+import { formatQuantity } from '../../../domain/format';
+import { mayBeRentStabilized, RENT_HISTORY_URL } from '../../../domain/housing/rent-stabilization';
+import type { LotProfile } from '../lot-ranks';
+import { EMPTY_PART, type ReportPart } from '../report-part';
+
+export function buildRentStabilizationPart(profile: LotProfile): ReportPart {
+  const lot = profile.status === 'ready' ? profile.lot : null;
+  if (lot === null || !mayBeRentStabilized(lot)) return EMPTY_PART;
+  const key = 'rentStabilization';
+  return {
+    rows: [
+      {
+        kind: 'fact',
+        key,
+        icon: null,
+        label: 'May be rent stabilized',
+        detail:
+          'Rentals built before 1974 with 6 or more homes often are. To find out, a tenant can request the apartment’s rent history from the state’s housing agency.',
+        valueText: null,
+        href: RENT_HISTORY_URL,
+      },
+    ],
+    questions: [
+      {
+        key,
+        text: 'Is this apartment rent stabilized, and what did the last tenant pay?',
+        finding: `Built in ${lot.yearBuilt} with ${formatQuantity(lot.unitCount ?? 0, 'home')}, so it may be rent stabilized`,
+        priority: 35,
+      },
+    ],
+  };
+}
