@@ -5,8 +5,13 @@ import { systemClock } from '../services/data-services';
 import type { Services } from '../services/services';
 import { openDeviceDatabase } from './device-database';
 import { deviceHaptics } from './device-haptics';
+import { replaceSearchIndex } from './device-module';
 import { createDeviceNetworkMonitor } from './device-network';
+import { createDeviceNotifier } from './device-notifier';
+import { replaceQuickActions } from './device-quick-actions';
+import { DeviceSystemEvents } from './device-system-events';
 import { DeviceAreaMap } from './map/device-area-map';
+import { updateWidget } from './widget';
 
 export type DeviceOptions = Pick<ClientOptions, 'endpoints' | 'appToken'>;
 
@@ -18,6 +23,11 @@ export async function createDeviceServices(options: DeviceOptions): Promise<Serv
     network,
     clock: systemClock,
     haptics: deviceHaptics,
+    notifier: createDeviceNotifier(),
+    updateWidget,
+    replaceSearchIndex,
+    replaceQuickActions,
+    SystemEvents: DeviceSystemEvents,
     AreaMap: DeviceAreaMap,
     openExternalUrl: (url) => Linking.openURL(url),
   };

@@ -1,15 +1,22 @@
 import type { ComponentType } from 'react';
 
 import type { AreaMapProps } from './area-map';
-import type { DataServices } from './data-services';
+import type { FollowServices } from './follow-services';
 
 export interface Haptics {
   playSelection(): void;
   playSuccess(): void;
 }
 
+export interface SystemEventsProps {
+  /** Opens a route that the system asks for, as after a tap on a notification. Its identity is stable. */
+  onOpenPath(path: string): void;
+}
+
 /** Everything outside the app's own code. An entry point creates it and passes it to `registerApp`. */
-export interface Services extends DataServices {
+export interface Services extends FollowServices {
+  /** Mounted once, beside the root navigator. */
+  SystemEvents: ComponentType<SystemEventsProps>;
   haptics: Haptics;
   AreaMap: ComponentType<AreaMapProps>;
   /** Opens an https URL in the browser. */

@@ -3,35 +3,17 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../ui/text';
 import { radii } from '../../ui/theme';
 import { useTheme } from '../../ui/use-theme';
-
-const YELLOW = '#F6BC26';
-const GRAY = '#7C858C';
-
-/** The MTA's line colors. The L and the shuttles are gray, as is a route that this table lacks. */
-const LINES = [
-  { routes: ['1', '2', '3'], color: '#D82233' },
-  { routes: ['4', '5', '6'], color: '#009952' },
-  { routes: ['7'], color: '#9A38A1' },
-  { routes: ['A', 'C', 'E'], color: '#0062CF' },
-  { routes: ['B', 'D', 'F', 'M'], color: '#EB6800' },
-  { routes: ['G'], color: '#799534' },
-  { routes: ['J', 'Z'], color: '#8E5C33' },
-  { routes: ['N', 'Q', 'R', 'W'], color: YELLOW },
-  { routes: ['SIR'], color: '#08179C' },
-];
+import { getSubwayRouteColors } from './subway-route-colors';
 
 export function SubwayRouteDisc({ route }: { route: string }) {
   const { scheme } = useTheme();
-  const backgroundColor = LINES.find((line) => line.routes.includes(route))?.color ?? GRAY;
+  const { background, foreground } = getSubwayRouteColors(route);
   return (
-    <View style={[styles.disc, { backgroundColor }, scheme === 'dark' && styles.outlined]}>
+    <View style={[styles.disc, { backgroundColor: background }, scheme === 'dark' && styles.outlined]}>
       <Text
         variant="heading"
         allowFontScaling={false}
-        style={[
-          route.length > 1 ? styles.abbreviation : styles.letter,
-          { color: backgroundColor === YELLOW ? '#000000' : '#FFFFFF' },
-        ]}
+        style={[route.length > 1 ? styles.abbreviation : styles.letter, { color: foreground }]}
       >
         {route}
       </Text>
