@@ -7,6 +7,7 @@ import { GroupLabel } from '../ui/headings';
 import { StateView } from '../ui/state-view';
 import { ResultRow } from './result-row';
 
+export const OUTSIDE_NYC_TEXT = 'Only New York City addresses are supported.';
 export const NEAR_MISS_TITLE = 'No exact match. Did you mean:';
 
 interface AddressCandidatesProps {
@@ -34,7 +35,7 @@ export function OutsideNycView() {
     <StateView
       kind="empty"
       icon={MapPinOff}
-      title="Only New York City addresses are supported."
+      title={OUTSIDE_NYC_TEXT}
       message="Try an address in Manhattan, the Bronx, Brooklyn, Queens or Staten Island."
     />
   );

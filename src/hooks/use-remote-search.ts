@@ -4,7 +4,8 @@ import { useEffect, useState } from 'react';
 import { MINUTE_MS } from '../domain/calendar';
 import type { UnavailableStatus } from '../domain/report/report-model';
 import { useServices } from '../services/services-context';
-import { searchAddresses, type AddressSearchResult } from '../use-cases/search/search-addresses';
+import type { AddressSearchResult } from '../use-cases/search/search-addresses';
+import { searchBuildings } from '../use-cases/search/search-buildings';
 import { useIsOnline } from './use-is-online';
 
 export const SEARCH_DEBOUNCE_MS = 300;
@@ -48,6 +49,6 @@ export function useRemoteSearch<Data>(
 }
 
 export function useAddressSearch(text: string | null): RemoteSearch<AddressSearchResult> {
-  const { geocoder } = useServices();
-  return useRemoteSearch('addresses', text, (query, signal) => searchAddresses(geocoder, query, signal));
+  const services = useServices();
+  return useRemoteSearch('addresses', text, (query, signal) => searchBuildings(services, query, signal));
 }

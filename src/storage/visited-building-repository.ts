@@ -1,10 +1,10 @@
-import { and, desc, eq } from 'drizzle-orm/sql';
+import { and, desc, eq, notInArray } from 'drizzle-orm/sql';
 
 import { bblSchema, parseBin, type Bbl, type Bin } from '../domain/bbl';
 import { toCityCoordinates } from '../domain/coordinates';
 import type { BuildingPlace } from '../domain/place';
 import type { Database } from './database';
-import { visitedBuildings } from './schema';
+import { savedPlaces, visitedBuildings } from './schema';
 
 function toBuildingPlace(row: typeof visitedBuildings.$inferSelect): BuildingPlace {
   return {
@@ -38,4 +38,10 @@ export async function findVisitedBuilding({ orm }: Database, bbl: Bbl, bin: Bin 
 export async function listVisitedBuildings({ orm }: Database): Promise<BuildingPlace[]> {
   const rows = await orm.select().from(visitedBuildings).orderBy(desc(visitedBuildings.visitedAt));
   return rows.map(toBuildingPlace);
+}
+
+/** Keeps the addresses of starred lots, which their reports show. */
+export async function deleteUnstarredBuildings({ orm }: Database): Promise<void> {
+  const starredIds = orm.select({ placeId: savedPlaces.placeId }).from(savedPlaces);
+  await orm.delete(visitedBuildings).where(notInArray(visitedBuildings.bbl, starredIds));
 }

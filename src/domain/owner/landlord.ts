@@ -90,7 +90,7 @@ export function getLandlordId({ corporationNames, people }: Landlord): string {
   return [...corporationNames.map(toNameKey), ...people.map(getPersonKey)].join(ENTRY_SEPARATOR);
 }
 
-export function formatPersonName({ firstName, lastName }: Person): string {
+function formatPersonName({ firstName, lastName }: Person): string {
   return formatName(`${firstName} ${lastName}`);
 }
 
@@ -98,6 +98,19 @@ export function formatLandlordName({ corporationNames, people }: Landlord): stri
   return formatList(
     corporationNames.length > 0 ? corporationNames.map(formatName) : people.map(formatPersonName),
   );
+}
+
+/** States which registrations count as this landlord's. */
+export function describeLandlordLinks({ corporationNames, people }: Landlord): string {
+  const [person] = people;
+  if (corporationNames.length === 0) {
+    const zipText = formatList([...new Set(people.map(({ businessZip }) => businessZip))]);
+    return `Buildings registered under ${people.length === 1 ? 'this name' : 'these names'} at business ZIP ${zipText}`;
+  }
+  if (person === undefined) return 'Buildings registered under this name';
+  const officerText =
+    people.length === 1 ? `head officer, ${formatPersonName(person)}` : `${people.length} head officers`;
+  return `Buildings registered under this name or its ${officerText}`;
 }
 
 /** Returns the `company` and `person` parameters of the landlord's route. */

@@ -4,9 +4,8 @@ import { findZipArea, NEIGHBORHOODS, ZIP_AREAS } from '../areas';
 import { deduplicateBy } from '../collections';
 import { joinDetails } from '../format';
 import { getZipPath } from '../links';
-import type { ZipPlace } from '../place';
 import { createIndexEntry, searchIndex, toSearchWords } from './name-match';
-import type { SearchResult } from './search-result';
+import type { SearchHit, SearchResult } from './search-result';
 
 const NEIGHBORHOOD_INDEX = NEIGHBORHOODS.map((neighborhood) =>
   createIndexEntry(neighborhood, neighborhood.name, toSearchWords(neighborhood.borough)),
@@ -35,11 +34,13 @@ export function searchNeighborhoods(text: string): SearchResult[] {
 }
 
 /** Finds the area of a whole ZIP code, or the areas that begin with the typed digits. */
-export function searchZipAreas(text: string): ZipPlace[] {
+export function searchZipAreas(text: string): SearchHit[] {
   const parsedText = parseAddress(text);
-  const areas =
-    parsedText.kind === 'zip'
-      ? [findZipArea(parsedText.zip)]
-      : ZIP_AREAS.filter((area) => area.zip.startsWith(text));
-  return areas.flatMap((area) => (area ? [{ kind: 'zip', zip: area.zip }] : []));
+  if (parsedText.kind !== 'zip')
+    return ZIP_AREAS.flatMap(({ zip }) => (zip.startsWith(text) ? [{ kind: 'zip', zip }] : []));
+  const zip = findZipArea(parsedText.zip)?.zip;
+  if (zip === undefined) return [];
+  return [
+    zip === parsedText.zip ? { kind: 'zip', zip } : { kind: 'zip', zip, note: `Includes ${parsedText.zip}` },
+  ];
 }

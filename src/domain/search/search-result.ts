@@ -7,6 +7,8 @@ import { getPlacePath } from '../links';
 import { getPlaceLabel, type Place } from '../place';
 import type { RestaurantGrade } from '../restaurant';
 
+export const MAX_GROUP_RESULT_COUNT = 25;
+
 const buildingPlaceSchema = z.object({
   kind: z.literal('building'),
   bbl: bblSchema,
@@ -33,8 +35,8 @@ export const searchResultSchema = z.union([
 /** Anything that the search box can open. */
 export type SearchResult = Place | z.infer<typeof listedResultSchema>;
 
-/** A restaurant's grade can change, so it shows in fresh results and not in the recent searches. */
-export type SearchHit = SearchResult & { grade?: RestaurantGrade };
+/** A result with details that hold only for this search, which the recent searches leave out. */
+export type SearchHit = SearchResult & { grade?: RestaurantGrade; note?: string };
 
 export function isPlace(result: SearchResult): result is Place {
   return result.kind === 'building' || result.kind === 'zip';

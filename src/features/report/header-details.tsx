@@ -7,7 +7,7 @@ import { useServices } from '../../services/services-context';
 import { IconButton } from '../../ui/icon-button';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/theme';
-import { describeUpdateTime } from './freshness-text';
+import { describeUpdateTime } from '../../components/report/freshness-text';
 
 /** Keeps the height of a line whose text has not arrived. */
 const NO_BREAK_SPACE = '\u00A0';

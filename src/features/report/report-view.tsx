@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import { MetricSheet } from '../../components/report/metric-sheet';
 import { getStandoutTone } from '../../components/report/standout-tone';
 import {
@@ -11,12 +9,13 @@ import {
 } from '../../domain/report/report-model';
 import { useIsOnline } from '../../hooks/use-is-online';
 import type { ObservedModel } from '../../hooks/use-model';
+import { usePullToRefresh } from '../../hooks/use-pull-to-refresh';
 import { useToday } from '../../hooks/use-today';
 import { ScreenFrame } from '../../ui/screen-frame';
 import { Snackbar } from '../../ui/snackbar';
 import type { Tone } from '../../ui/theme';
 import type { AssembledReport } from '../../use-cases/report/assemble-report';
-import { FreshnessBanner } from './freshness-banner';
+import { FreshnessBanner } from '../../components/report/freshness-banner';
 import { HeaderDetails } from './header-details';
 import { QuestionsSection } from './questions-section';
 import { ReportActions } from './report-actions';
@@ -55,16 +54,11 @@ export function ReportView({ model, retry, refresh }: ObservedModel<AssembledRep
   const { sections, standouts, questions } = report;
   const today = useToday();
   const isOnline = useIsOnline();
-  const [isPulling, setIsPulling] = useState(false);
+  const pullToRefresh = usePullToRefresh(refresh);
   const { commands, explainedMetricKey, isSheetVisible, closeSheet, hasLinkFailed, dismissLinkFailure } =
     useReportCommands();
   const explainedMetric = sections.flatMap(listSectionMetrics).find(({ key }) => key === explainedMetricKey);
   const retryAll = () => void retry();
-
-  function handlePull() {
-    setIsPulling(true);
-    void refresh().finally(() => setIsPulling(false));
-  }
 
   const summaryBlock: Block = {
     key: 'standouts',
@@ -122,7 +116,7 @@ export function ReportView({ model, retry, refresh }: ObservedModel<AssembledRep
         subtitle={report.subtitle}
         headerContent={<HeaderDetails report={report} onRefresh={() => void refresh()} />}
         actions={<ReportActions report={report} />}
-        refresh={{ isRefreshing: isPulling, onRefresh: handlePull }}
+        refresh={pullToRefresh}
         renderContent={({ header, scrollProps }) => (
           <SectionedScrollView
             {...scrollProps}

@@ -2,7 +2,7 @@ import type { SearchResult } from '../../domain/search/search-result';
 import type { DataServices } from '../../services/data-services';
 import type { Database } from '../../storage/database';
 import { deleteRecentSearches, saveRecentSearch } from '../../storage/recent-search-repository';
-import { saveVisitedBuilding } from '../../storage/visited-building-repository';
+import { deleteUnstarredBuildings, saveVisitedBuilding } from '../../storage/visited-building-repository';
 
 /** Stores what the next screen and the recents list need. It never rejects: a full disk must not block a result. */
 export async function recordOpenedResult(
@@ -16,6 +16,8 @@ export async function recordOpenedResult(
   ]);
 }
 
+/** Also forgets the opened addresses, which an offline search would otherwise list. */
 export async function clearRecentSearches(database: Database): Promise<void> {
   await deleteRecentSearches(database);
+  await deleteUnstarredBuildings(database);
 }

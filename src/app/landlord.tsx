@@ -1,0 +1,1 @@
+export { LandlordScreen as default } from '../features/landlord/landlord-screen';

@@ -1,0 +1,23 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useMemo } from 'react';
+
+import { parseLandlord } from '../../domain/owner/landlord';
+import { ScrollScreen } from '../../ui/scroll-screen';
+import { StateView } from '../../ui/state-view';
+import { PortfolioScreen } from './portfolio-screen';
+
+export function LandlordScreen() {
+  const { company, person } = useLocalSearchParams();
+  const landlord = useMemo(() => parseLandlord({ company, person }), [company, person]);
+  if (landlord !== null) return <PortfolioScreen landlord={landlord} />;
+  return (
+    <ScrollScreen variant="band" title="Landlord">
+      <StateView
+        kind="empty"
+        title="This link names no landlord"
+        message="It may be incomplete. Search for the name instead."
+        action={{ label: 'Go to Search', onPress: () => router.dismissTo('/') }}
+      />
+    </ScrollScreen>
+  );
+}

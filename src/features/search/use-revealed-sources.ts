@@ -1,0 +1,27 @@
+import { useEffect, useState } from 'react';
+
+import { appendRevealedSources } from '../../domain/search/reveal-order';
+import type { SearchSource } from '../../domain/search/search-plan';
+import { SEARCH_DEBOUNCE_MS } from '../../hooks/use-remote-search';
+
+/** One usual round trip after the debounce. */
+const HOLD_DURATION_MS = SEARCH_DEBOUNCE_MS + 300;
+
+/** Returns the groups to show, in an order that only grows. Remount the caller when the search text changes. */
+export function useRevealedSources(plannedSources: SearchSource[], settledSources: SearchSource[]) {
+  const [previousSources, setPreviousSources] = useState<SearchSource[]>([]);
+  const [hasHoldExpired, setHasHoldExpired] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setHasHoldExpired(true), HOLD_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  const revealedSources = appendRevealedSources({
+    revealedSources: previousSources,
+    plannedSources,
+    settledSources,
+    hasHoldExpired,
+  });
+  if (revealedSources.length > previousSources.length) setPreviousSources(revealedSources);
+  return revealedSources;
+}

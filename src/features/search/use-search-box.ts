@@ -1,0 +1,82 @@
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useMemo, useRef, useState } from 'react';
+import { BackHandler, Platform, type TextInput } from 'react-native';
+
+import { createPath } from '../../domain/links';
+import { searchZipAreas } from '../../domain/search/search-areas';
+import { includeNameSources, planSearch } from '../../domain/search/search-plan';
+import { useIsOnline } from '../../hooks/use-is-online';
+import { useOpenResult } from '../../hooks/use-open-result';
+import { useSearchGroups } from './use-search-groups';
+
+/** Holds the search box's text and commands. */
+export function useSearchBox() {
+  const [text, setText] = useState('');
+  const [isSearching, setIsSearching] = useState(false);
+  const [areNamesIncluded, setAreNamesIncluded] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  /** Counts what ends a submission: an edit, a cancel or leaving the screen. */
+  const revisionRef = useRef(0);
+  const isOnline = useIsOnline();
+  const openResult = useOpenResult();
+
+  const textPlan = useMemo(() => planSearch(text), [text]);
+  const plan = textPlan.kind === 'sources' && areNamesIncluded ? includeNameSources(textPlan) : textPlan;
+  const searchGroups = useSearchGroups(plan.kind === 'sources' ? plan : null);
+
+  const changeText = useCallback((newText: string) => {
+    revisionRef.current += 1;
+    setText(newText);
+    setAreNamesIncluded(false);
+    setIsSearching(true);
+  }, []);
+
+  const cancel = useCallback(() => {
+    changeText('');
+    setIsSearching(false);
+    inputRef.current?.blur();
+  }, [changeText]);
+
+  useFocusEffect(useCallback(() => () => void (revisionRef.current += 1), []));
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!isSearching || Platform.OS !== 'android') return undefined;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        cancel();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [isSearching, cancel]),
+  );
+
+  const openLink = () => router.navigate(createPath('/share', { text: text.trim() }));
+
+  /** Opens a result only when the text identifies exactly one. */
+  async function submit() {
+    if (plan.kind === 'link') openLink();
+    if (plan.kind !== 'sources') return;
+    const [zipArea] = plan.sources.includes('zip') && plan.text.length >= 5 ? searchZipAreas(plan.text) : [];
+    if (zipArea) openResult(zipArea);
+    if (!plan.sources.includes('address') || !isOnline) return;
+
+    const revision = revisionRef.current;
+    const result = await searchGroups.addressSearch.searchNow();
+    const [place, otherPlace] = result?.status === 'exact' ? result.places : [];
+    if (place && !otherPlace && revision === revisionRef.current) openResult(place);
+  }
+
+  return {
+    text,
+    plan,
+    searchGroups,
+    isSearching,
+    inputRef,
+    changeText,
+    cancel,
+    submit,
+    openLink,
+    startSearching: () => setIsSearching(true),
+    includeNames: () => setAreNamesIncluded(true),
+  };
+}
