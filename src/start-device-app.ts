@@ -1,6 +1,10 @@
+import { registerBackgroundTask } from './adapters/background-task';
 import { createDeviceServices, type DeviceOptions } from './adapters/device-services';
+import { registerWidget } from './adapters/widget';
 import { registerApp } from './register-app';
 import type { Services } from './services/services';
+import { loadWidgetRows } from './use-cases/follow/publish-changes';
+import { BACKGROUND_CHECK, runUpdateCheck } from './use-cases/follow/update-check';
 
 /** Registers everything that the system can start, on the real adapters. Both phone entries call it. */
 export function startDeviceApp(options: DeviceOptions): void {
@@ -15,5 +19,9 @@ export function startDeviceApp(options: DeviceOptions): void {
     return servicesPromise;
   }
 
+  registerBackgroundTask(
+    async () => (await runUpdateCheck(await loadServices(), BACKGROUND_CHECK)) === 'complete',
+  );
+  registerWidget(async () => loadWidgetRows((await loadServices()).database));
   registerApp(loadServices);
 }

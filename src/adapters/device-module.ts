@@ -1,12 +1,7 @@
 import { requireOptionalNativeModule } from 'expo';
 import pLimit from 'p-limit';
 
-export interface SearchIndexEntry {
-  /** The deep link that a tap on the result opens. It also identifies the entry. */
-  url: string;
-  title: string;
-  subtitle: string;
-}
+import type { SearchIndexEntry } from '../services/follow-services';
 
 interface DeviceIntegrationModule {
   replaceSearchIndex(entries: readonly SearchIndexEntry[]): Promise<void>;

@@ -82,6 +82,13 @@ export function getRankedListPath(layer: MapLayer, geography: Geography): string
   return createPath('/ranked-list', { layer, geography });
 }
 
+export const SAVED_PATH = '/saved';
+
+/** `placeId` is the result of `getPlaceId`. */
+export function getWhatsNewPath(placeId: string): string {
+  return `/whats-new/${encodeURIComponent(placeId)}`;
+}
+
 export function toDeepLink(path: string): string {
   return `${APP_SCHEME}:/${path}`;
 }

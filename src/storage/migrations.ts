@@ -26,5 +26,41 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
       result_id TEXT NOT NULL UNIQUE,
       result TEXT NOT NULL
     )`,
+    `CREATE TABLE settings (
+      key TEXT PRIMARY KEY NOT NULL,
+      value TEXT NOT NULL
+    )`,
+    `CREATE TABLE saved_places (
+      id INTEGER PRIMARY KEY AUTOINCREMENT,
+      place_id TEXT NOT NULL UNIQUE,
+      place TEXT NOT NULL,
+      is_notification_enabled INTEGER NOT NULL,
+      last_seen_at INTEGER NOT NULL,
+      is_removed INTEGER NOT NULL
+    )`,
+    `CREATE TABLE checkpoints (
+      saved_place_id INTEGER NOT NULL REFERENCES saved_places (id) ON DELETE CASCADE,
+      source TEXT NOT NULL,
+      checked_at INTEGER NOT NULL,
+      window_start TEXT NOT NULL,
+      PRIMARY KEY (saved_place_id, source)
+    )`,
+    `CREATE TABLE known_records (
+      saved_place_id INTEGER NOT NULL REFERENCES saved_places (id) ON DELETE CASCADE,
+      source TEXT NOT NULL,
+      record_id TEXT NOT NULL,
+      date TEXT NOT NULL,
+      PRIMARY KEY (saved_place_id, source, record_id)
+    ) WITHOUT ROWID`,
+    `CREATE TABLE new_items (
+      id INTEGER PRIMARY KEY AUTOINCREMENT,
+      saved_place_id INTEGER NOT NULL REFERENCES saved_places (id) ON DELETE CASCADE,
+      source TEXT NOT NULL,
+      record_id TEXT NOT NULL,
+      date TEXT NOT NULL,
+      summary TEXT NOT NULL,
+      is_notification_pending INTEGER NOT NULL,
+      UNIQUE (saved_place_id, source, record_id)
+    )`,
   ],
 ];

@@ -2,11 +2,17 @@ import { z } from 'zod';
 
 import type { Bbl } from '../../domain/bbl';
 import type { CalendarDate } from '../../domain/calendar';
-import type { RequestTypeCount, ServiceRequest } from '../../domain/housing/service-requests';
+import type { FollowedRecord, RecordSelection } from '../../domain/follow/new-item';
+import {
+  formatRequestType,
+  type RequestTypeCount,
+  type ServiceRequest,
+} from '../../domain/housing/service-requests';
 import type { Geography } from '../../domain/maps/map-layers';
+import { formatSentenceCase, formatStreetAddress } from '../../domain/text-case';
 import type { Dataset, PortalClient } from '../portal-client';
 import { matchAll, soql, type SoqlExpression } from '../soql';
-import { dateColumn, numberColumn, optionalTextColumn } from './column-schemas';
+import { dateColumn, numberColumn, optionalBblColumn, optionalTextColumn } from './column-schemas';
 import { countMatches, fetchCountsByLot, type LotCount, type PageRange } from './record-counts';
 import type { DateRange } from '../../domain/reporting-period';
 import { matchDateRange } from './date-range-queries';
@@ -156,4 +162,35 @@ export async function fetchRequestCountsByArea(
     noise: row.noise_count,
     rodent: row.rodent_count,
   }));
+}
+
+const recentRequestColumns = requestColumns
+  .pick({ unique_key: true, created_date: true, complaint_type: true, descriptor: true })
+  .extend({ incident_address: optionalTextColumn, bbl: optionalBblColumn });
+
+const recentRequestRowSchema = recentRequestColumns.transform((row): FollowedRecord => ({
+  recordId: row.unique_key,
+  date: row.created_date,
+  bbls: row.bbl === null ? [] : [row.bbl],
+  summary: {
+    title: formatRequestType(row.complaint_type),
+    detail: row.descriptor === null || row.descriptor === 'N/A' ? null : formatSentenceCase(row.descriptor),
+    violationClass: null,
+    address: row.incident_address && formatStreetAddress(row.incident_address),
+    bbl: row.bbl,
+  },
+}));
+
+/** Fetches every request of the selection, for an update check. */
+export function fetchRecentServiceRequests(
+  portal: PortalClient,
+  { area, startDate }: RecordSelection,
+): Promise<FollowedRecord[]> {
+  const isInArea = area.kind === 'lots' ? soql`bbl in ${area.bbls}` : soql`incident_zip in ${area.zips}`;
+  const query = {
+    select: Object.keys(recentRequestColumns.shape),
+    where: matchAll(isInArea, soql`created_date >= ${startDate}`),
+    order: ['created_date', 'unique_key'],
+  };
+  return portal.fetchAllRows(DATASET, query, recentRequestRowSchema);
 }

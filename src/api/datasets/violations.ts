@@ -32,13 +32,13 @@ import {
 import type { DateRange } from '../../domain/reporting-period';
 import { matchDateRange } from './date-range-queries';
 
-const DATASET: Dataset = { id: 'wvxf-dwi5', source: 'violations', portal: 'cityPortal' };
+export const DATASET: Dataset = { id: 'wvxf-dwi5', source: 'violations', portal: 'cityPortal' };
 const INSPECTION_DATE = soql`inspectiondate`;
 
 const statusColumn = z.enum(['Open', 'Close']);
 
 /** Some rows have no `bbl`, and on a renumbered lot `bbl` differs from `block` and `lot`. */
-function matchLot(bbl: Bbl): SoqlExpression {
+export function matchLot(bbl: Bbl): SoqlExpression {
   const { boroughCode, block, lot } = splitBbl(bbl);
   return soql`bbl = ${bbl} OR (boroid = ${boroughCode} AND block = ${block} AND lot = ${lot})`;
 }
@@ -68,7 +68,12 @@ const groupRowSchema = z.object({
 });
 type GroupRow = z.infer<typeof groupRowSchema>;
 
-function listRowBbls({ bbl, boroid, block, lot }: Pick<GroupRow, 'bbl' | 'boroid' | 'block' | 'lot'>): Bbl[] {
+export function listRowBbls({
+  bbl,
+  boroid,
+  block,
+  lot,
+}: Pick<GroupRow, 'bbl' | 'boroid' | 'block' | 'lot'>): Bbl[] {
   const joinedBbl = boroid && block && lot ? joinBbl({ boroughCode: boroid, block, lot }) : null;
   return [bbl, joinedBbl].filter((value) => value !== null);
 }
@@ -159,8 +164,13 @@ function listApartmentSpellings(apartment: string): string[] {
   ];
 }
 
-const apartmentColumn = optionalTextColumn.transform((text) =>
+export const apartmentColumn = optionalTextColumn.transform((text) =>
   text === null || text === 'N/A' ? null : text.replace(/^(\d+)[- ]([A-Z]+)$/, '$1$2'),
+);
+
+/** The city's text has U+001A in place of an apostrophe. */
+export const descriptionColumn = optionalTextColumn.transform(
+  (text) => text?.replaceAll('\u001a', '’') ?? null,
 );
 
 const violationColumns = z.object({
@@ -170,7 +180,7 @@ const violationColumns = z.object({
   inspectiondate: optionalDateColumn,
   apartment: apartmentColumn,
   ordernumber: optionalTextColumn,
-  novdescription: optionalTextColumn,
+  novdescription: descriptionColumn,
   currentstatus: optionalTextColumn,
   buildingid: optionalTextColumn,
 });
@@ -182,8 +192,7 @@ const violationRowSchema = violationColumns.transform((row): Violation => ({
   inspectedOn: row.inspectiondate,
   apartment: row.apartment,
   orderNumber: row.ordernumber,
-  // The city's text has U+001A in place of an apostrophe.
-  description: row.novdescription?.replaceAll('\u001a', '’') ?? null,
+  description: row.novdescription,
   workflowStatus: row.currentstatus,
   buildingId: row.buildingid,
 }));
@@ -258,4 +267,25 @@ export async function fetchOpenViolationCountsByLot(portal: PortalClient, bbls: 
     }
   }
   return countsByBbl;
+}
+
+/** Fetches the lots with the most open class A, B and C violations in the postal ZIP codes `zips`, most first. */
+export async function fetchMostCitedLots(
+  portal: PortalClient,
+  zips: readonly string[],
+  limit: number,
+): Promise<Bbl[]> {
+  const group = ['boroid', 'block', 'lot'];
+  const rows = await portal.fetchRows(
+    DATASET,
+    {
+      select: [...group, 'count(*) AS record_count'],
+      where: soql`zip in ${zips} AND violationstatus = 'Open' AND class in ('A', 'B', 'C') AND block > 0 AND lot > 0`,
+      group,
+      order: ['record_count DESC', ...group],
+      limit,
+    },
+    z.object({ boroid: numberColumn, block: numberColumn, lot: numberColumn }),
+  );
+  return rows.flatMap(({ boroid, block, lot }) => joinBbl({ boroughCode: boroid, block, lot }) ?? []);
 }

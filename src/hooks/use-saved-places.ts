@@ -1,0 +1,65 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useId } from 'react';
+
+import { getPlaceId, type Place } from '../domain/place';
+import type { FollowServices } from '../services/follow-services';
+import { useServices } from '../services/services-context';
+import { listSavedPlaces, starPlace, unstarPlace } from '../use-cases/follow/saved-places';
+import { MANUAL_CHECK, runUpdateCheck } from '../use-cases/follow/update-check';
+import { requestPermissionOnce } from '../use-cases/settings/settings';
+
+/** The prefix of the query keys of saved places, new items, settings and the notification permission. */
+export const FOLLOW_QUERY_KEY = ['follow'];
+
+/** `data` is a list of `SavedPlace`, with the most recently starred place first. */
+export function useSavedPlaces() {
+  const { database } = useServices();
+  return useQuery({ queryKey: [...FOLLOW_QUERY_KEY, 'places'], queryFn: () => listSavedPlaces(database) });
+}
+
+/** A mutation that stays pending until the queries under `FOLLOW_QUERY_KEY` show its result. */
+export function useFollowMutation<Result, Input = void>(
+  applyChange: (services: FollowServices, input: Input) => Promise<Result>,
+) {
+  const services = useServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    // Mutations of one scope run in order, so the last of several quick taps decides the result.
+    scope: { id: useId() },
+    mutationFn: (input: Input) => applyChange(services, input),
+    onSettled: () => queryClient.invalidateQueries({ queryKey: FOLLOW_QUERY_KEY }),
+  });
+}
+
+/** `failure` describes the last toggle until `clearFailure` or the next toggle. */
+export function useStar(place: Place) {
+  const { haptics } = useServices();
+  const placeId = getPlaceId(place);
+  const savedPlaces = useSavedPlaces();
+  const isStored = savedPlaces.data?.some((savedPlace) => savedPlace.placeId === placeId) ?? false;
+  const permissionRequest = useFollowMutation(requestPermissionOnce);
+
+  const toggle = useFollowMutation(async (services, shouldStar: boolean) => {
+    if (!shouldStar) return unstarPlace(services, placeId);
+    const outcome = await starPlace(services, place);
+    if (outcome === 'saved') {
+      haptics.playSuccess();
+      permissionRequest.mutate();
+      // If this fails, as when offline, the place stays due and the next check is its first.
+      void runUpdateCheck(services, { ...MANUAL_CHECK, places: { placeId } });
+    }
+    return outcome;
+  });
+
+  const isStarred = toggle.isPending ? toggle.variables : isStored;
+  const saveFailure = toggle.isError ? 'saveFailed' : null;
+  return {
+    isStarred,
+    failure: toggle.data === 'limitReached' ? toggle.data : saveFailure,
+    clearFailure: toggle.reset,
+    toggleStar() {
+      if (isStarred) haptics.playSelection();
+      toggle.mutate(!isStarred);
+    },
+  } as const;
+}
