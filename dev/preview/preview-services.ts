@@ -6,6 +6,7 @@ import type { Services } from '../../src/services/services';
 import { createFakeDevice, type FakeDevice } from '../../test/fakes/fake-device';
 import { openMemoryDatabase } from '../../test/fakes/memory-database';
 import { PreviewAreaMap } from './preview-area-map';
+import { createPreviewExporter } from './preview-exporter';
 import { CLOCK_OFFSET_MS, readEndpoints } from './preview-settings';
 
 /** What the frame and the browser tests can do to the running app. */
@@ -37,6 +38,7 @@ export async function createPreviewServices(): Promise<Services> {
     database: await openMemoryDatabase(),
     clock: { getTime: () => Date.now() + clockOffsetMs },
     network,
+    exporter: createPreviewExporter(device.services.exporter),
     AreaMap: PreviewAreaMap,
     openExternalUrl: async (url) => void window.open(url, '_blank', 'noopener'),
   };

@@ -1,9 +1,12 @@
+import { fetch as expoFetch } from 'expo/fetch';
 import { Linking } from 'react-native';
 
 import { createClients, type ClientOptions } from '../api/create-clients';
+import { createPageClient } from '../api/page-client';
 import { systemClock } from '../services/data-services';
 import type { Services } from '../services/services';
 import { openDeviceDatabase } from './device-database';
+import { deviceExporter } from './device-exporter';
 import { deviceHaptics } from './device-haptics';
 import { replaceSearchIndex } from './device-module';
 import { createDeviceNetworkMonitor } from './device-network';
@@ -23,6 +26,9 @@ export async function createDeviceServices(options: DeviceOptions): Promise<Serv
     network,
     clock: systemClock,
     haptics: deviceHaptics,
+    exporter: deviceExporter,
+    // React Native's own fetch can neither stop at a redirect nor stream a body.
+    pageClient: createPageClient(expoFetch),
     notifier: createDeviceNotifier(),
     updateWidget,
     replaceSearchIndex,

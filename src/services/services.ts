@@ -1,6 +1,8 @@
 import type { ComponentType } from 'react';
 
+import type { PageClient } from '../api/page-client';
 import type { AreaMapProps } from './area-map';
+import type { Exporter } from './exporter';
 import type { FollowServices } from './follow-services';
 
 export interface Haptics {
@@ -18,6 +20,8 @@ export interface Services extends FollowServices {
   /** Mounted once, beside the root navigator. */
   SystemEvents: ComponentType<SystemEventsProps>;
   haptics: Haptics;
+  exporter: Exporter;
+  pageClient: PageClient;
   AreaMap: ComponentType<AreaMapProps>;
   /** Opens an https URL in the browser. */
   openExternalUrl(url: string): Promise<void>;
