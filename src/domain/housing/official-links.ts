@@ -16,16 +16,21 @@ export function getHpdViolationsUrl(buildingId: string): string {
   return `${HPD_ONLINE_URL}/${encodeURIComponent(buildingId)}/violations`;
 }
 
-export function getBuildingsProfileUrl(bbl: Bbl, bin: Bin | null): string {
-  const { boroughCode, block, lot } = splitBbl(bbl);
-  return `${BUILDINGS_PROFILE_URL}?${bin === null ? `boro=${boroughCode}&block=${block}&lot=${lot}` : `bin=${bin}`}`;
+export function getBuildingsProfileUrl(bin: Bin): string {
+  return `${BUILDINGS_PROFILE_URL}?bin=${bin}`;
 }
 
 export function listOfficialLinks(bbl: Bbl, bin: Bin | null): ReportLink[] {
   const { boroughCode, block, lot } = splitBbl(bbl);
   return [
     { label: 'Violations on HPD Online', href: getHpdLotUrl(bbl) },
-    { label: 'Permits at the Department of Buildings', href: getBuildingsProfileUrl(bbl, bin) },
+    {
+      label: 'Permits at the Department of Buildings',
+      href:
+        bin === null
+          ? `${BUILDINGS_PROFILE_URL}?boro=${boroughCode}&block=${block}&lot=${lot}`
+          : getBuildingsProfileUrl(bin),
+    },
     {
       label: 'Deeds and mortgages on ACRIS',
       href: `https://a836-acris.nyc.gov/bblsearch/bblsearch.asp?borough=${boroughCode}&block=${block}&lot=${lot}`,

@@ -2,14 +2,14 @@ import { min } from 'd3-array';
 
 import type { CalendarDate } from '../../domain/calendar';
 import type { Coordinates } from '../../domain/coordinates';
-import type { ReportRow, UnavailableStatus } from '../../domain/report/report-model';
+import type { Question, ReportRow, UnavailableStatus } from '../../domain/report/report-model';
 import type { ReadResource } from '../resources/resource';
 import type { SectionContent } from './assemble-report';
 import { readCoordinates, type BuildingContext } from './building-context';
 
 /** Rows that load and fail together. `asOf` is null for rows from a fixed map, whose age does not date the section. */
 export type SectionPart =
-  | { status: 'ready'; asOf: CalendarDate | null; rows: ReportRow[] }
+  | { status: 'ready'; asOf: CalendarDate | null; rows: ReportRow[]; questions?: Question[] }
   | { status: UnavailableStatus; key: string; label: string };
 
 const STATUS_PRECEDENCE: UnavailableStatus[] = ['loading', 'offline', 'error'];
@@ -29,6 +29,7 @@ export function combineParts(parts: readonly SectionPart[], today: CalendarDate)
   return {
     status: 'ok',
     asOf: min(readyParts, (part) => part.asOf) ?? today,
+    questions: readyParts.flatMap((part) => part.questions ?? []),
     rows: parts.flatMap((part): ReportRow[] =>
       part.status === 'ready' ? part.rows : [{ kind: 'unavailable', ...part }],
     ),

@@ -7,7 +7,7 @@ import type { ReadResource } from '../../resources/resource';
 import type { BuildingContext } from '../building-context';
 import { createCountMetric, describeCount, describeRatePerHome } from '../count-metric';
 import { readSampleRank, type LotProfile } from '../lot-ranks';
-import type { ReportPart } from '../report-part';
+import type { PartContent } from '../part-content';
 
 export const CASES_LABEL = 'Housing court cases';
 
@@ -16,7 +16,7 @@ export function buildCasePart(
   context: BuildingContext,
   profile: LotProfile,
   read: ReadResource,
-): ReportPart {
+): PartContent {
   const {
     caseCount,
     harassmentFindingCount: findingCount,

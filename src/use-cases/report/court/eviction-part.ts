@@ -5,7 +5,7 @@ import type { ReadResource } from '../../resources/resource';
 import type { BuildingContext } from '../building-context';
 import { createCountMetric, describeCount, describeRatePerHome } from '../count-metric';
 import { readSampleRank, type LotProfile } from '../lot-ranks';
-import type { ReportPart } from '../report-part';
+import type { PartContent } from '../part-content';
 import type { EvictionHistory } from './court-resources';
 
 export const EVICTIONS_LABEL = 'Evictions';
@@ -17,7 +17,7 @@ export function buildEvictionPart(
   context: BuildingContext,
   profile: LotProfile,
   read: ReadResource,
-): ReportPart {
+): PartContent {
   const count = recentDates.length;
   const headline = `${describeCount(count, 'eviction')} in 5 years`;
   const metric = createCountMetric(profile, {

@@ -8,7 +8,7 @@ import type { ReadResource } from '../../resources/resource';
 import type { BuildingContext } from '../building-context';
 import { createCountMetric, describeCount, describeRatePerHome } from '../count-metric';
 import { readSampleRank, type LotProfile } from '../lot-ranks';
-import { EMPTY_PART, type ReportPart } from '../report-part';
+import { NO_CONTENT, type PartContent } from '../part-content';
 import { BEDBUG_FILING_YEAR_COUNT } from './housing-resources';
 
 export const BEDBUG_FILING_LABEL = 'Owner’s bedbug report';
@@ -30,7 +30,7 @@ export function buildBedbugFindingPart(
   context: BuildingContext,
   profile: LotProfile,
   read: ReadResource,
-): ReportPart {
+): PartContent {
   const headline = `${describeCount(count, 'bedbug finding')} by city inspectors in 5 years`;
   const metric = createCountMetric(profile, {
     key: 'bedbugFindings',
@@ -86,10 +86,10 @@ interface FilingOptions {
 export function buildBedbugFilingPart(
   filing: BedbugFilingSummary | null,
   { profile, today, hasFindings }: FilingOptions,
-): ReportPart {
+): PartContent {
   if (filing === null) {
     // Small houses, new buildings, public housing and lots without homes have nothing to file.
-    if (profile.status !== 'ready' || profile.hasCoverageGap) return EMPTY_PART;
+    if (profile.status !== 'ready' || profile.hasCoverageGap) return NO_CONTENT;
     const detail = `Required every year; none on file for the past ${BEDBUG_FILING_YEAR_COUNT} years`;
     return {
       rows: [createFilingRow('Not filed', detail)],

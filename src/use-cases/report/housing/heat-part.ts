@@ -5,7 +5,7 @@ import type { Question, RowVisual } from '../../../domain/report/report-model';
 import type { ReadResource } from '../../resources/resource';
 import { createCountMetric } from '../count-metric';
 import { readSampleRank, type LotProfile } from '../lot-ranks';
-import type { ReportPart } from '../report-part';
+import type { PartContent } from '../part-content';
 
 export const HEAT_LABEL = 'No heat or hot water';
 
@@ -46,7 +46,7 @@ export function buildHeatPart(
   winters: readonly Winter[],
   profile: LotProfile,
   read: ReadResource,
-): ReportPart {
+): PartContent {
   const [lastWinter, previousWinter] = winters.filter((winter) => winter.isComplete).reverse();
   const dayCount = lastWinter?.dayCount ?? 0;
   const daysText = formatQuantity(dayCount, 'day');

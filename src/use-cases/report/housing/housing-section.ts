@@ -2,7 +2,8 @@ import { getAsOf, type ReadResource } from '../../resources/resource';
 import type { SectionContent, SectionDefinition } from '../assemble-report';
 import type { BuildingContext } from '../building-context';
 import { readLotProfile } from '../lot-ranks';
-import { buildPart, mergeParts } from '../report-part';
+import { buildPart, createReadyPart } from '../part-content';
+import { combineParts } from '../section-parts';
 import { BEDBUG_FILING_LABEL, buildBedbugFilingPart, buildBedbugFindingPart } from './bedbug-parts';
 import { buildHeatPart, HEAT_LABEL } from './heat-part';
 import {
@@ -38,16 +39,16 @@ function buildContent(context: BuildingContext, read: ReadResource): SectionCont
 
   const { bedbugFindingCount } = violations.data;
   const parts = [
-    buildViolationPart(violations.data, context, profile),
+    createReadyPart(buildViolationPart(violations.data, context, profile), getAsOf(violations, 'violations')),
     buildPart(winters, { key: 'heatDays', label: HEAT_LABEL }, (data) => buildHeatPart(data, profile, read)),
-    buildBedbugFindingPart(bedbugFindingCount, context, profile, read),
+    createReadyPart(buildBedbugFindingPart(bedbugFindingCount, context, profile, read)),
     buildPart(filing, { key: 'bedbugFiling', label: BEDBUG_FILING_LABEL }, (data) =>
       buildBedbugFilingPart(data, { profile, today, hasFindings: bedbugFindingCount > 0 }),
     ),
     buildPart(ratInspections, { key: 'ratInspections', label: RAT_LABEL }, (data) =>
       buildRatPart(data, profile),
     ),
-    buildRentStabilizationPart(profile),
+    createReadyPart(buildRentStabilizationPart(profile)),
     buildPart(vacateOrders, { key: 'vacateOrder', label: 'Vacate orders' }, () =>
       buildStatusPart(
         vacateStatus,
@@ -63,7 +64,7 @@ function buildContent(context: BuildingContext, read: ReadResource): SectionCont
       ),
     ),
   ];
-  return { ...mergeParts(parts), asOf: getAsOf(violations, 'violations'), pinnedStatuses };
+  return { ...combineParts(parts, today), pinnedStatuses };
 }
 
 export const HOUSING_SECTION: SectionDefinition<BuildingContext> = { name: 'housing', buildContent };

@@ -6,7 +6,7 @@ import { redactBlockedWords } from '../../../domain/report/blocklist';
 import type { PinnedStatus } from '../../../domain/report/report-model';
 import { formatSentenceCase } from '../../../domain/text-case';
 import type { BuildingContext } from '../building-context';
-import { EMPTY_PART, type ReportPart } from '../report-part';
+import { NO_CONTENT, type PartContent } from '../part-content';
 
 function isOtherBuilding(recordBin: Bin | null, { bin }: BuildingContext): boolean {
   return bin !== null && recordBin !== null && recordBin !== bin;
@@ -55,7 +55,7 @@ export function createEnforcementStatus(
 }
 
 /** A pinned status has no row of its own, only a question. */
-export function buildStatusPart(status: PinnedStatus | null, text: string, priority: number): ReportPart {
-  if (status === null) return EMPTY_PART;
+export function buildStatusPart(status: PinnedStatus | null, text: string, priority: number): PartContent {
+  if (status === null) return NO_CONTENT;
   return { rows: [], questions: [{ key: status.key, text, finding: status.title, priority }] };
 }

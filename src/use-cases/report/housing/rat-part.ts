@@ -5,7 +5,7 @@ import { createMetricRow } from '../../../domain/report/metric';
 import type { ReportRow } from '../../../domain/report/report-model';
 import { createCountMetric, describeCount } from '../count-metric';
 import { rankFailedRatInspections, type LotProfile } from '../lot-ranks';
-import type { ReportPart } from '../report-part';
+import type { PartContent } from '../part-content';
 import { RAT_INSPECTION_START_DATE } from './housing-resources';
 
 export const RAT_LABEL = 'Rat inspections';
@@ -27,7 +27,7 @@ function createUninspectedRow({ lastInspectedOn }: RatInspectionSummary): Report
   };
 }
 
-export function buildRatPart(summary: RatInspectionSummary, profile: LotProfile): ReportPart {
+export function buildRatPart(summary: RatInspectionSummary, profile: LotProfile): PartContent {
   const { inspectionCount, failedCount } = summary;
   if (inspectionCount === 0) return { rows: [createUninspectedRow(summary)], questions: [] };
 

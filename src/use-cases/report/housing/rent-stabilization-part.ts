@@ -1,11 +1,11 @@
 import { formatQuantity } from '../../../domain/format';
 import { mayBeRentStabilized, RENT_HISTORY_URL } from '../../../domain/housing/rent-stabilization';
 import type { LotProfile } from '../lot-ranks';
-import { EMPTY_PART, type ReportPart } from '../report-part';
+import { NO_CONTENT, type PartContent } from '../part-content';
 
-export function buildRentStabilizationPart(profile: LotProfile): ReportPart {
+export function buildRentStabilizationPart(profile: LotProfile): PartContent {
   const lot = profile.status === 'ready' ? profile.lot : null;
-  if (lot === null || !mayBeRentStabilized(lot)) return EMPTY_PART;
+  if (lot === null || !mayBeRentStabilized(lot)) return NO_CONTENT;
   const key = 'rentStabilization';
   return {
     rows: [

@@ -9,7 +9,7 @@ import { VIOLATION_BASELINES } from '../../../domain/violation-baselines';
 import type { BuildingContext } from '../building-context';
 import { createCountMetric, describeCount, describeRatePerHome, describeRecordsLink } from '../count-metric';
 import { rankOpenViolations, type LotProfile } from '../lot-ranks';
-import type { ReportPart } from '../report-part';
+import type { PartContent } from '../part-content';
 
 const OPEN_PERIOD = 'Open today, whenever they were found';
 const RANK_METHOD = `Ranked per home, against the city’s buildings as of ${formatMonth(VIOLATION_BASELINES.asOf)}.`;
@@ -205,7 +205,7 @@ export function buildViolationPart(
   summary: ViolationSummary,
   context: BuildingContext,
   profile: LotProfile,
-): ReportPart {
+): PartContent {
   const link = createListLink(summary, context);
   const rows: (ReportRow | null)[] = [
     createMetricRow(createOpenMetric(summary, context, profile)),

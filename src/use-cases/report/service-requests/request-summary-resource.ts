@@ -6,10 +6,8 @@ import { getPastYear } from '../../../domain/housing/periods';
 import { countRequestsByLabel } from '../../../domain/housing/service-requests';
 import type { Count } from '../../../domain/report/report-model';
 import { createLotRecordsResource } from '../lot-records-resource';
-import type { DateRange } from '../../../domain/reporting-period';
 
 export interface RequestSummary {
-  period: DateRange;
   requestCount: number;
   /** The largest count is first. */
   typeCounts: Count[];
@@ -20,9 +18,8 @@ export function createRequestSummaryResource(bbl: Bbl) {
     'request-summary',
     bbl,
     async ({ portal, today }): Promise<RequestSummary> => {
-      const period = getPastYear(today);
-      const typeCounts = countRequestsByLabel(await fetchRequestTypeCounts(portal, bbl, period));
-      return { period, requestCount: sum(typeCounts, ({ count }) => count), typeCounts };
+      const typeCounts = countRequestsByLabel(await fetchRequestTypeCounts(portal, bbl, getPastYear(today)));
+      return { requestCount: sum(typeCounts, ({ count }) => count), typeCounts };
     },
   );
 }

@@ -1,0 +1,27 @@
+import { joinSpokenParts } from '../../components/report/spoken-text';
+import { Badge, LetterTag } from '../../ui/badge';
+import { ListRow } from '../../ui/list-row';
+import type { ColorToken } from '../../ui/theme';
+import type { RecordEntry } from '../../use-cases/records/record-list';
+
+const GRADE_COLORS: Record<string, ColorToken> = { A: 'gradeA', B: 'gradeB', C: 'gradeC' };
+
+function RecordTag({ tag: { kind, letter } }: { tag: NonNullable<RecordEntry['tag']> }) {
+  if (kind === 'grade') return <LetterTag letter={letter} color={GRADE_COLORS[letter]} size="large" />;
+  const isHazard = letter === 'C';
+  return <LetterTag letter={letter} color={isHazard ? 'hazard' : 'secondary'} isFilled={isHazard} />;
+}
+
+export function RecordRow({ entry, onPress }: { entry: RecordEntry; onPress: (() => void) | undefined }) {
+  const { title, subtitle, tag, badge } = entry;
+  return (
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      aria-label={joinSpokenParts(title, tag?.name ?? null, subtitle, badge?.label ?? null)}
+      leading={tag && <RecordTag tag={tag} />}
+      trailing={badge && <Badge label={badge.label} tone={badge.isHazard ? 'hazard' : 'neutral'} />}
+      onPress={onPress}
+    />
+  );
+}
