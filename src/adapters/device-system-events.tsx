@@ -4,6 +4,7 @@ import type { Action } from 'expo-quick-actions';
 import { useCallback, useEffect } from 'react';
 
 import type { SystemEventsProps } from '../services/services';
+import { useSharedContent } from './use-shared-content';
 
 type OpenPath = SystemEventsProps['onOpenPath'];
 
@@ -34,5 +35,6 @@ function useQuickActions(onOpenPath: OpenPath): void {
 export function DeviceSystemEvents({ onOpenPath }: SystemEventsProps) {
   useNotificationTaps(onOpenPath);
   useQuickActions(onOpenPath);
+  useSharedContent(onOpenPath);
   return null;
 }

@@ -1,5 +1,6 @@
 import { createFetch } from 'ofetch';
 
+import { removeUnpairedSurrogates } from '../domain/unpaired-surrogates';
 import { RequestError } from './request-error';
 
 export interface RequestPolicy {
@@ -46,10 +47,9 @@ export function throwIfAborted(signal: AbortSignal | undefined): void {
   if (signal?.aborted) throw Object.assign(new Error('The request was canceled'), { name: 'AbortError' });
 }
 
-/** Text that was cut inside an emoji has an unpaired surrogate, which URL encoding rejects. */
-function removeUnpairedSurrogates(query: Record<string, string>): Record<string, string> {
+function toEncodableQuery(query: Record<string, string>): Record<string, string> {
   return Object.fromEntries(
-    Object.entries(query).map(([name, text]) => [name, text.replace(/[\uD800-\uDFFF]/gu, '')]),
+    Object.entries(query).map(([name, text]) => [name, removeUnpairedSurrogates(text)]),
   );
 }
 
@@ -76,7 +76,7 @@ export function createHttpClient(fetch: typeof globalThis.fetch): HttpClient {
     const timer = setTimeout(() => timeoutController.abort(), timeoutMs);
     const response = await ofetch
       .raw<unknown>(url, {
-        query: removeUnpairedSurrogates(query),
+        query: toEncodableQuery(query),
         headers,
         credentials: 'omit',
         retry: false,

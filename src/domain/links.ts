@@ -3,6 +3,7 @@ import { serializeLandlord, type Landlord } from './owner/landlord';
 import type { Coordinates } from './coordinates';
 import type { Geography, MapLayer } from './maps/map-layers';
 import type { Place } from './place';
+import { removeUnpairedSurrogates } from './unpaired-surrogates';
 
 // Paths of the app's routes. Each is also a deep link: see `toDeepLink`.
 
@@ -24,9 +25,14 @@ type PathParameters = Record<string, string | null | undefined>;
 /** Appends the parameters that have a value. */
 export function createPath(pathname: string, parameters: PathParameters): string {
   const pairs = Object.entries(parameters).flatMap(([name, value]) =>
-    value ? [`${name}=${encodeURIComponent(value)}`] : [],
+    value ? [`${name}=${encodeURIComponent(removeUnpairedSurrogates(value))}`] : [],
   );
   return pairs.length === 0 ? pathname : `${pathname}?${pairs.join('&')}`;
+}
+
+/** `text` fills the search box. */
+export function getSearchPath(text?: string): string {
+  return createPath('/', { q: text });
 }
 
 export function getBuildingPath(bbl: Bbl, bin: Bin | null = null): string {
@@ -48,6 +54,18 @@ export function getRecordsPath(
   filters: PathParameters = {},
 ): string {
   return createPath(`/building/${building.bbl}/${kind}`, { bin: building.bin, ...filters });
+}
+
+type BuildingIds = { bbl: Bbl; bin: Bin | null };
+
+/** Without `second`, the screen asks for it. */
+export function getComparePath(first: BuildingIds, second?: BuildingIds): string {
+  return createPath('/compare', {
+    first: first.bbl,
+    firstBin: first.bin,
+    second: second?.bbl,
+    secondBin: second?.bin,
+  });
 }
 
 export function getLandlordPath(landlord: Landlord): string {

@@ -3,6 +3,7 @@ import { useRef } from 'react';
 import { FAKE_CITY_URL } from '../preview-settings';
 import { FRAME_STYLES } from './frame-styles';
 import { FeaturedAddresses, SampleDataNotice, useSampleCityStatus } from './sample-city-panel';
+import { SharePanel } from './share-panel';
 
 /** The page around the app: a phone-sized iframe, and controls for what only a phone or the city can do. */
 export function PreviewFrame() {
@@ -23,6 +24,7 @@ export function PreviewFrame() {
           Offline
         </label>
         {status && <FeaturedAddresses status={status} onOpen={(path) => getControls()?.openPath(path)} />}
+        <SharePanel address={status?.featuredAddresses[0]?.address} getControls={getControls} />
       </aside>
     </div>
   );

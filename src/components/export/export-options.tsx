@@ -1,7 +1,7 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import Image from 'lucide-react-native/icons/image';
 import { useState } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { computeLoadProgress, describeReportGaps, listReportGaps } from '../../domain/export/report-gaps';
 import type { Report } from '../../domain/report/report-model';
@@ -12,7 +12,7 @@ import { ListRow } from '../../ui/list-row';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/theme';
-import { useTheme } from '../../ui/use-theme';
+import { ExportFailure, ExportProgress } from './export-status';
 import { ExportTask, type ReportFormat } from './export-task';
 
 type ExportState = { status: 'idle' } | { status: 'waiting' | 'exporting' | 'failed'; format: ReportFormat };
@@ -26,7 +26,6 @@ const FORMAT_NAMES: Record<ReportFormat, string> = { pdf: 'PDF', png: 'image' };
 
 /** The content of the export sheet. A chosen format waits for the parts that are still loading. */
 export function ExportOptions({ report, onShared }: { report: Report; onShared: () => void }) {
-  const { colors } = useTheme();
   const [state, setState] = useState<ExportState>({ status: 'idle' });
   const gaps = listReportGaps(report);
   const gapText = describeReportGaps(gaps);
@@ -56,15 +55,7 @@ export function ExportOptions({ report, onShared }: { report: Report; onShared: 
   if (state.status === 'exporting') {
     return (
       <>
-        <Card>
-          <ListRow
-            aria-live="polite"
-            aria-busy
-            leading={<ActivityIndicator color={colors.text} />}
-            title={`Making the ${FORMAT_NAMES[state.format]}…`}
-            subtitle="The share sheet opens next"
-          />
-        </Card>
+        <ExportProgress formatName={FORMAT_NAMES[state.format]} />
         <ExportTask
           format={state.format}
           report={report}
@@ -77,13 +68,7 @@ export function ExportOptions({ report, onShared }: { report: Report; onShared: 
 
   return (
     <>
-      {state.status === 'failed' && (
-        <Banner
-          tone="hazard"
-          title={`Couldn’t export the ${FORMAT_NAMES[state.format]}`}
-          message="Check that this phone has free storage, then try again."
-        />
-      )}
+      {state.status === 'failed' && <ExportFailure formatName={FORMAT_NAMES[state.format]} />}
       <Card>
         {FORMAT_OPTIONS.map(({ format, ...rowProps }) => (
           <ListRow key={format} {...rowProps} onPress={() => setState({ status: 'waiting', format })} />

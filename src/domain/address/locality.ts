@@ -1,4 +1,4 @@
-import type { Borough } from '../bbl';
+import { BOROUGHS, type Borough } from '../bbl';
 import { type LocalityName, matchLocalityName } from './locality-index';
 import { AMBIGUOUS_STATE_CODES, OTHER_STATE_CODES } from './outside-localities';
 import { SEPARATOR, isBoundary } from './tokenize';
@@ -22,6 +22,9 @@ type LocalityPart =
 
 /** British and Canadian postal codes: "SW1A 2AA", "M5V 3L9". */
 const FOREIGN_POSTAL_CODE_PATTERN = /^([A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2}|[A-Z]\d[A-Z] \d[A-Z]\d)$/;
+
+/** The start of one of these is half-typed, and no other town. */
+const CITY_NAMES = [...BOROUGHS, 'New York'].map((name) => name.toUpperCase());
 
 function isTownName(part: LocalityPart | undefined): boolean {
   if (part?.kind === 'word') return /^[A-Z]{3,}$/.test(part.word) && !UNIT_WORDS.has(part.word);
@@ -152,6 +155,25 @@ export function namesUnlistedTown(tokens: readonly string[]): boolean {
     words.length <= 3 &&
     !words.some((word) => UNIT_WORDS.has(word))
   );
+}
+
+/** Returns whether `tokens` name no place in the city, but hold words that can be an unlisted town: ", Nutley". */
+export function hasUnknownTown(tokens: readonly string[]): boolean {
+  const parts = readParts(tokens);
+  if (findRegion(parts) !== 'unknown') return false;
+  const phrases = parts
+    .map((part) => (part.kind === 'word' ? part.word : SEPARATOR))
+    .join(' ')
+    .split(SEPARATOR);
+  return phrases.some((phrase) => {
+    const name = phrase.trim();
+    const words = name.split(' ');
+    return (
+      isTownName({ kind: 'word', word: words.at(-1) ?? '' }) &&
+      !words.some((word) => UNIT_WORDS.has(word) || STREET_TYPES.has(word)) &&
+      !CITY_NAMES.some((cityName) => cityName.startsWith(name))
+    );
+  });
 }
 
 /** Reads the town, borough, state and ZIP code in `tokens`, which must not include the address's own street. */

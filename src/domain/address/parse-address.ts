@@ -1,6 +1,6 @@
 import type { Borough } from '../bbl';
 import { type AddressCandidate, findAddressCandidates } from './address-candidates';
-import { type Locality, namesUnlistedTown, readLocality } from './locality';
+import { type Locality, hasUnknownTown, namesUnlistedTown, readLocality } from './locality';
 import { AMBIGUOUS_PLACE_NAMES, OTHER_STATE_CODES } from './outside-localities';
 import { isBoundary, tokenize } from './tokenize';
 import { STREET_TYPES } from './vocabulary';
@@ -115,17 +115,29 @@ export function findAddress(text: string): StreetAddress | OutsideNyc | null {
   return hasStateOrNumber && endsInOutsidePlace(tokens) ? { kind: 'outsideNyc' } : null;
 }
 
-/** Classifies typed or pasted `text`. Text longer than `MAX_SEARCH_TEXT_LENGTH` is `other`, without being read. */
-export function parseAddress(text: string): ParsedAddress {
-  if (text.length > MAX_SEARCH_TEXT_LENGTH) return { kind: 'other' };
-  const tokens = tokenize(text);
+/** Typed text can also start with a number and a street without its type: "530 Parkside". */
+function findTypedCandidate(tokens: readonly string[]): AddressCandidate | undefined {
   const candidates = findAddressCandidates(tokens);
-  const candidate =
+  return (
     selectCandidate(tokens, candidates) ??
     candidates.find(
       ({ startIndex, street }) =>
         startIndex === 0 && /^\d/.test(tokens[0] ?? '') && SHORT_STREET_NAME_PATTERN.test(street),
-    );
+    )
+  );
+}
+
+/** Returns whether the address in typed `text` may lie in a town that the parser lacks: "12 Elm St, Nutley". */
+export function mayNameOtherTown(text: string): boolean {
+  const candidate = findTypedCandidate(tokenize(text));
+  return candidate !== undefined && hasUnknownTown(candidate.trailingTokens);
+}
+
+/** Classifies typed or pasted `text`. Text longer than `MAX_SEARCH_TEXT_LENGTH` is `other`, without being read. */
+export function parseAddress(text: string): ParsedAddress {
+  if (text.length > MAX_SEARCH_TEXT_LENGTH) return { kind: 'other' };
+  const tokens = tokenize(text);
+  const candidate = findTypedCandidate(tokens);
   if (candidate) return resolveCandidate(tokens, candidate);
   if (endsInOutsidePlace(tokens)) return { kind: 'outsideNyc' };
 

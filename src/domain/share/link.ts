@@ -34,12 +34,17 @@ function parseUrl(text: string): URL | null {
   }
 }
 
+/** Returns the host name without "www.". */
+export function getDisplayHost(url: URL): string {
+  return url.hostname.replace(/^www\./, '');
+}
+
 function createLink(url: URL): Link {
   const segments = url.pathname.split('/').filter(Boolean).map(decodeSegment);
   return {
     href: url.href,
     isGeoUri: url.protocol === 'geo:',
-    host: url.hostname.replace(/^www\./, ''),
+    host: getDisplayHost(url),
     path: `/${segments.join('/')}`,
     segments,
     parameters: url.searchParams,

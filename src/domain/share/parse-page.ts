@@ -3,7 +3,12 @@ import { Parser } from 'htmlparser2';
 import { deduplicateBy } from '../collections';
 import { parseStructuredData } from './structured-data';
 import { MAX_SHARED_TEXT_LENGTH, parseProse, parseSharedContent } from './parse-shared-content';
-import { type SharedLocation, createPinLocation, selectLocation } from './shared-location';
+import {
+  type SharedLocation,
+  createPinLocation,
+  isResolvedLocation,
+  selectLocation,
+} from './shared-location';
 
 /** `blocked` is a challenge page that the site served instead of the listing. */
 export type PageLocation = Exclude<SharedLocation, { kind: 'needsPage' }> | { kind: 'blocked' };
@@ -86,7 +91,7 @@ export function parsePage(html: string, finalUrl: string): PageLocation {
     ]);
   }
 
-  if (location.kind !== 'needsPage' && location.kind !== 'none') return location;
+  if (isResolvedLocation(location)) return location;
   const isChallenge =
     title === '' ? CHALLENGE_SCRIPT_PATTERN.test(html) : CHALLENGE_TITLE_PATTERN.test(title);
   return { kind: isChallenge ? 'blocked' : 'none' };

@@ -12,6 +12,13 @@ export type SharedLocation =
   | { kind: 'needsPage' }
   | { kind: 'none' };
 
+/** A location that needs no page to be read. */
+export type ResolvedLocation = Exclude<SharedLocation, { kind: 'needsPage' | 'none' }>;
+
+export function isResolvedLocation(location: SharedLocation): location is ResolvedLocation {
+  return location.kind !== 'needsPage' && location.kind !== 'none';
+}
+
 const KINDS_BY_PRIORITY: readonly SharedLocation['kind'][] = [
   'outsideNyc',
   'bbl',

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PortfolioExportButton } from '../../components/export/portfolio-export-button';
 import { FreshnessBanner } from '../../components/report/freshness-banner';
 import { formatShortDate } from '../../domain/calendar';
 import { DATA_CAVEAT } from '../../domain/data-sources';
@@ -109,6 +110,12 @@ export function PortfolioScreen({ landlord }: { landlord: Landlord }) {
       title={formatLandlordName(landlord)}
       caption={describeLandlordLinks(portfolio?.landlord ?? landlord)}
       headerContent={<LandlordTotals totals={portfolio?.totals ?? null} />}
+      actions={
+        model.status === 'ready' &&
+        lots.length > 0 && (
+          <PortfolioExportButton portfolio={model.data} asOf={getAsOf(model, 'violations')} />
+        )
+      }
       refresh={pullToRefresh}
       list={{
         data: lots,

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import Columns2 from 'lucide-react-native/icons/columns-2';
 
-import { createPath } from '../../domain/links';
+import { ExportButton } from '../../components/export/export-button';
+import { getComparePath } from '../../domain/links';
 import type { Report } from '../../domain/report/report-model';
 import { IconButton } from '../../ui/icon-button';
 
@@ -14,9 +15,10 @@ export function ReportActions({ report }: { report: Report }) {
           icon={Columns2}
           label="Compare with another building"
           isOnBand
-          onPress={() => router.push(createPath('/compare', { first: place.bbl, firstBin: place.bin }))}
+          onPress={() => router.push(getComparePath(place))}
         />
       )}
+      <ExportButton report={report} />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { router, useFocusEffect } from 'expo-router';
+import { router, useFocusEffect, useNavigation } from 'expo-router';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { BackHandler, Platform, type TextInput } from 'react-native';
 
@@ -7,6 +7,7 @@ import { searchZipAreas } from '../../domain/search/search-areas';
 import { includeNameSources, planSearch } from '../../domain/search/search-plan';
 import { useIsOnline } from '../../hooks/use-is-online';
 import { useOpenResult } from '../../hooks/use-open-result';
+import { useTextParameters } from '../../hooks/use-text-parameters';
 import { useSearchGroups } from './use-search-groups';
 
 /** Holds the search box's text and commands. */
@@ -17,6 +18,7 @@ export function useSearchBox() {
   const inputRef = useRef<TextInput>(null);
   /** Counts what ends a submission: an edit, a cancel or leaving the screen. */
   const revisionRef = useRef(0);
+  const navigation = useNavigation<{ setParams(parameters: { q: undefined }): void }>();
   const isOnline = useIsOnline();
   const openResult = useOpenResult();
 
@@ -36,6 +38,16 @@ export function useSearchBox() {
     setIsSearching(false);
     inputRef.current?.blur();
   }, [changeText]);
+
+  // Another screen hands over its text in the `q` parameter, which is used once.
+  const initialText = useTextParameters('q')?.q;
+  useFocusEffect(
+    useCallback(() => {
+      if (initialText === undefined) return;
+      changeText(initialText);
+      navigation.setParams({ q: undefined });
+    }, [initialText, changeText, navigation]),
+  );
 
   useFocusEffect(useCallback(() => () => void (revisionRef.current += 1), []));
 

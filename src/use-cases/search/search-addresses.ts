@@ -8,7 +8,12 @@ import {
   computeMatchLevel,
   formatHouseNumber,
 } from '../../domain/address/match-address';
-import { MAX_SEARCH_TEXT_LENGTH, type StreetAddress, parseAddress } from '../../domain/address/parse-address';
+import {
+  MAX_SEARCH_TEXT_LENGTH,
+  type StreetAddress,
+  mayNameOtherTown,
+  parseAddress,
+} from '../../domain/address/parse-address';
 import { isCompleteStreet, normalizeStreet } from '../../domain/address/street';
 import { SEPARATOR, tokenize } from '../../domain/address/tokenize';
 import { getBorough } from '../../domain/bbl';
@@ -197,8 +202,11 @@ export async function searchAddresses(
       return { status: 'outsideNyc' };
     case 'zip':
       return { status: 'none' };
-    case 'address':
-      return searchParsedAddress(geocoder, parsedAddress, signal);
+    case 'address': {
+      const result = await searchParsedAddress(geocoder, parsedAddress, signal);
+      const isTownInDoubt = parsedAddress.borough === undefined && mayNameOtherTown(text);
+      return result.status === 'exact' && isTownInDoubt ? { ...result, status: 'nearMiss' } : result;
+    }
     case 'other':
       return suggestBuildings(geocoder, text, signal);
   }
