@@ -1,9 +1,11 @@
 import { parseArgs } from 'node:util';
 
 import { createClients, type Clients } from '../src/api/create-clients';
+import { parseZip } from '../src/domain/address/zip-code';
 import { toCalendarDate } from '../src/domain/calendar';
 import { createNetworkSwitch } from '../src/services/network-switch';
 import { buildBuildingReport } from '../src/use-cases/report/building-report';
+import { buildZipReport } from '../src/use-cases/report/zip/zip-report';
 import { resolveModel } from '../src/use-cases/resources/model-observer';
 import { createResourceStore } from '../src/use-cases/resources/resource-store';
 import { createFakeCity } from '../test/fakes/fake-city';
@@ -17,7 +19,7 @@ import { readAppToken, readLiveEndpoints } from './support/live-endpoints';
 import { runCommand } from './support/run-command';
 
 const USAGE =
-  'Usage: npm run report -- <address or BBL> [--json] [--data <directory>]… [--now <ISO time>] [--live]';
+  'Usage: npm run report -- <address, BBL or ZIP code> [--json] [--data <directory>]… [--now <ISO time>] [--live]';
 
 async function loadReport(clients: Clients, query: string, now: number) {
   const database = await openMemoryDatabase();
@@ -27,7 +29,15 @@ async function loadReport(clients: Clients, query: string, now: number) {
     clock: { getTime: () => now },
     network: createNetworkSwitch(),
   });
-  const context = { ...(await resolveTarget(clients.geocoder, query)), today: toCalendarDate(now) };
+  const today = toCalendarDate(now);
+  const zip = parseZip(query);
+  if (zip !== null) {
+    const zipResult = await resolveModel(store, (read) => buildZipReport({ zip, today }, read));
+    if (zipResult.status === 'notFound')
+      throw new Error(`${zip} is not a residential New York City ZIP code.`);
+    return zipResult.report;
+  }
+  const context = { ...(await resolveTarget(clients.geocoder, query)), today };
   const result = await resolveModel(store, (read) => buildBuildingReport(context, read));
   if (result.status === 'notFound') throw new Error(`The city lists no tax lot with BBL ${context.bbl}.`);
   return result.report;

@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
 import type { CalendarDate } from '../../domain/calendar';
+import { CITY_BOUNDING_BOX, toCityCoordinates } from '../../domain/coordinates';
 import { MAJOR_FELONIES, type ComplaintGroup, type OffenseLevel } from '../../domain/crime';
 import type { DateRange } from '../../domain/reporting-period';
 import type { Dataset, PortalClient } from '../portal-client';
-import { soql } from '../soql';
+import { matchAll, matchBoundingBox, soql } from '../soql';
 import { dateColumn, numberColumn, optionalNumberColumn, optionalTextColumn } from './column-schemas';
 import { fetchLatestDate, matchDateRange } from './date-range-queries';
 
@@ -62,4 +63,34 @@ export function fetchComplaintGroups(
   ];
   const query = { select, where: matchDateRange(REPORT_DATE, range), group, order: group };
   return portal.fetchAllRows(DATASETS[table], query, complaintGroupSchema);
+}
+
+/** About 220 by 170 m. */
+const GRID_CELL_DEGREES = 0.002;
+
+// `%` truncates toward zero, so a cell is named by its south-east corner.
+const cellSchema = z
+  .object({ y: z.string(), x: z.string(), n: z.string().regex(/^\d+$/) })
+  .transform((row) => ({
+    center: toCityCoordinates(Number(row.y) + GRID_CELL_DEGREES / 2, Number(row.x) - GRID_CELL_DEGREES / 2),
+    complaintCount: Number(row.n),
+  }));
+
+/** Fetches the major felonies of `range` that have a position in the city, counted by grid cell. */
+export function fetchMajorFelonyCells(portal: PortalClient, table: ComplaintTable, range: DateRange) {
+  const select = [
+    soql`latitude - latitude % ${GRID_CELL_DEGREES} AS y`,
+    soql`longitude - longitude % ${GRID_CELL_DEGREES} AS x`,
+    'count(*) AS n',
+  ];
+  const where = matchAll(
+    matchDateRange(REPORT_DATE, range),
+    IS_MAJOR_FELONY,
+    matchBoundingBox(CITY_BOUNDING_BOX),
+  );
+  return portal.fetchAllRows(
+    DATASETS[table],
+    { select, where, group: ['y', 'x'], order: ['y', 'x'] },
+    cellSchema,
+  );
 }

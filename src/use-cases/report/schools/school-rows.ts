@@ -1,4 +1,4 @@
-import { SCHOOL_ZONE_EDITION, type ZoneLookup } from '../../../api/datasets/school-zones';
+import type { ZoneLookup } from '../../../api/datasets/school-zones';
 import { formatDistance, formatShare, joinDetails } from '../../../domain/format';
 import { getSchoolPath } from '../../../domain/links';
 import type { WithDistance } from '../../../domain/nearest';
@@ -7,6 +7,7 @@ import type { ReportRow } from '../../../domain/report/report-model';
 import {
   rankSchoolScore,
   SCHOOL_LEVEL_NAMES,
+  SCHOOL_ZONE_EDITION,
   type School,
   type SchoolResult,
   type ZoneLevel,
@@ -14,9 +15,9 @@ import {
 import type { RankedSchoolDirectory } from '../../citywide/school-directory';
 
 const RESULT_METRICS: Record<ZoneLevel, { key: string; label: string }> = {
-  elementary: { key: 'elementarySchoolResults', label: 'Elementary students at grade level' },
-  middle: { key: 'middleSchoolResults', label: 'Middle schoolers at grade level' },
-  high: { key: 'highSchoolResults', label: 'High schoolers who graduate on time' },
+  elementary: { key: 'elementarySchoolResults', label: 'Elementary test results' },
+  middle: { key: 'middleSchoolResults', label: 'Middle school test results' },
+  high: { key: 'highSchoolResults', label: 'High school graduation' },
 };
 
 export function getZoneSubject(level: ZoneLevel) {
@@ -32,8 +33,18 @@ function describeResult({ overall, level }: SchoolResult): string {
   return `${formatShare(overall.share)} ${level === 'high' ? 'graduate on time' : 'at grade level'}`;
 }
 
-function describeRankedResult(result: SchoolResult, directory: RankedSchoolDirectory): string {
+export function describeRankedResult(result: SchoolResult, directory: RankedSchoolDirectory): string {
   return joinDetails(describeResult(result), rankResult(result, directory).sentence);
+}
+
+/** Returns "At grade level: reading 39%, math 37%" or "Within four years". */
+function describeMeasure({ level, reading, math }: SchoolResult): string {
+  if (level === 'high') return 'Within four years';
+  const subjects = [
+    reading && `reading ${formatShare(reading.share)}`,
+    math && `math ${formatShare(math.share)}`,
+  ];
+  return `At grade level: ${subjects.filter(Boolean).join(', ')}`;
 }
 
 function createResultRow(
@@ -42,17 +53,13 @@ function createResultRow(
   result: SchoolResult,
   directory: RankedSchoolDirectory,
 ) {
-  const { reading, math, overall } = result;
+  const { overall } = result;
   const isGraduation = result.level === 'high';
   return createMetricRow({
     ...RESULT_METRICS[zoneLevel],
     value: Math.round(overall.share * 100),
     valueText: formatShare(overall.share),
-    detail: joinDetails(
-      reading && `Reading ${formatShare(reading.share)}`,
-      math && `Math ${formatShare(math.share)}`,
-      `School year ${directory.schoolYear}`,
-    ),
+    detail: joinDetails(describeMeasure(result), directory.schoolYear),
     direction: 'higherBetter',
     isHazard: false,
     rank: rankResult(result, directory),
