@@ -74,6 +74,7 @@ export function PreviewAreaMap(props: AreaMapProps) {
       style: createStyle(props),
       bounds: toLngLatBounds(props.camera.bounds),
       interactive: props.isInteractive,
+      attributionControl: { compact: true },
       dragRotate: false,
       touchPitch: false,
       ...ZOOM_RANGE,
@@ -109,7 +110,11 @@ export function PreviewAreaMap(props: AreaMapProps) {
   useEffect(() => void loadedMap?.setStyle(createStyle(props)), [loadedMap, props]);
 
   const cameraKey = JSON.stringify(props.camera);
-  useEffect(() => void fitCamera(), [loadedMap, cameraKey]);
+  useEffect(() => {
+    // The map has no size while another screen covers it.
+    if (loadedMap?.getContainer().clientWidth === 0) loadedMap.once('resize', () => fitCamera());
+    else fitCamera();
+  }, [loadedMap, cameraKey]);
 
   useEffect(() => {
     const attribution = loadedMap?.getContainer().querySelector<HTMLElement>('.maplibregl-ctrl-bottom-right');

@@ -1,11 +1,11 @@
 const lightMapColors = {
-  land: '#E9EBED',
-  water: '#D3DAE0',
+  land: '#E0E5E9',
+  water: '#CBD3DA',
   road: '#FFFFFF',
   label: '#3C3F45',
   labelHalo: '#FFFFFF',
-  areaBorder: '#FFFFFF',
-  noData: '#B4B7BD',
+  areaBorder: 'rgba(20, 20, 22, 0.35)',
+  noData: '#A4A7AD',
   selection: '#141416',
   selectionHalo: '#FFFFFF',
 };

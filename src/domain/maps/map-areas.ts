@@ -11,13 +11,16 @@ export interface MapArea {
   title: string;
   /** "Flatbush, Prospect Lefferts Gardens · Brooklyn" */
   subtitle: string;
+  neighborhoods: string[];
   population: number;
   /** The postal ZIP codes of a ZIP area, or the ZIP areas that hold a precinct's homes. */
   zips: string[];
 }
 
+const NAMED_NEIGHBORHOOD_COUNT = 2;
+
 function describeLocation({ neighborhoods, borough }: { neighborhoods: string[]; borough: Borough }): string {
-  return joinDetails(neighborhoods.join(', '), borough);
+  return joinDetails(neighborhoods.slice(0, NAMED_NEIGHBORHOOD_COUNT).join(', '), borough);
 }
 
 export const MAP_AREAS: Record<Geography, MapArea[]> = {
@@ -25,6 +28,7 @@ export const MAP_AREAS: Record<Geography, MapArea[]> = {
     id: area.zip,
     title: area.zip,
     subtitle: describeLocation(area),
+    neighborhoods: area.neighborhoods,
     population: area.population,
     zips: area.memberZips,
   })),
@@ -32,6 +36,7 @@ export const MAP_AREAS: Record<Geography, MapArea[]> = {
     id: String(area.precinct),
     title: area.name,
     subtitle: describeLocation(area),
+    neighborhoods: area.neighborhoods,
     population: area.population,
     zips: area.zips,
   })),
@@ -66,7 +71,8 @@ const wordsByArea = new Map<MapArea, string[]>();
 
 function listAreaWords(area: MapArea): string[] {
   const words =
-    wordsByArea.get(area) ?? splitWords([area.id, area.title, area.subtitle, ...area.zips, 'ZIP'].join(' '));
+    wordsByArea.get(area) ??
+    splitWords([area.id, area.title, area.subtitle, ...area.neighborhoods, ...area.zips, 'ZIP'].join(' '));
   wordsByArea.set(area, words);
   return words;
 }

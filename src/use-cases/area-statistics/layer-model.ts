@@ -73,7 +73,10 @@ export function buildLayerModel(layer: MapLayer, geography: Geography, read: Rea
     case 'violations':
       return createBundledLayer({ getFigure: selectViolations(geography, 'openViolations') });
     case 'flood':
-      return createBundledLayer({ getFigure: selectFloodShare(geography, 'anyHazard') });
+      return createBundledLayer({
+        getFigure: selectFloodShare(geography, 'anyHazard'),
+        periodText: 'Rain, FEMA 2015 and Sandy maps',
+      });
     case 'requests':
       return readLayer(createAreaRequestsResource(geography), 'serviceRequests', (requests) => ({
         getFigure: selectPerResident(requests.all),

@@ -85,7 +85,10 @@ export const ZIP_FLOOD_SECTION: SectionDefinition<ZipContext> = {
         explanation,
       }),
     );
-    const bundledSources = LAYER_DEFINITIONS.flood.sources.map((source) => ({ source, asOf }));
+    const bundledSources = (['rainfallFlood', 'sandyInundation'] as const).map((source) => ({
+      source,
+      asOf,
+    }));
     return { status: 'ok', asOf, rows, bundledSources };
   },
 };

@@ -33,7 +33,7 @@ export interface ZipMetricOptions {
   /** Null for a figure that is neither good nor bad news. `subject` follows the raw figure in the headline. */
   standout: { topic: string; subject: string; canBeFavorable: boolean } | null;
   direction?: Metric['direction'];
-  /** Leads the detail line. */
+  /** Ends the detail line. */
   describeFigure?(figure: AreaFigure): string;
   isEstimate?: boolean;
   isHazard?: boolean;
@@ -55,7 +55,11 @@ export function createZipMetricRow({ area }: ZipContext, options: ZipMetricOptio
   const ratioText = figure.ratio === null ? null : measure.formatRatio(figure.ratio);
   const figureText = isShare ? (ratioText ?? NONE_RECORDED) : formatCount(figure.count);
   const hasRecords = isShare ? figure.ratio !== null : figure.count > 0;
-  const rateText = !isShare && hasRecords && ratioText !== null && `${ratioText} ${measure.unitText}`;
+  const cityText = cityFigure.ratio !== null && `NYC ${measure.formatRatio(cityFigure.ratio)}`;
+  const rateText =
+    !isShare && hasRecords && ratioText !== null
+      ? `${ratioText} ${measure.unitText} (${cityText})`
+      : cityText && `${cityText} ${measure.unitText}`.trim();
 
   const metric: Metric = {
     key,
@@ -64,10 +68,9 @@ export function createZipMetricRow({ area }: ZipContext, options: ZipMetricOptio
     valueText: hasRecords ? figureText : NONE_RECORDED,
     detail:
       joinDetails(
-        hasRecords && options.describeFigure?.(figure),
         rateText,
-        cityFigure.ratio !== null && `NYC ${measure.formatRatio(cityFigure.ratio)}`,
         rank.status === 'ranked' && figure.count > 0 && describePosition(rank, ranking),
+        hasRecords && options.describeFigure?.(figure),
       ) || null,
     direction,
     isHazard,

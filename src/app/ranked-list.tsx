@@ -1,0 +1,1 @@
+export { RankedListScreen as default } from '../features/maps/ranked-list-screen';
