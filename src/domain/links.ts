@@ -101,6 +101,8 @@ export function getRankedListPath(layer: MapLayer, geography: Geography): string
 }
 
 export const SAVED_PATH = '/saved';
+export const DATA_SOURCES_PATH = '/data-sources';
+export const ABOUT_PATH = '/about';
 
 /** `placeId` is the result of `getPlaceId`. */
 export function getWhatsNewPath(placeId: string): string {

@@ -1,0 +1,88 @@
+import { Pressable, View } from 'react-native';
+
+import { joinSpokenParts } from '../../components/report/spoken-text';
+import type { Side } from '../../domain/compare/pair';
+import { joinDetails } from '../../domain/format';
+import type { Report } from '../../domain/report/report-model';
+import { Text } from '../../ui/text';
+import { MIN_TOUCH_SIZE, radii, spacing } from '../../ui/theme';
+import { useIsLargeText } from '../../ui/use-is-large-text';
+import { createThemedStyles } from '../../ui/use-theme';
+import { SideMarker } from './side-marker';
+
+export const SIDE_NAMES = ['First building', 'Second building'] as const;
+
+/** Keeps the height of a line whose text has not arrived. */
+const NO_BREAK_SPACE = '\u00A0';
+
+interface BuildingSlotProps {
+  side: Side;
+  /** Null while no building is chosen. */
+  report: Report | null;
+  onPress: () => void;
+}
+
+/** One of the two buildings on the band. Pressing it starts the choice of another. */
+export function BuildingSlot({ side, report, onPress }: BuildingSlotProps) {
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const facts = report && joinDetails(...report.headerFacts);
+  const actionLabel = report ? 'Change' : 'Choose';
+  const action = (
+    <Text variant="label" color="onBand" style={styles.action}>
+      {actionLabel}
+    </Text>
+  );
+  return (
+    <Pressable
+      role="button"
+      aria-label={joinSpokenParts(SIDE_NAMES[side], report?.title, report?.subtitle, facts, actionLabel)}
+      onPress={onPress}
+      style={({ pressed }) => [styles.slot, pressed && styles.pressed]}
+    >
+      <View style={styles.marker}>
+        <SideMarker side={side} size={18} isOnBand />
+      </View>
+      <View style={styles.texts}>
+        <View style={styles.titleLine}>
+          <Text variant="heading" color={report ? 'onBand' : 'onBandSecondary'} style={styles.texts}>
+            {report?.title ?? SIDE_NAMES[side]}
+          </Text>
+          {!isLargeText && action}
+        </View>
+        {report && (
+          <Text variant="caption" color="onBandSecondary">
+            {report.subtitle}
+            {'\n'}
+            {facts || NO_BREAK_SPACE}
+          </Text>
+        )}
+        {isLargeText && action}
+      </View>
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  slot: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    gap: spacing.md,
+    marginHorizontal: -spacing.sm,
+    padding: spacing.sm,
+    marginVertical: -spacing.xs,
+    borderRadius: radii.tile,
+  },
+  pressed: { backgroundColor: colors.bandPressed },
+  marker: { marginTop: spacing.xs },
+  texts: { flex: 1 },
+  titleLine: { flexDirection: 'row', gap: spacing.sm },
+  action: {
+    alignSelf: 'flex-start',
+    paddingHorizontal: 10,
+    paddingVertical: spacing.xs,
+    borderRadius: 13,
+    overflow: 'hidden',
+    backgroundColor: colors.bandPressed,
+  },
+}));
