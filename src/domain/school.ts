@@ -10,6 +10,9 @@ export type SchoolLevel = 'elementary' | 'middle' | 'k8' | 'high';
 export const ZONE_LEVELS = ['elementary', 'middle', 'high'] as const;
 export type ZoneLevel = (typeof ZONE_LEVELS)[number];
 
+/** The school year of the zone maps that the app queries. */
+export const SCHOOL_ZONE_EDITION = '2024–25';
+
 export const SCHOOL_LEVEL_NAMES: Record<SchoolLevel, string> = {
   elementary: 'elementary school',
   middle: 'middle school',

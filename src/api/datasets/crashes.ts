@@ -22,13 +22,14 @@ export function fetchLatestCrashDate(portal: PortalClient, today: CalendarDate):
   return fetchLatestDate(portal, DATASET, CRASH_DATE, today);
 }
 
-// The sums are absent when no row matches.
+// The sums are absent only when no row matches.
 const crashCountsSchema = z
   .object({
     crash_count: numberColumn,
     injured_count: optionalNumberColumn,
     killed_count: optionalNumberColumn,
   })
+  .refine((row) => row.crash_count === 0 || row.injured_count !== null)
   .transform((row): CrashCounts => ({
     crashCount: row.crash_count,
     injuredCount: row.injured_count ?? 0,
@@ -54,6 +55,13 @@ export async function fetchNearbyCrashCounts(
   return counts;
 }
 
+/** The pages of one query arrive in sequence, so the download is split into three queries of similar size. */
+const LATITUDE_BANDS = [
+  soql`latitude IS NULL OR latitude < 40.68`,
+  soql`latitude >= 40.68 AND latitude < 40.76`,
+  soql`latitude >= 40.76`,
+];
+
 const crashPointSchema = z
   .object({ ...pointColumns, n: optionalCountText, i: optionalCountText, k: optionalCountText })
   .transform((row): CityPoint<CrashCountName> => ({
@@ -66,7 +74,7 @@ const crashPointSchema = z
   }));
 
 /** Fetches the city's crashes of `range`, counted by position. About a third have no ZIP code. */
-export function fetchCrashPoints(
+export async function fetchCrashPoints(
   portal: PortalClient,
   range: DateRange,
 ): Promise<CityPoint<CrashCountName>[]> {
@@ -79,6 +87,11 @@ export function fetchCrashPoints(
     'sum(case(number_of_persons_injured > 0, number_of_persons_injured)) AS i',
     'sum(case(number_of_persons_killed > 0, number_of_persons_killed)) AS k',
   ];
-  const query = { select, where: matchDateRange(CRASH_DATE, range), group, order: group };
-  return portal.fetchAllRows(DATASET, query, crashPointSchema);
+  const pointsByBand = await Promise.all(
+    LATITUDE_BANDS.map((band) => {
+      const where = matchAll(matchDateRange(CRASH_DATE, range), band);
+      return portal.fetchAllRows(DATASET, { select, where, group, order: group }, crashPointSchema);
+    }),
+  );
+  return pointsByBand.flat();
 }

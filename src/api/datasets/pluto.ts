@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
 import type { Bbl } from '../../domain/bbl';
-import { toCityCoordinates, type Coordinates } from '../../domain/coordinates';
+import { toCityCoordinates, type BoundingBox, type Coordinates } from '../../domain/coordinates';
 import type { Lot } from '../../domain/lot';
 import type { ComparisonGroup } from '../../domain/report/ranking';
 import { SIZE_CLASS_RANGES, validateUnitCount } from '../../domain/size-class';
 import type { Dataset, PortalClient } from '../portal-client';
-import { matchAll, soql, type SoqlExpression } from '../soql';
+import { matchAll, matchBoundingBox, soql, type SoqlExpression } from '../soql';
 import { bblColumn, numberColumn, optionalNumberColumn, optionalTextColumn } from './column-schemas';
 import { fetchCountsByZip, type ZipCount } from './record-counts';
 
@@ -122,4 +122,22 @@ export async function fetchSampleLots(
 /** Sums the homes of each postal ZIP code. */
 export function fetchUnitCountsByZip(portal: PortalClient): Promise<ZipCount[]> {
   return fetchCountsByZip(portal, DATASET, 'zipcode', soql`unitsres >= 1`, soql`sum(unitsres)`);
+}
+
+export type LocatedLot = LotSummary & Pick<Lot, 'coordinates'>;
+
+const locatedLotColumns = lotSummaryColumns.extend({ latitude: numberColumn, longitude: numberColumn });
+
+const locatedLotRowSchema = locatedLotColumns.transform((row): LocatedLot => ({
+  bbl: row.bbl,
+  address: row.address,
+  unitCount: validateUnitCount(row.unitsres, row.resarea),
+  coordinates: toCityCoordinates(row.latitude, row.longitude),
+}));
+
+/** Fetches every lot with at least one home whose center is in `box`. */
+export function fetchResidentialLotsInBox(portal: PortalClient, box: BoundingBox): Promise<LocatedLot[]> {
+  const where = matchAll(matchComparisonGroup('all'), matchBoundingBox(box));
+  const query = { select: Object.keys(locatedLotColumns.shape), where, order: ['bbl'] };
+  return portal.fetchAllRows(DATASET, query, locatedLotRowSchema);
 }

@@ -1,6 +1,7 @@
-import { groups } from 'd3-array';
+import { greatest, groups } from 'd3-array';
 import { z } from 'zod';
 
+import { BOROUGHS } from '../../domain/bbl';
 import type { CityPoint } from '../../domain/city-points';
 import { toCityCoordinates, type BoundingBox } from '../../domain/coordinates';
 import {
@@ -12,10 +13,15 @@ import {
   type PostedGrade,
   type Restaurant,
 } from '../../domain/restaurant';
+import {
+  groupInspections,
+  type InspectionOutcome,
+  type RestaurantDetails,
+} from '../../domain/restaurant-inspection';
 import { formatName, formatStreetAddress } from '../../domain/text-case';
 import type { Dataset, PortalClient } from '../portal-client';
 import { matchBoundingBox, soql } from '../soql';
-import { dateColumn, optionalNumberColumn, optionalTextColumn } from './column-schemas';
+import { dateColumn, optionalBblColumn, optionalNumberColumn, optionalTextColumn } from './column-schemas';
 import { matchNameWords, type NameQuery } from './name-conditions';
 import { pointColumns, POSITION_ALIASES, readPoint } from './point-columns';
 
@@ -99,6 +105,51 @@ export async function fetchRestaurantsByName(portal: PortalClient, name: NameQue
   const rows = await portal.fetchRows(DATASET, query, gradeRowSchema);
   // The limit can cut off the last restaurant's newest grade.
   return mergeGradeRows(rows).slice(0, rows.length === SEARCH_ROW_COUNT ? -1 : undefined);
+}
+
+const inspectionColumns = restaurantColumns.extend({
+  boro: optionalTextColumn,
+  zipcode: optionalTextColumn,
+  bbl: optionalBblColumn,
+  inspection_date: inspectionDateColumn,
+  inspection_type: optionalTextColumn,
+  action: optionalTextColumn,
+  violation_description: optionalTextColumn,
+  critical_flag: optionalTextColumn,
+  score: optionalNumberColumn,
+  grade: gradeColumn,
+});
+
+function parseOutcome(action: string | null): InspectionOutcome | null {
+  if (/closed by/i.test(action ?? '')) return 'closed';
+  return /re-opened/i.test(action ?? '') ? 'reopened' : null;
+}
+
+/** Fetches a restaurant with all its inspections. Returns null when the city lists no such restaurant. */
+export async function fetchRestaurantDetails(
+  portal: PortalClient,
+  id: string,
+): Promise<RestaurantDetails | null> {
+  const query = { select: Object.keys(inspectionColumns.shape), where: soql`camis = ${id}`, order: [':id'] };
+  const rows = await portal.fetchAllRows(DATASET, query, inspectionColumns);
+  const newestRow = greatest(rows, (row) => row.inspection_date ?? '');
+  if (newestRow === undefined) return null;
+  const records = rows.map((row) => ({
+    date: row.inspection_date,
+    grade: row.grade,
+    score: row.score,
+    type: row.inspection_type,
+    outcome: parseOutcome(row.action),
+    findingText: row.violation_description,
+    isCritical: row.critical_flag === 'Critical',
+  }));
+  return {
+    ...createRestaurant(newestRow, records),
+    borough: BOROUGHS.find((borough) => borough === newestRow.boro) ?? null,
+    zip: newestRow.zipcode,
+    bbl: newestRow.bbl,
+    inspections: groupInspections(records),
+  };
 }
 
 function matchNewestGrade(grade: PostedGrade) {

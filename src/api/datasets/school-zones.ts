@@ -2,14 +2,14 @@ import { z } from 'zod';
 
 import type { Coordinates } from '../../domain/coordinates';
 import { parseDbn, type ZoneLevel } from '../../domain/school';
+import type { SchoolZone } from '../../domain/school-zone';
 import type { Dataset, PortalClient } from '../portal-client';
 import { RequestError } from '../request-error';
-import { matchPolygonAt } from '../soql';
+import { matchPolygonAt, soql } from '../soql';
+import { readGeometry, shapeColumn } from './boundaries';
 import { optionalTextColumn } from './column-schemas';
 
-/** The school year of `DATASETS`. Each edition has new ids, and the city withdraws the previous one. */
-export const SCHOOL_ZONE_EDITION = '2024–25';
-
+// Each edition has new ids, and the city withdraws the previous one. Change `SCHOOL_ZONE_EDITION` with them.
 const DATASETS: Record<ZoneLevel, Dataset> = {
   elementary: { id: 'cmjf-yawu', source: 'elementaryZones', portal: 'cityPortal' },
   middle: { id: 't26j-jbq7', source: 'middleZones', portal: 'cityPortal' },
@@ -52,4 +52,35 @@ export function fetchZoneAt(portal: PortalClient, level: ZoneLevel, point: Coord
     }),
     recoverFromWithdrawal,
   );
+}
+
+/** About 3 m. Zones end at street centerlines, so no lot's center changes sides. */
+const SIMPLIFY_TOLERANCE_DEGREES = 0.00003;
+
+const zoneShapeSchema = zoneColumns.extend({ shape: shapeColumn });
+
+/** Fetches the zone of the school `dbn` at `level`. `zone` is null when it has none. */
+export function fetchSchoolZone(
+  portal: PortalClient,
+  level: ZoneLevel,
+  dbn: string,
+): Promise<{ status: 'found'; zone: SchoolZone | null } | { status: 'withdrawn' }> {
+  const query = {
+    select: [
+      'dbn',
+      'remarks',
+      soql`simplify_preserve_topology(the_geom, ${SIMPLIFY_TOLERANCE_DEGREES}) AS shape`,
+    ],
+    where: soql`dbn LIKE ${`%${dbn}%`}`,
+    order: [':id'],
+  };
+  return portal.fetchAllRows(DATASETS[level], query, zoneShapeSchema).then((rows) => {
+    const coordinates = rows.flatMap(({ shape }) => readGeometry({ area_id: dbn, shape }).coordinates);
+    const zone: SchoolZone = {
+      level,
+      geometry: { type: 'MultiPolygon', coordinates },
+      remarks: listRemarks(rows),
+    };
+    return { status: 'found', zone: coordinates.length === 0 ? null : zone };
+  }, recoverFromWithdrawal);
 }

@@ -1,12 +1,13 @@
 import type { RainfallFlooding } from '../../../api/rainfall-flood-client';
 import { CITY_FLOOD_SHARES } from '../../../domain/areas';
+import { joinDetails } from '../../../domain/format';
 import type { Lot } from '../../../domain/lot';
 import type { Metric, Ranking } from '../../../domain/report/metric';
 import type { ReportRow, RowIcon } from '../../../domain/report/report-model';
 
 export const FLOOD_SUBJECTS = {
   rainfall: { key: 'rainfallFlood', label: 'Heavy rain' },
-  extremeRainfall: { key: 'extremeRainfallFlood', label: 'Extreme rain, 2080 sea level' },
+  extremeRainfall: { key: 'extremeRainfallFlood', label: 'Extreme rain in 2080' },
   floodplain: { key: 'floodplain', label: 'Federal floodplain' },
   sandy: { key: 'sandyFlood', label: 'Hurricane Sandy, 2012' },
 };
@@ -83,15 +84,12 @@ export function createRainfallRow({ depth }: RainfallFlooding): ReportRow {
 
 /** No share of lots is known for the 30 m test on this scenario, so the row has no rank. */
 export function createExtremeRainfallRow({ depth, isInFutureHighTide }: RainfallFlooding): ReportRow {
-  const details = [
-    depth !== 'none' && DEPTH_TEXT[depth],
-    isInFutureHighTide && 'Reached by high tides in 2080',
-  ];
+  const details = [depth !== 'none' && DEPTH_TEXT[depth], isInFutureHighTide && 'Reached by high tides'];
   return {
     kind: 'fact',
     ...FLOOD_SUBJECTS.extremeRainfall,
     icon: 'rain',
-    detail: details.filter(Boolean).join(' · ') || null,
+    detail: joinDetails(...details) || null,
     valueText: details.some(Boolean) ? 'Nearby' : 'None mapped',
     href: null,
   };

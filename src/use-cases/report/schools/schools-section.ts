@@ -1,7 +1,7 @@
-import { fetchZoneAt, SCHOOL_ZONE_EDITION } from '../../../api/datasets/school-zones';
+import { fetchZoneAt } from '../../../api/datasets/school-zones';
 import type { Coordinates } from '../../../domain/coordinates';
 import { selectNearest } from '../../../domain/nearest';
-import { ZONE_LEVELS, type ZoneLevel } from '../../../domain/school';
+import { SCHOOL_ZONE_EDITION, ZONE_LEVELS, type ZoneLevel } from '../../../domain/school';
 import { SCHOOL_DIRECTORY_RESOURCE, type RankedSchoolDirectory } from '../../citywide/school-directory';
 import { getAsOf, type ReadResource, type ResourceState } from '../../resources/resource';
 import type { SectionDefinition } from '../assemble-report';

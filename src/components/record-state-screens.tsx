@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { StyleSheet, View } from 'react-native';
+
+import type { UnavailableStatus } from '../domain/report/report-model';
+import { UNAVAILABLE_TEXT } from '../domain/report/report-text';
+import { ScrollScreen } from '../ui/scroll-screen';
+import { SkeletonList } from '../ui/skeleton';
+import { StateView } from '../ui/state-view';
+import { spacing } from '../ui/theme';
+
+interface UnavailableRecordScreenProps {
+  /** The kind of record, as the screen's title: "Restaurant". */
+  recordName: string;
+  status: UnavailableStatus;
+  onRetry: () => void;
+}
+
+/** Stands in for the screen of one record while it loads, and when it cannot load. */
+export function UnavailableRecordScreen({ recordName, status, onRetry }: UnavailableRecordScreenProps) {
+  const noun = recordName.toLowerCase();
+  return (
+    <ScrollScreen variant="band" title={recordName}>
+      {status === 'loading' ? (
+        <View style={styles.skeleton}>
+          <SkeletonList label={`Loading the ${noun}`} rowCount={5} hasIcons={false} />
+        </View>
+      ) : (
+        <StateView
+          kind={status}
+          title={UNAVAILABLE_TEXT[status]}
+          message={
+            status === 'error'
+              ? 'The city’s data service didn’t answer.'
+              : `This ${noun} loads when you reconnect.`
+          }
+          action={status === 'error' ? { label: 'Retry', onPress: onRetry } : undefined}
+        />
+      )}
+    </ScrollScreen>
+  );
+}
+
+export function MissingRecordScreen({ recordName, message }: { recordName: string; message: string }) {
+  return (
+    <ScrollScreen variant="band" title={recordName}>
+      <StateView
+        kind="empty"
+        icon={SearchX}
+        title={`The city lists no such ${recordName.toLowerCase()}`}
+        message={message}
+        action={{ label: 'Go to Search', onPress: () => router.dismissTo('/') }}
+      />
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({ skeleton: { marginTop: spacing.lg } });

@@ -1,0 +1,93 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatDate } from '../../domain/calendar';
+import { formatQuantity, joinDetails } from '../../domain/format';
+import { RESTAURANT_GRADE_LABELS } from '../../domain/restaurant';
+import { findFindingTitle } from '../../domain/restaurant-findings';
+import type { Finding, Inspection } from '../../domain/restaurant-inspection';
+import { Card } from '../../ui/card';
+import { Icon } from '../../ui/icon';
+import { ListRow } from '../../ui/list-row';
+import { RowContainer } from '../../ui/row-container';
+import { Text } from '../../ui/text';
+import { spacing } from '../../ui/theme';
+import { GRADE_COLORS } from './grade-card';
+
+const OUTCOME_LABELS = { closed: 'Closed by the Health Department', reopened: 'Allowed to reopen' };
+
+function summarizeFindings({ findings, score }: Inspection): string {
+  const criticalCount = findings.filter((finding) => finding.isCritical).length;
+  const countText = findings.length === 0 ? 'No findings' : formatQuantity(findings.length, 'finding');
+  return joinDetails(
+    score !== null && formatQuantity(score, 'point'),
+    criticalCount === 0 ? countText : `${countText}, ${criticalCount} critical`,
+  );
+}
+
+function FindingRow({ finding }: { finding: Finding }) {
+  const title = findFindingTitle(finding.text);
+  return (
+    <RowContainer style={styles.finding}>
+      {finding.isCritical && (
+        <Text variant="microStrong" color="worse">
+          Critical
+        </Text>
+      )}
+      {title !== null && <Text variant="label">{title}</Text>}
+      <Text variant="caption" color={title === null ? 'text' : 'secondary'}>
+        {finding.text}
+      </Text>
+    </RowContainer>
+  );
+}
+
+interface InspectionCardProps {
+  inspection: Inspection;
+  isInitiallyExpanded: boolean;
+}
+
+export function InspectionCard({ inspection, isInitiallyExpanded }: InspectionCardProps) {
+  const { date, typeName, grade, outcome, findings } = inspection;
+  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  const hasFindings = findings.length > 0;
+  return (
+    <Card>
+      <ListRow
+        title={formatDate(date)}
+        subtitle={typeName}
+        aria-expanded={hasFindings ? isExpanded : undefined}
+        onPress={hasFindings ? () => setIsExpanded(!isExpanded) : undefined}
+        hasChevron={false}
+        style={styles.summary}
+        trailing={
+          <View style={styles.trailing}>
+            {grade !== null && (
+              <Text variant="label" color={GRADE_COLORS[grade]} style={styles.grade}>
+                {RESTAURANT_GRADE_LABELS[grade]}
+              </Text>
+            )}
+            {hasFindings && <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={18} color="secondary" />}
+          </View>
+        }
+      >
+        <Text variant="caption">{summarizeFindings(inspection)}</Text>
+        {outcome !== null && (
+          <Text variant="captionStrong" color={outcome === 'closed' ? 'hazard' : 'text'}>
+            {OUTCOME_LABELS[outcome]}
+          </Text>
+        )}
+      </ListRow>
+      {isExpanded && findings.map((finding) => <FindingRow key={finding.text} finding={finding} />)}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { paddingVertical: spacing.md },
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '100%' },
+  grade: { flexShrink: 1, textAlign: 'right' },
+  finding: { paddingVertical: spacing.md, gap: spacing.xxs },
+});
