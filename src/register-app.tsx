@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { AppProviders } from './app-providers';
 import { StartupFailureScreen } from './features/shell/startup-failure-screen';
+import { getSettingsQueryOptions } from './hooks/use-settings';
 import { Routes } from './routes';
 import type { Services } from './services/services';
 import { createResourceStore, type ResourceStore } from './use-cases/resources/resource-store';
@@ -10,16 +11,20 @@ import { createResourceStore, type ResourceStore } from './use-cases/resources/r
 type Startup =
   { status: 'loading' | 'error' } | { status: 'ready'; services: Services; store: ResourceStore };
 
+async function startApp(loadServices: () => Promise<Services>): Promise<Startup> {
+  const services = await loadServices();
+  const store = createResourceStore(services);
+  await store.queryClient.prefetchQuery(getSettingsQueryOptions(services));
+  return { status: 'ready', services, store };
+}
+
 function App({ loadServices }: { loadServices: () => Promise<Services> }) {
   const [startup, setStartup] = useState<Startup>({ status: 'loading' });
   const isLoading = startup.status === 'loading';
 
   useEffect(() => {
     if (!isLoading) return;
-    loadServices().then(
-      (services) => setStartup({ status: 'ready', services, store: createResourceStore(services) }),
-      () => setStartup({ status: 'error' }),
-    );
+    startApp(loadServices).then(setStartup, () => setStartup({ status: 'error' }));
   }, [isLoading, loadServices]);
 
   if (startup.status === 'error')

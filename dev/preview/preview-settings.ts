@@ -6,7 +6,7 @@ import { createLoopbackEndpoints } from '../portal/endpoints';
 declare global {
   interface Window {
     /** Browser tests set this before the page loads, to give each test its own fake city. */
-    previewOverrides?: { fakeCityUrl: string; clockOffsetMs: number };
+    previewOverrides?: { fakeCityUrl: string; clockOffsetMs: number; isFirstLaunch?: boolean };
   }
 }
 
@@ -23,6 +23,10 @@ export const FAKE_CITY_URL =
 
 export const CLOCK_OFFSET_MS =
   window.previewOverrides?.clockOffsetMs ?? Number(process.env.EXPO_PUBLIC_CLOCK_OFFSET_MS ?? 0);
+
+/** Browser tests start after Onboarding unless they set `isFirstLaunch`. */
+export const IS_ONBOARDING_SKIPPED =
+  window.previewOverrides !== undefined && !window.previewOverrides.isFirstLaunch;
 
 export function readEndpoints(): Endpoints {
   if (FAKE_CITY_URL !== null) return createLoopbackEndpoints(FAKE_CITY_URL);

@@ -47,3 +47,12 @@ export async function writeCacheEntry(
 export async function deleteCacheEntries({ orm }: Database): Promise<void> {
   await orm.delete(cacheEntries);
 }
+
+/** Returns the newest `asOf` of each `source` among the `sources` arrays of all payloads. */
+export async function readLatestSourceDates({ orm }: Database): Promise<Map<string, string>> {
+  const rows = await orm.values<[string, string]>(sql`
+    SELECT json_extract(entry.value, '$.source'), max(json_extract(entry.value, '$.asOf'))
+    FROM cache_entries, json_each(CASE WHEN json_valid(payload) THEN payload ELSE '{}' END, '$.sources') AS entry
+    GROUP BY 1`);
+  return new Map(rows);
+}

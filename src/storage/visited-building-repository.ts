@@ -40,8 +40,10 @@ export async function listVisitedBuildings({ orm }: Database): Promise<BuildingP
   return rows.map(toBuildingPlace);
 }
 
-/** Keeps the addresses of starred lots, which their reports show. */
-export async function deleteUnstarredBuildings({ orm }: Database): Promise<void> {
+/** Keeps the addresses of starred lots, which their reports show, and those of `keptBbls`. */
+export async function deleteUnstarredBuildings({ orm }: Database, keptBbls: Bbl[] = []): Promise<void> {
   const starredIds = orm.select({ placeId: savedPlaces.placeId }).from(savedPlaces);
-  await orm.delete(visitedBuildings).where(notInArray(visitedBuildings.bbl, starredIds));
+  await orm
+    .delete(visitedBuildings)
+    .where(and(notInArray(visitedBuildings.bbl, starredIds), notInArray(visitedBuildings.bbl, keptBbls)));
 }

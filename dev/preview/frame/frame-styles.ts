@@ -12,4 +12,10 @@ export const FRAME_STYLES = `
   .panel button { cursor: pointer; font-weight: 600; }
   .panel button:hover { background: #f1efe9; }
   .panel small { display: block; color: #5c5f66; font-size: 12px; line-height: 16px; font-weight: 400; }
+  .panel select { width: 100%; padding: 8px; border: 0; border-radius: 10px; background: #fff; font: inherit; }
+  .panel .choice { margin-right: 12px; }
+  .widget { padding: 12px 14px; border-radius: 18px; background: #141416; color: #fff; }
+  .panel .widget button { display: flex; justify-content: space-between; padding: 2px 0; background: none; }
+  .widget .count { padding: 0 8px; border-radius: 10px; background: #f6bc26; color: #141416; }
+  .widget .status { color: #b9bbc1; font-weight: 400; }
 `;

@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 
 import { FAKE_CITY_URL } from '../preview-settings';
+import { FollowPanel } from './follow-panel';
 import { FRAME_STYLES } from './frame-styles';
 import { FeaturedAddresses, SampleDataNotice, useSampleCityStatus } from './sample-city-panel';
 import { SharePanel } from './share-panel';
@@ -23,6 +24,7 @@ export function PreviewFrame() {
           <input type="checkbox" onChange={(event) => getControls()?.setOffline(event.target.checked)} />{' '}
           Offline
         </label>
+        <FollowPanel getControls={getControls} />
         {status && <FeaturedAddresses status={status} onOpen={(path) => getControls()?.openPath(path)} />}
         <SharePanel address={status?.featuredAddresses[0]?.address} getControls={getControls} />
       </aside>

@@ -10,6 +10,7 @@ import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { Theme } from '../../ui/theme';
 import { useTheme } from '../../ui/use-theme';
+import { AppEvents } from './app-events';
 
 void preventAutoHideAsync();
 
@@ -37,6 +38,7 @@ export function RootLayout() {
       <ThemeProvider value={createNavigationTheme(theme)}>
         <StatusBar style="auto" />
         <Stack screenOptions={{ headerShown: false }} />
+        <AppEvents />
       </ThemeProvider>
     </GestureHandlerRootView>
   );

@@ -14,7 +14,7 @@ import { createCheckBatches, type CheckBatch, type CheckTarget } from './check-b
 import { canSendNotifications, deliverPendingNotifications } from './notifications';
 import { publishNewCounts } from './publish-changes';
 
-const REQUEST_CONCURRENCY = 4;
+const CONCURRENCY_PER_SOURCE = 4;
 const FETCHERS = { violations: fetchRecentViolations, serviceRequests: fetchRecentServiceRequests };
 
 export interface CheckOptions {
@@ -99,10 +99,14 @@ async function checkDuePlaces(services: FollowServices, options: CheckOptions): 
 
   const controller = new AbortController();
   const timeoutId = setTimeout(() => controller.abort(), options.deadlineMs);
-  const scheduleBatch = pLimit(REQUEST_CONCURRENCY);
+  // Separate queues keep the retries of one failing dataset from using the other's time.
+  const queues = {
+    violations: pLimit(CONCURRENCY_PER_SOURCE),
+    serviceRequests: pLimit(CONCURRENCY_PER_SOURCE),
+  };
   const batches = createCheckBatches(targets, toCalendarDate(services.clock.getTime()));
   const results = await Promise.allSettled(
-    batches.map((batch) => scheduleBatch(() => checkBatch(services, batch, controller.signal))),
+    batches.map((batch) => queues[batch.source](() => checkBatch(services, batch, controller.signal))),
   );
   clearTimeout(timeoutId);
   if (results.every(({ status }) => status === 'fulfilled')) return 'complete';

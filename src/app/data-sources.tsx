@@ -1,0 +1,1 @@
+export { DataSourcesScreen as default } from '../features/settings/data-sources-screen';
