@@ -8,8 +8,8 @@ const IGNORED_WORDS = createWordSet('the and');
 /** Splits a name into comparable words: "P.S. 011" gives "ps" and "11", and "Joe’s Café" gives "joes" and "cafe". */
 export function toSearchWords(text: string): string[] {
   const words = foldText(text)
-    .replace(/\b([a-z])\. ?(?=[a-z]\b)/g, '$1')
     .replace(/'/g, '')
+    .replace(/\b([a-z])\. ?(?=[a-z]\b)/g, '$1')
     .replace(/\b(ps|is|ms|hs|jhs)(?=\d)/g, '$1 ')
     .replace(/\b0+(?=\d)/g, '')
     .split(/[^a-z\d]+/)

@@ -7,6 +7,7 @@ import { Card } from '../../ui/card';
 import { GroupLabel } from '../../ui/headings';
 import { ListRow } from '../../ui/list-row';
 import { RecentSearches } from './recent-searches';
+import { StarredPlaces } from './starred-places';
 
 const SEARCH_TIPS: { icon: LucideIcon; title: string; subtitle: string }[] = [
   {
@@ -29,6 +30,7 @@ export function SearchHome({ onStartSearch }: { onStartSearch: () => void }) {
   const recentSearches = useRecentSearches();
   return (
     <>
+      <StarredPlaces />
       <RecentSearches />
       {recentSearches.data?.length === 0 && (
         <>
