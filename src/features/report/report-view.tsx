@@ -10,6 +10,7 @@ import {
 import { useIsOnline } from '../../hooks/use-is-online';
 import type { ObservedModel } from '../../hooks/use-model';
 import { usePullToRefresh } from '../../hooks/use-pull-to-refresh';
+import { usePullToRefresh } from '../../hooks/use-pull-to-refresh';
 import { useToday } from '../../hooks/use-today';
 import { ScreenFrame } from '../../ui/screen-frame';
 import { Snackbar } from '../../ui/snackbar';

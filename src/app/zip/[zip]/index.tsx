@@ -1,0 +1,1 @@
+export { ZipReportScreen as default } from '../../../features/report/zip-report-screen';
