@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Columns2 from 'lucide-react-native/icons/columns-2';
 
 import { ExportButton } from '../../components/export/export-button';
+import { StarButton } from '../../components/star-button';
 import { getComparePath } from '../../domain/links';
 import type { Report } from '../../domain/report/report-model';
 import { IconButton } from '../../ui/icon-button';
@@ -18,6 +19,7 @@ export function ReportActions({ report }: { report: Report }) {
           onPress={() => router.push(getComparePath(place))}
         />
       )}
+      <StarButton place={place} />
       <ExportButton report={report} />
     </>
   );
