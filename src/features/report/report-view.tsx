@@ -1,3 +1,4 @@
+import { FreshnessBanner } from '../../components/report/freshness-banner';
 import { MetricSheet } from '../../components/report/metric-sheet';
 import { getStandoutTone } from '../../components/report/standout-tone';
 import {
@@ -10,13 +11,11 @@ import {
 import { useIsOnline } from '../../hooks/use-is-online';
 import type { ObservedModel } from '../../hooks/use-model';
 import { usePullToRefresh } from '../../hooks/use-pull-to-refresh';
-import { usePullToRefresh } from '../../hooks/use-pull-to-refresh';
 import { useToday } from '../../hooks/use-today';
 import { ScreenFrame } from '../../ui/screen-frame';
 import { Snackbar } from '../../ui/snackbar';
 import type { Tone } from '../../ui/theme';
 import type { AssembledReport } from '../../use-cases/report/assemble-report';
-import { FreshnessBanner } from '../../components/report/freshness-banner';
 import { HeaderDetails } from './header-details';
 import { QuestionsSection } from './questions-section';
 import { ReportActions } from './report-actions';
