@@ -9,7 +9,7 @@ export function NotificationsBlockedBanner({ style }: { style?: StyleProp<ViewSt
   return (
     <Banner
       icon={BellOff}
-      message="This phone blocks the app’s notifications. New items still appear in Saved when you open the app."
+      message="Notifications are off in system settings. New items still appear in Saved."
       action={{ label: 'Open system settings', onPress: () => void notifier.openSystemSettings() }}
       style={style}
     />

@@ -44,12 +44,12 @@ export function NewItemRow({ item, location, onPress }: NewItemRowProps) {
     <ListRow
       leading={<ItemMark item={item} />}
       title={item.title}
-      subtitle={joinDetails(describeKind(item), item.detail)}
+      subtitle={joinDetails(describeKind(item), location === null && item.detail)}
       onPress={onPress}
     >
       {location ? (
         <Text variant="caption" color="text">
-          {location}
+          {joinDetails(location, item.detail)}
         </Text>
       ) : null}
     </ListRow>

@@ -34,7 +34,7 @@ export function SavedPlaceRow(props: SavedPlaceRowProps) {
   const { savedPlace, isNotificationOn, isEditing, onOpen, onDelete, onNotificationChange } = props;
   const { place, newCount } = savedPlace;
   const styles = useStyles();
-  // A press that ends a swipe, or that closes the swiped row, does not activate the row's controls.
+  // A press that ends a swipe, or that closes the swiped row, does not open the place.
   const [isSwiped, setIsSwiped] = useState(false);
   const label = getPlaceLabel(place);
   const status = formatStatus(savedPlace);
@@ -59,13 +59,13 @@ export function SavedPlaceRow(props: SavedPlaceRowProps) {
       onSwipeableOpenStartDrag={() => setIsSwiped(true)}
       onSwipeableClose={() => setIsSwiped(false)}
     >
-      <View style={[styles.row, isSwiped && styles.swipedRow]}>
+      <View style={styles.row}>
         <ResultRow
           result={place}
           subtitle={status}
           trailing={newCount > 0 && <Badge label={formatCount(newCount)} />}
           hasChevron={false}
-          onPress={onOpen}
+          onPress={() => !isSwiped && onOpen()}
           aria-label={
             newCount > 0 ? `${label}, ${formatCount(newCount)} new: ${status}` : `${label}, ${status}`
           }
@@ -92,7 +92,6 @@ export function SavedPlaceRow(props: SavedPlaceRowProps) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs, backgroundColor: colors.card },
-  swipedRow: { pointerEvents: 'box-only' },
   place: { flex: 1, paddingRight: spacing.xxs },
   deleteAction: { justifyContent: 'center', paddingHorizontal: 18, backgroundColor: colors.hazard },
   pressed: { opacity: PRESSED_OPACITY },

@@ -68,8 +68,7 @@ export function SettingsScreen() {
                 }
               />
               <Text variant="caption">
-                Your phone decides when background checks run, so they can come later. Pull down in Saved to
-                check now.
+                Your phone may run background checks later. Pull down in Saved to check now.
               </Text>
             </CardContent>
           )}

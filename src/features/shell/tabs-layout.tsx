@@ -26,7 +26,14 @@ export function TabsLayout() {
         headerShown: false,
         tabBarLabelPosition: 'below-icon',
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: spacing.xxs },
-        tabBarBadgeStyle: { color: colors.onHazard, fontFamily: fontFamilies.bold, fontSize: 11 },
+        // The badge grows away from the icon.
+        tabBarBadgeStyle: {
+          start: 18,
+          end: 'auto',
+          color: colors.onHazard,
+          fontFamily: fontFamilies.bold,
+          fontSize: 11,
+        },
       }}
     >
       <Tabs.Screen name="index" options={createTabOptions('Search', Search)} />
