@@ -82,23 +82,35 @@ const TITLE_BY_ORDER = new Map(
 
 /** General orders, such as "repair" and "replace", name their object in the text. The first match wins. */
 const OBJECT_NAMES: [pattern: RegExp, name: string][] = [
+  // A part comes before its whole, so that a missing handle does not read as a missing door.
+  [/ESCUTCHEON/, 'pipe collar'],
+  [/\bCOVER\b/, 'cover plate'],
+  [/GLASS|\bPANE\b|\bLITES?\b/, 'glass'],
+  [/GASKET/, 'door seal'],
+  [/KNOB|HAND?LE\b/, 'knob or handle'],
+  [/\bHINGES?$/, 'hinge'],
+  [/PEEP ?HOLE/, 'peephole'],
+  [/SADDLE/, 'threshold'],
+  [/SHOWER ?HEAD/, 'shower head'],
+  [/VALVE/, 'valve'],
+  [/ENAMEL|GLAZ(E|ING)/, 'tub or sink enamel'],
   [/FIRE ESCAPE|DROP ?LADDER/, 'fire escape'],
-  [/FIRE RETARD/, 'fireproofing'],
+  [/FIRE ?RETARD/, 'fireproofing'],
   [/INTERCOM|BELL|BUZZER/, 'intercom or bell'],
   [/MAIL ?BOX/, 'mailbox'],
   [/CABINET|COUNTER ?TOP|VANITY|DRAWER/, 'cabinet or counter'],
   [/SKYLIGHT/, 'skylight'],
-  [/WINDOW|SASH|COUNTER ?BALANCE/, 'window'],
-  [/\bLOCK|LATCH|STRIKE|KNOB/, 'lock or latch'],
-  [/\bDOOR|SADDLE/, 'door'],
-  [/\bLIGHT/, 'light fixture'],
-  [/OUTLET|SWITCH|ELECTRIC|\bWIR(E|ING)/, 'outlet, switch or wiring'],
-  [/RADIATOR|RISER PIPE|STEAM|AIR VALVE/, 'radiator or heating pipe'],
+  [/WINDOW|SASH|BALANCE/, 'window'],
+  [/\bLOCK|LATCH|STRIKE/, 'lock or latch'],
   [/STOVE|\bRANGE|OVEN|BURNER/, 'stove'],
   [/REFRIGERATOR/, 'refrigerator'],
+  [/\bDOOR/, 'door'],
+  [/\bLIGHT/, 'light fixture'],
+  [/OUTLET|SWITCH|ELECTRIC|\bWIR(E|ING)/, 'outlet, switch or wiring'],
+  [/RADIATOR|(HEAT|STEAM) RISER/, 'radiator or heating pipe'],
   [/CAULK|GROUT/, 'caulking or grout'],
-  [/CERAMIC|WALL TILE/, 'tile'],
-  [/HAND ?RAIL|BALUSTER|RAILING/, 'railing'],
+  [/CERAMIC|(WALL|VINYL) TILE/, 'tile'],
+  [/HAND ?RAIL|BALUST|RAILING/, 'railing'],
   [/STAIR|TREAD|\bSTEPS?\b/, 'step'],
   [/FLOOR/, 'flooring'],
   [/SINK|BASIN|\bTUB|BATHTUB|SHOWER|FAUCET|TOILET|WATER CLOSET/, 'sink, tub or toilet'],
@@ -117,6 +129,7 @@ const DEFECT_NAMES: [pattern: RegExp, name: string][] = [
 const INSTRUCTION_PATTERN =
   /\b(PROPERLY|REPAIR|REPLACE|PROVIDE|REMOVE|ABATE|POST|PAINT|INSTALL|DISCONTINUE|FILE|CORRECT|ARRANGE|MAKE|MAINTAIN|CLEANSE|CERTIFY)\b/;
 const LOCATION_PATTERN = / (IN THE|LOCATED AT|AT PUBLIC HALL) .*$/;
+const NUISANCE_PATTERN = /^ABATE THE NUISANCE CONSISTING OF /;
 const MAX_TITLE_LENGTH = 90;
 
 /** Returns the order without its legal citations and its location. */
@@ -143,7 +156,7 @@ export function findSpecificTitle({ orderNumber, description }: ViolationText): 
 export function getViolationTitle(violation: ViolationText): string {
   const specificTitle = findSpecificTitle(violation);
   if (specificTitle !== null) return specificTitle;
-  const text = formatSentenceCase(extractInstruction(violation.description ?? ''));
+  const text = formatSentenceCase(extractInstruction(violation.description ?? '').replace(NUISANCE_PATTERN, ''));
   if (text.length <= MAX_TITLE_LENGTH) return text || 'Housing code violation';
   return `${text.slice(0, MAX_TITLE_LENGTH).replace(/\W+\w*$/, '')}…`;
 }

@@ -2,12 +2,16 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 
+import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Chip } from '../../ui/chip';
 import { Icon } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
 import type { Option } from '../../ui/option';
 import { Sheet } from '../../ui/sheet';
+
+/** A sheet is not virtualized, and a large lot has hundreds of apartments. */
+const OPTION_PAGE_LENGTH = 100;
 
 interface FilterChipProps<Value> {
   /** Names the filter, and labels the chip while no value is selected. */
@@ -24,6 +28,7 @@ interface FilterChipProps<Value> {
 export function FilterChip<Value extends string>(props: FilterChipProps<Value>) {
   const { title, selectedLabel, options, selectedValue, onSelect, children } = props;
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const [shownOptionCount, setShownOptionCount] = useState(OPTION_PAGE_LENGTH);
 
   function selectValue(value: Value | null) {
     setIsSheetVisible(false);
@@ -40,7 +45,7 @@ export function FilterChip<Value extends string>(props: FilterChipProps<Value>) 
       />
       <Sheet isVisible={isSheetVisible} title={title} onClose={() => setIsSheetVisible(false)}>
         <Card role="radiogroup" aria-label={title}>
-          {options.map(({ value, label, detail }) => (
+          {options.slice(0, shownOptionCount).map(({ value, label, detail }) => (
             <ListRow
               key={value ?? ''}
               role="radio"
@@ -54,6 +59,7 @@ export function FilterChip<Value extends string>(props: FilterChipProps<Value>) 
           ))}
           {children}
         </Card>
+        {options.length > shownOptionCount && <Button variant="secondary" label="Show more" onPress={() => setShownOptionCount(shownOptionCount + OPTION_PAGE_LENGTH)} />}
       </Sheet>
     </>
   );

@@ -18,7 +18,7 @@ export function RecordRow({ entry, onPress }: { entry: RecordEntry; onPress: (()
     <ListRow
       title={title}
       subtitle={subtitle}
-      aria-label={joinSpokenParts(title, tag?.name ?? null, subtitle, badge?.label ?? null)}
+      aria-label={joinSpokenParts(title, tag?.name, subtitle, badge?.label)}
       leading={tag && <RecordTag tag={tag} />}
       trailing={badge && <Badge label={badge.label} tone={badge.isHazard ? 'hazard' : 'neutral'} />}
       onPress={onPress}

@@ -1,10 +1,11 @@
 import { fetchCourtCases } from '../../api/datasets/litigations';
 import { formatDate, type CalendarDate } from '../../domain/calendar';
-import { formatCount, formatQuantity, joinDetails } from '../../domain/format';
+import { formatCount, joinDetails } from '../../domain/format';
 import { formatCaseType, type CourtCase } from '../../domain/housing/court-cases';
 import { getHpdLotUrl } from '../../domain/housing/official-links';
 import { getPastFiveYears, isInPeriod } from '../../domain/housing/periods';
 import { formatSentenceCase } from '../../domain/text-case';
+import { describeCount } from '../report/count-metric';
 import { createCourtSummaryResource, createEvictionsResource } from '../report/court/court-resources';
 import { readPagedList } from './paged-list';
 import { createCompleteList, type RecordEntry, type RecordListDefinition } from './record-list';
@@ -19,13 +20,6 @@ const HARASSMENT_TEXTS = {
   dismissed: 'The court found no harassment',
   alleged: 'No finding on record',
 };
-
-function describeTotals(recentCount: number, otherCount: number, noun: string): string {
-  return joinDetails(
-    `${formatQuantity(recentCount, noun)} in 5 years`,
-    otherCount > 0 && `${formatCount(otherCount)} older`,
-  );
-}
 
 function createCaseEntry(courtCase: CourtCase, today: CalendarDate): RecordEntry {
   const { id, type, status, harassment, penaltyDollars } = courtCase;
@@ -56,12 +50,11 @@ export const COURT_CASE_LIST: RecordListDefinition = {
   getOfficialLink: ({ bbl }) => ({ label: 'See this lot on HPD Online', href: getHpdLotUrl(bbl) }),
   readList({ bbl }, read, pageCount) {
     const summary = read(createCourtSummaryResource(bbl));
-    const totals = summary.status === 'ready' ? summary.data : null;
     return readPagedList(read, {
       key: `court-cases:${bbl}`,
       source: 'litigations',
       pageCount,
-      summary: totals && describeTotals(totals.caseCount, totals.recordCount - totals.caseCount, 'case'),
+      summary: summary.status === 'ready' ? `${describeCount(summary.data.caseCount, 'case')} in 5 years` : null,
       fetchPage: async ({ portal, today }, page) =>
         (await fetchCourtCases(portal, bbl, page)).map((courtCase) => createCaseEntry(courtCase, today)),
     });
@@ -72,7 +65,7 @@ function listEvictionEntries(dates: readonly CalendarDate[], groupLabel: string)
   return dates.map((date, index) => ({
     id: `${groupLabel}:${index}`,
     title: formatDate(date),
-    subtitle: 'Carried out by a city marshal',
+    subtitle: null,
     groupLabel,
     destination: null,
   }));
@@ -82,7 +75,7 @@ export const EVICTION_LIST: RecordListDefinition = {
   title: 'Evictions',
   emptyMessage: 'The city lists no eviction from a home at this tax lot since 2017.',
   footnote:
-    'Only dates are shown, to protect the households. Records begin in 2017, and almost no evictions took place from March 2020 to January 2022.',
+    'Evictions from homes that a city marshal carried out. Only dates are shown, to protect the households. Records begin in 2017, and almost no evictions took place from March 2020 to January 2022.',
   readList({ bbl }, read) {
     const history = read(createEvictionsResource(bbl));
     if (history.status !== 'ready') return history;
@@ -92,7 +85,7 @@ export const EVICTION_LIST: RecordListDefinition = {
         ...listEvictionEntries(recentDates, RECENT_GROUP),
         ...listEvictionEntries(olderDates, OLDER_GROUP),
       ],
-      summary: describeTotals(recentDates.length, olderDates.length, 'eviction'),
+      summary: `${describeCount(recentDates.length, 'eviction')} in 5 years`,
     });
   },
 };

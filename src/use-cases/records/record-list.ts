@@ -13,7 +13,7 @@ export interface RecordDetails {
 export interface RecordEntry {
   id: string;
   title: string;
-  subtitle: string;
+  subtitle: string | null;
   /** Consecutive entries with the same label form one card under it. */
   groupLabel?: string;
   tag?: { kind: 'violationClass' | 'grade'; letter: string; name: string };

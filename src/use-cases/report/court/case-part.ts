@@ -24,7 +24,7 @@ export function buildCasePart(
   } = summary;
   const link = { label: 'See the court cases', href: getRecordsPath(context, 'court-cases') };
   const caseHeadline = `${describeCount(caseCount, 'housing court case')} against the owner in 5 years`;
-  const findingHeadline = `${describeCount(findingCount, 'court finding')} of tenant harassment`;
+  const findingHeadline = findingCount === 0 ? 'No court finding of tenant harassment' : `A court found tenant harassment (${formatQuantity(findingCount, 'case')})`;
 
   const caseMetric = createCountMetric(profile, {
     key: 'courtCases',
@@ -43,10 +43,10 @@ export function buildCasePart(
   });
   const harassmentMetric = createCountMetric(profile, {
     key: 'harassmentFindings',
-    label: 'Harassment found by a court',
+    label: 'Harassment findings',
     value: findingCount,
     detail: joinDetails(
-      'All years',
+      'By a court, all years',
       allegationCount > 0 && `${formatQuantity(allegationCount, 'allegation')} without a finding`,
     ),
     rank: readSampleRank(profile, 'harassmentFindings', findingCount, read),

@@ -6,7 +6,7 @@ import { createMetricRow } from '../../../domain/report/metric';
 import type { Question, ReportRow } from '../../../domain/report/report-model';
 import type { ReadResource } from '../../resources/resource';
 import type { BuildingContext } from '../building-context';
-import { createCountMetric, describeCount, describeRatePerHome } from '../count-metric';
+import { createCountMetric, describeRatePerHome } from '../count-metric';
 import { readSampleRank, type LotProfile } from '../lot-ranks';
 import { NO_CONTENT, type PartContent } from '../part-content';
 import { BEDBUG_FILING_YEAR_COUNT } from './housing-resources';
@@ -31,7 +31,8 @@ export function buildBedbugFindingPart(
   profile: LotProfile,
   read: ReadResource,
 ): PartContent {
-  const headline = `${describeCount(count, 'bedbug finding')} by city inspectors in 5 years`;
+  // A standout compares the fact of a finding, so the count is an aside.
+  const headline = count === 0 ? 'No bedbug findings in 5 years' : `Inspectors found bedbugs in the past 5 years (${formatQuantity(count, 'finding')})`;
   const metric = createCountMetric(profile, {
     key: 'bedbugFindings',
     label: 'Bedbugs found by inspectors',

@@ -35,7 +35,7 @@ function listQuestions(lastDayCount: number, currentDayCount: number): Question[
     {
       key: 'heatDays',
       text: 'What went wrong with the heat or hot water, and has the boiler been repaired or replaced?',
-      finding: `${HEAT_LABEL} reported on ${formatQuantity(dayCount, 'day')} ${dayCount === lastDayCount ? 'last' : 'this'} winter`,
+      finding: `Heat or hot water complaints on ${formatQuantity(dayCount, 'day')} ${dayCount === lastDayCount ? 'last' : 'this'} winter`,
       priority: 70,
     },
   ];
@@ -63,7 +63,7 @@ export function buildHeatPart(
       headline:
         dayCount === 0
           ? 'No heat or hot water complaints last winter'
-          : `${HEAT_LABEL} reported on ${daysText} last winter`,
+          : `Heat or hot water complaints on ${daysText} last winter`,
     },
     explanation: {
       period: 'The last complete winter, October 1 to May 31',

@@ -131,7 +131,7 @@ function createTrendRow(summary: ViolationSummary): ReportRow | null {
     label: index === lastIndex ? 'So far' : String(year),
     value: count,
     isIncomplete: index === lastIndex,
-    isHighlighted: index === lastIndex - 1,
+    isHighlighted: false,
   }));
   return {
     kind: 'chart',
