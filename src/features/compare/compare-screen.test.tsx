@@ -1,140 +1,166 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { FEATURED_LOTS } from '../../../test/fakes/sample-city/featured-lots';
+import { createEnvironmentWithRows, createViolationRow, repeatRow } from '../../../test/support/housing-rows';
 import { loadBuildingReport } from '../../../test/support/load-report';
+import { createLotRow, TEST_BBL } from '../../../test/support/lot-rows';
 import { renderApp } from '../../../test/support/render-app';
-import { createTestEnvironment, shareSampleCity } from '../../../test/support/test-environment';
 import { bblSchema } from '../../domain/bbl';
 import type { BuildingPlace } from '../../domain/place';
 import { saveRecentSearch } from '../../storage/recent-search-repository';
+import { starPlace } from '../../use-cases/follow/saved-places';
+import { createFakeDevice } from '../../../test/fakes/fake-device';
 
-const getCity = shareSampleCity();
-const { troubled, clean, vacated, publicHousing } = FEATURED_LOTS;
-const PAIR_URL = `/compare?first=${troubled.bbl}&second=${clean.bbl}`;
+const CLEAN_BBL = '3050020020';
+const PUBLIC_HOUSING_BBL = '3050030030';
+const PAIR_URL = `/compare?first=${TEST_BBL}&second=${CLEAN_BBL}`;
 const CLEAN_PLACE: BuildingPlace = {
   kind: 'building',
-  bbl: bblSchema.parse(clean.bbl),
+  bbl: bblSchema.parse(CLEAN_BBL),
   bin: null,
   label: '45 Quillwort Place',
-  zip: '11215',
+  zip: '11226',
   coordinates: null,
 };
 
-async function openCompare(initialUrl, prepare = async (_environment) => {}) {
-  const environment = await createTestEnvironment({ city: getCity() });
+async function openCompare(initialUrl, prepare = async (_environment): Promise<unknown> => null) {
+  const environment = await createEnvironmentWithRows({
+    pluto: [
+      createLotRow(),
+      createLotRow({ bbl: CLEAN_BBL, address: '45 QUILLWORT PLACE', unitsres: 32 }),
+      createLotRow({
+        bbl: PUBLIC_HOUSING_BBL,
+        address: '500 SANDPIPER AVENUE',
+        ownername: 'NYC HOUSING AUTHORITY',
+      }),
+    ],
+    violations: repeatRow(38, () => createViolationRow()),
+    vacateOrders: [{ bbl: TEST_BBL, vacate_type: 'Partial', vacate_effective_date: '2026-04-17' }],
+  });
   await prepare(environment);
-  return renderApp(environment, { initialUrl });
+  return { ...(await renderApp(environment, { initialUrl })), city: environment.city };
+}
+
+function addCleanRecent({ services }) {
+  return saveRecentSearch(services.database, CLEAN_PLACE);
 }
 
 function findViolationRow() {
   return screen.findByLabelText(/^Open violations/);
 }
 
-async function chooseAddress(sideName, text, label) {
-  fireEvent.changeText(await screen.findByLabelText(sideName), text);
-  fireEvent.press(await screen.findByText(label));
+async function searchSecondBuilding(text) {
+  fireEvent.changeText(await screen.findByLabelText('Second building'), text);
+  await screen.findByText('Flatbush, Brooklyn 11226');
 }
 
-test('a row speaks both raw figures with their size classes', async () => {
-  await openCompare(PAIR_URL);
+describe('figures', () => {
+  test('a row speaks both raw figures with their size classes', async () => {
+    await openCompare(PAIR_URL);
 
-  expect(await findViolationRow()).toHaveAccessibleName(
-    /120 Alder Street: 38, .*Higher than \d+% of NYC buildings with 6–19 homes\. 45 Quillwort Place: None recorded, .* with 20–49 homes\.$/,
-  );
-});
-
-test('shows the pinned statuses and coverage notes of both buildings', async () => {
-  await openCompare(`/compare?first=${publicHousing.bbl}&second=${vacated.bbl}`);
-
-  expect(await screen.findByText('Vacate order in effect')).toBeVisible();
-  expect(screen.getByText(/This is public housing/)).toBeVisible();
-});
-
-test('the second building is chosen by an address search', async () => {
-  const app = await openCompare(`/compare?first=${troubled.bbl}`);
-
-  await chooseAddress('Second building', clean.address, '45 Quillwort Place');
-
-  await findViolationRow();
-  expect(app.getSearchParams()).toEqual({ first: troubled.bbl, second: clean.bbl, secondBin: clean.bin });
-});
-
-test('the second building is chosen from the recent searches', async () => {
-  await openCompare(`/compare?first=${troubled.bbl}`, ({ services }) =>
-    saveRecentSearch(services.database, CLEAN_PLACE),
-  );
-
-  fireEvent.press(await screen.findByText('45 Quillwort Place'));
-
-  expect(await findViolationRow()).toHaveAccessibleName(/45 Quillwort Place: None recorded/);
-});
-
-test('changing a building drops the BIN of the previous one', async () => {
-  const app = await openCompare(
-    `/compare?first=${vacated.bbl}&firstBin=${vacated.bin}&second=${troubled.bbl}`,
-    ({ services }) => saveRecentSearch(services.database, CLEAN_PLACE),
-  );
-
-  fireEvent.press(await screen.findByLabelText(/^First building/));
-  fireEvent.press(await screen.findByText('45 Quillwort Place'));
-
-  await findViolationRow();
-  expect(app.getSearchParams()).toEqual({ first: clean.bbl, second: troubled.bbl });
-});
-
-test('Cancel keeps the current building', async () => {
-  await openCompare(PAIR_URL);
-
-  fireEvent.press(await screen.findByLabelText(/^Second building/));
-  fireEvent.press(await screen.findByText('Cancel'));
-
-  expect(await findViolationRow()).toHaveAccessibleName(/45 Quillwort Place/);
-});
-
-test('choosing another building of the same lot is refused with the reason', async () => {
-  await openCompare(`/compare?first=${FEATURED_LOTS.twoBuildings.bbl}`);
-  fireEvent.changeText(await screen.findByLabelText('Second building'), '152 Siskin Street, Brooklyn');
-
-  fireEvent.press(await screen.findByRole('button', { name: /^152 Siskin Street/ }));
-
-  expect(await screen.findByText(/on the same tax lot/)).toBeVisible();
-});
-
-test.each([
-  [troubled.bbl, /on the same tax lot/],
-  ['not-a-lot', /doesn’t name a building/],
-  ['3999990001', /lists no such lot/],
-])('a link with second=%s explains the problem and offers a search', async (second, expectedMessage) => {
-  await openCompare(`/compare?first=${troubled.bbl}&second=${second}`);
-
-  expect(await screen.findByText(expectedMessage)).toBeVisible();
-  expect(screen.getByLabelText('Second building')).toBeVisible();
-});
-
-test('a failed section reads as failed for that building, and Retry loads it', async () => {
-  await openCompare(PAIR_URL, async ({ store, city }) => {
-    await loadBuildingReport(store, clean.bbl);
-    city.injectFault({ target: 'violations', fault: { status: 500 } });
-  });
-  expect(await findViolationRow()).toHaveAccessibleName(/120 Alder Street: Couldn’t load\./);
-
-  getCity().clearFaults();
-  fireEvent.press(screen.getByText('Retry'));
-
-  expect(await screen.findByLabelText(/^Open violations.*120 Alder Street: 38/)).toBeVisible();
-});
-
-test('offline, cached reports are compared and an uncached one is named as unavailable', async () => {
-  await openCompare(PAIR_URL, async ({ store, setOffline }) => {
-    await loadBuildingReport(store, troubled.bbl);
-    setOffline(true);
+    expect(await findViolationRow()).toHaveAccessibleName(
+      /120 Alder Street: 38, .*Higher than \d+% of NYC buildings with 6–19 homes\. 45 Quillwort Place: None recorded, .* with 20–49 homes\.$/,
+    );
   });
 
-  expect(await findViolationRow()).toHaveAccessibleName(/120 Alder Street: 38, .*: Not available offline\.$/);
+  test('the pinned statuses and coverage notes of both buildings show', async () => {
+    await openCompare(`/compare?first=${PUBLIC_HOUSING_BBL}&second=${TEST_BBL}`);
+
+    expect(await screen.findByText('Vacate order in effect')).toBeVisible();
+    expect(screen.getByText(/This is public housing/)).toBeVisible();
+  });
+
+  test('a failed section reads as failed for that building, and Retry loads it', async () => {
+    const { city } = await openCompare(PAIR_URL, async ({ store, city }) => {
+      await loadBuildingReport(store, CLEAN_BBL);
+      city.injectFault({ target: 'violations', fault: { status: 500 } });
+    });
+    expect(await findViolationRow()).toHaveAccessibleName(/120 Alder Street: Couldn’t load\./);
+
+    city.clearFaults();
+    fireEvent.press(screen.getByText('Retry'));
+
+    expect(await screen.findByLabelText(/^Open violations.*120 Alder Street: 38/)).toBeVisible();
+  });
+
+  test('offline, a cached report shows its figures and an uncached one shows none', async () => {
+    await openCompare(PAIR_URL, async ({ store, setOffline }) => {
+      await loadBuildingReport(store, TEST_BBL);
+      setOffline(true);
+    });
+
+    expect(await findViolationRow()).toHaveAccessibleName(
+      /120 Alder Street: 38, .*: Not available offline\.$/,
+    );
+  });
+
+  test('offline without a cached report, the screen says so', async () => {
+    await openCompare(PAIR_URL, async ({ setOffline }) => setOffline(true));
+
+    expect(await screen.findByText(/Neither report is on this phone/)).toBeVisible();
+  });
 });
 
-test('offline without a cached report, the screen says so', async () => {
-  await openCompare(PAIR_URL, async ({ setOffline }) => setOffline(true));
+describe('choosing a building', () => {
+  test('an address search fills the empty side', async () => {
+    const app = await openCompare(`/compare?first=${TEST_BBL}`);
+    await searchSecondBuilding('45 Quillwort Place, Brooklyn');
 
-  expect(await screen.findByText(/Neither report is on this phone/)).toBeVisible();
+    fireEvent.press(screen.getByText('45 Quillwort Place'));
+
+    await findViolationRow();
+    expect(app.getSearchParams()).toMatchObject({ first: TEST_BBL, second: CLEAN_BBL });
+  });
+
+  test('a building that is both starred and recent is offered once, as starred', async () => {
+    await openCompare(`/compare?first=${TEST_BBL}`, async ({ services }) => {
+      await addCleanRecent({ services });
+      await starPlace({ ...services, ...createFakeDevice().services }, CLEAN_PLACE);
+    });
+
+    await screen.findByText('Starred');
+
+    expect(screen.getAllByText('45 Quillwort Place')).toHaveLength(1);
+  });
+
+  test('a recent building replaces the chosen one and its BIN', async () => {
+    const app = await openCompare(
+      `/compare?first=${PUBLIC_HOUSING_BBL}&firstBin=3100030&second=${TEST_BBL}`,
+      addCleanRecent,
+    );
+
+    fireEvent.press(await screen.findByLabelText(/^First building/));
+    fireEvent.press(await screen.findByText('45 Quillwort Place'));
+
+    await findViolationRow();
+    expect(app.getSearchParams()).toEqual({ first: CLEAN_BBL, second: TEST_BBL });
+  });
+
+  test('Cancel keeps the current building', async () => {
+    await openCompare(PAIR_URL);
+
+    fireEvent.press(await screen.findByLabelText(/^Second building/));
+    fireEvent.press(await screen.findByText('Cancel'));
+
+    expect(await findViolationRow()).toHaveAccessibleName(/45 Quillwort Place/);
+  });
+
+  test('the other side’s lot is refused with the reason', async () => {
+    await openCompare(`/compare?first=${TEST_BBL}`);
+    await searchSecondBuilding('120 Alder Street, Brooklyn');
+
+    fireEvent.press(screen.getByText('Flatbush, Brooklyn 11226'));
+
+    expect(await screen.findByText(/on the same tax lot/)).toBeVisible();
+  });
+
+  test.each([
+    [TEST_BBL, /on the same tax lot/],
+    ['not-a-lot', /doesn’t name a building/],
+    ['3999990001', /lists no such lot/],
+  ])('a link with second=%s explains the problem and offers a search', async (second, expectedMessage) => {
+    await openCompare(`/compare?first=${TEST_BBL}&second=${second}`);
+
+    expect(await screen.findByText(expectedMessage)).toBeVisible();
+    expect(screen.getByLabelText('Second building')).toBeVisible();
+  });
 });

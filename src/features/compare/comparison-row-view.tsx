@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { joinSpokenParts } from '../../components/report/spoken-text';
@@ -23,7 +24,7 @@ import { SideMarker } from './side-marker';
 interface ComparisonRowViewProps {
   row: ComparisonRow;
   names: Pair<string>;
-  onPress?: () => void;
+  onExplain?: (rowKey: string) => void;
 }
 
 function describeRow(row: ComparisonRow, text: RowText, names: Pair<string>, isHazard: boolean): string {
@@ -50,7 +51,11 @@ function getValueStyle(cell: ComparisonCell): Pick<TextProps, 'variant' | 'color
 }
 
 /** One subject for both buildings: two columns, or one above the other at large text sizes. */
-export function ComparisonRowView({ row, names, onPress }: ComparisonRowViewProps) {
+export const ComparisonRowView = memo(function ComparisonRowView({
+  row,
+  names,
+  onExplain,
+}: ComparisonRowViewProps) {
   const isLargeText = useIsLargeText();
   const text = createRowText(row);
   const metrics = listRowMetrics(row);
@@ -62,8 +67,8 @@ export function ComparisonRowView({ row, names, onPress }: ComparisonRowViewProp
   return (
     <RowContainer
       aria-label={describeRow(row, text, names, isHazard)}
-      accessibilityHint={onPress && 'Explains this figure'}
-      onPress={onPress}
+      accessibilityHint={onExplain && 'Explains this figure'}
+      onPress={onExplain && (() => onExplain(row.key))}
       style={styles.row}
     >
       <View style={styles.labelLine}>
@@ -89,7 +94,7 @@ export function ComparisonRowView({ row, names, onPress }: ComparisonRowViewProp
       )}
     </RowContainer>
   );
-}
+});
 
 function CellView({ cell, text, side }: { cell: ComparisonCell; text: CellText; side: Side }) {
   const isRanked = getPercentile(cell) !== null;

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Comparison } from '../../domain/compare/compare-reports';
@@ -29,10 +29,11 @@ export function ComparisonRows({ comparison, onRetry }: { comparison: Comparison
   const order = useRowOrder(comparison);
   // The key outlives the sheet's visibility, so that the sheet keeps its content while it fades out.
   const [sheet, setSheet] = useState({ isVisible: false, rowKey: '' });
+  const explainRow = useCallback((rowKey: string) => setSheet({ isVisible: true, rowKey }), []);
+  const names = useMemo(() => mapPair(buildings, (building) => building.name), [buildings]);
   if (order.status === 'waiting') return <RowsSkeleton />;
   if (order.rows.length === 0) return <NoFiguresView onRetry={onRetry} />;
 
-  const names = mapPair(buildings, (building) => building.name);
   const explainedRow = order.rows.find((row) => row.key === sheet.rowKey);
   const closeSheet = () => setSheet({ ...sheet, isVisible: false });
 
@@ -53,12 +54,7 @@ export function ComparisonRows({ comparison, onRetry }: { comparison: Comparison
       />
       <Card testID="compared-figures">
         {order.rows.map((row) => (
-          <ComparisonRowView
-            key={row.key}
-            row={row}
-            names={names}
-            onPress={() => setSheet({ isVisible: true, rowKey: row.key })}
-          />
+          <ComparisonRowView key={row.key} row={row} names={names} onExplain={explainRow} />
         ))}
       </Card>
       {factRows.length > 0 && (
