@@ -1,4 +1,4 @@
-import { renderRouter } from 'expo-router/testing-library';
+import { act, renderRouter } from 'expo-router/testing-library';
 
 import { AppProviders } from '../../src/app-providers';
 import { getSettingsQueryOptions } from '../../src/hooks/use-settings';
@@ -28,7 +28,8 @@ export async function renderApp(environment: TestEnvironment, options: RenderOpt
       </AppProviders>
     ),
   });
-  // renderRouter enables fake timers, under which real I/O never completes.
+  // renderRouter enables fake timers, under which real I/O never completes. Leaving them drops pending timers.
+  act(() => jest.runOnlyPendingTimers());
   jest.useRealTimers();
   return { ...view, device, services, store };
 }
