@@ -14,7 +14,7 @@ export interface CityPoint<CountName extends string> {
 /** Points as parallel arrays of integers, which serialize and parse several times faster than objects. */
 export interface CityPoints<CountName extends string> {
   countNames: readonly CountName[];
-  /** Millionths of a degree, or 0 without a position. */
+  /** Ten-millionths of a degree (about 1 cm), or 0 without a position. */
   lats: number[];
   lons: number[];
   /** 0 without a ZIP code. */
@@ -23,7 +23,7 @@ export interface CityPoints<CountName extends string> {
   countColumns: number[][];
 }
 
-const UNITS_PER_DEGREE = 1_000_000;
+const UNITS_PER_DEGREE = 10_000_000;
 const PACK_CHUNK_POINT_COUNT = 4_000;
 /** Building one spatial index is a single task, so a long list gets several. */
 const INDEX_POINT_COUNT = 5_000;
