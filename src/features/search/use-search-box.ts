@@ -49,16 +49,6 @@ export function useSearchBox() {
     }, [initialText, changeText, navigation]),
   );
 
-  // `getSearchPath` passes a text in. Removing the parameter lets the same text arrive again.
-  const { q: linkedText } = useLocalSearchParams();
-  useFocusEffect(
-    useCallback(() => {
-      if (typeof linkedText !== 'string') return;
-      changeText(linkedText);
-      router.setParams({ q: undefined });
-    }, [linkedText, changeText]),
-  );
-
   useFocusEffect(useCallback(() => () => void (revisionRef.current += 1), []));
 
   useFocusEffect(
