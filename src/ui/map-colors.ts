@@ -4,15 +4,15 @@ const lightMapColors = {
   road: '#FFFFFF',
   label: '#3C3F45',
   labelHalo: '#FFFFFF',
-  areaBorder: 'rgba(20, 20, 22, 0.35)',
-  noData: '#A4A7AD',
+  areaBorder: '#B4B7BD',
+  noData: '#93969D',
   selection: '#141416',
   selectionHalo: '#FFFFFF',
 };
 
 const darkMapColors: typeof lightMapColors = {
-  land: '#17191C',
-  water: '#0B0C0E',
+  land: '#0E0F11',
+  water: '#000000',
   road: '#3A3D43',
   label: '#F3F2EE',
   labelHalo: '#111214',

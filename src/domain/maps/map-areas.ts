@@ -72,13 +72,16 @@ const wordsByArea = new Map<MapArea, string[]>();
 function listAreaWords(area: MapArea): string[] {
   const words =
     wordsByArea.get(area) ??
-    splitWords([area.id, area.title, area.subtitle, ...area.neighborhoods, ...area.zips, 'ZIP'].join(' '));
+    splitWords([area.id, area.title, area.subtitle, ...area.neighborhoods, 'ZIP'].join(' '));
   wordsByArea.set(area, words);
   return words;
 }
 
-/** Matches an area when each word of `filterText` begins one of its numbers, names or ZIP codes. */
+/** Matches an area when each word of `filterText` begins its number or a name, or is one of its ZIP codes. */
 export function createAreaFilter(filterText: string): (area: MapArea) => boolean {
   const typedWords = splitWords(filterText.replace(/(\d{5})-\d{4}/, '$1')).filter((word) => word !== 'the');
-  return (area) => typedWords.every((typed) => listAreaWords(area).some((word) => word.startsWith(typed)));
+  return (area) =>
+    typedWords.every(
+      (typed) => area.zips.includes(typed) || listAreaWords(area).some((word) => word.startsWith(typed)),
+    );
 }

@@ -57,15 +57,14 @@ export function AreaDetails({ area, layer, geography, model, layerStatus, onClos
       {model.status === 'ready' && statistic ? (
         <View style={styles.figure}>
           {statistic.rank.status === 'ranked' && <PercentileTrack percentile={statistic.rank.percentile} />}
+          <Text variant="captionStrong">{describeAreaRank(statistic, model.ranking, geography)}</Text>
           <Text variant="caption">
-            <Text variant="captionStrong">{describeAreaRank(statistic, model.ranking, geography)}</Text>
-            {` · ${describeLayerDate(model, today)}`}
+            {joinDetails(
+              statistic.figure.count + statistic.figure.denominator > 0 && describeFigure(statistic.figure),
+              model.isEstimate && 'Estimate',
+              describeLayerDate(model, today),
+            )}
           </Text>
-          {statistic.figure.count + statistic.figure.denominator > 0 && (
-            <Text variant="caption">
-              {joinDetails(describeFigure(statistic.figure), model.isEstimate && 'Estimate')}
-            </Text>
-          )}
           {visitorNote && <Text variant="caption">{visitorNote}</Text>}
         </View>
       ) : (

@@ -103,7 +103,6 @@ function RankedList({ model, ramp, onRetry, ...choice }: RankedListProps) {
       )}
       list={{
         data: statistics,
-        keyExtractor: ({ area }) => area.id,
         renderItem: ({ item, index }) => (
           <CardListItem isFirst={index === 0} isLast={index === statistics.length - 1}>
             <RankedRow
