@@ -13,7 +13,7 @@ import { ThemeOverrideContext } from '../../ui/use-theme';
 import { getStandoutTone } from '../report/standout-tone';
 import { describeExportDate, PRODUCT_NAME, TRACK_LEGEND } from './export-text';
 import { ImageText } from './image-text';
-import { SectionTile } from './section-tile';
+import { SectionSummary } from './section-summary';
 
 const IMAGE_WIDTH = 520;
 const { colors } = lightTheme;
@@ -70,11 +70,11 @@ export function SummaryImage({ ref, report, today, onLayout }: SummaryImageProps
                 <ImageText style={styles.message}>{standouts.message}</ImageText>
               )}
             </Card>
-            <View style={styles.tiles}>
+            <Card style={styles.sections}>
               {report.sections.map((section) => (
-                <SectionTile key={section.name} section={section} standouts={standouts.items} />
+                <SectionSummary key={section.name} section={section} standouts={standouts.items} />
               ))}
-            </View>
+            </Card>
             {gapText !== null && <ImageText variant="captionStrong">{gapText}</ImageText>}
             <ImageText variant="micro">
               {[...report.coverageNotes, TRACK_LEGEND, DATA_CAVEAT].join('\n')}
@@ -96,7 +96,7 @@ function StandoutLine({ standout }: { standout: Standout }) {
         </ImageText>
       </View>
       <View style={styles.fill}>
-        <ImageText variant="bodyStrong">{standout.headline}</ImageText>
+        <ImageText variant="label">{standout.headline}</ImageText>
         <ImageText variant="caption">{standout.comparison}</ImageText>
       </View>
     </View>
@@ -124,6 +124,6 @@ const styles = StyleSheet.create({
   },
   badge: { minWidth: 60, alignItems: 'center', padding: spacing.sm, borderRadius: radii.tile },
   message: { padding: spacing.md },
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginBottom: spacing.xs },
+  sections: { marginVertical: spacing.xs },
   fill: { flex: 1 },
 });

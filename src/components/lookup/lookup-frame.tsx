@@ -13,7 +13,7 @@ import { Text } from '../../ui/text';
 import { spacing } from '../../ui/theme';
 
 const MAX_QUOTED_LENGTH = 400;
-const MAX_QUOTED_LINE_COUNT = 5;
+const MAX_QUOTED_LINE_COUNT = 3;
 
 /** What another app sent: shared content, or the address of a lookup link. */
 export interface LookupSource {
@@ -23,9 +23,10 @@ export interface LookupSource {
   searchText: string;
 }
 
-export interface LookupFrameProps {
+interface LookupFrameProps {
   title: string;
-  subtitle?: string;
+  subtitle: string;
+  caption?: string;
   source: LookupSource | null;
   /** Without it, the way to Search is the main button. */
   action?: Action & { isBusy?: boolean };
@@ -33,19 +34,9 @@ export interface LookupFrameProps {
 }
 
 /** Every state between another app and a report. Each one quotes its source and leads on to Search. */
-export function LookupFrame({ title, subtitle, source, action, children }: LookupFrameProps) {
+export function LookupFrame({ source, action, children, ...titles }: LookupFrameProps) {
   return (
-    <ScrollScreen variant="band" title={title} subtitle={subtitle}>
-      {children}
-      <View style={styles.buttons}>
-        {action && <Button {...action} />}
-        <Button
-          variant={action || children ? 'secondary' : 'primary'}
-          icon={Search}
-          label="Search instead"
-          onPress={() => router.dismissTo(getSearchPath(source?.searchText))}
-        />
-      </View>
+    <ScrollScreen variant="band" {...titles}>
       {source && (
         <>
           <GroupLabel title={source.label} />
@@ -58,10 +49,20 @@ export function LookupFrame({ title, subtitle, source, action, children }: Looku
           </Card>
         </>
       )}
+      {children}
+      <View style={styles.buttons}>
+        {action && <Button {...action} />}
+        <Button
+          variant={action || children ? 'secondary' : 'primary'}
+          icon={Search}
+          label="Search instead"
+          onPress={() => router.dismissTo(getSearchPath(source?.searchText))}
+        />
+      </View>
     </ScrollScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  buttons: { gap: spacing.sm, marginTop: spacing.lg, marginBottom: spacing.sm },
+  buttons: { gap: spacing.sm, marginTop: spacing.lg },
 });

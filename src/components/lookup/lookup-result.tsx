@@ -67,7 +67,13 @@ export function LookupResult({ state, source, isPin = false, onRetry }: LookupRe
       if (state.status === 'exact' && place && !otherPlace) {
         const action = { label: 'Open the report', onPress: () => openPlace(place) };
         return (
-          <LookupFrame title={place.label} subtitle={describePlace(place)} action={action} source={source} />
+          <LookupFrame
+            title={place.label}
+            subtitle={describePlace(place)}
+            caption="Is this the building you mean?"
+            action={action}
+            source={source}
+          />
         );
       }
       const { label, ...titles } = CANDIDATE_TEXTS[isPin ? 'pin' : state.status];

@@ -21,6 +21,8 @@ export interface AddressCandidate extends Omit<StreetMatch, 'tokenCount'> {
 
 const HOUSE_NUMBER_PATTERN = /^\d{1,5}(-\d{1,4})?[A-Z]?$/;
 const MAX_TRAILING_TOKEN_COUNT = 24;
+/** Bounds the time spent on a table of numbers, in which every cell reads as a house number. */
+const MAX_CANDIDATE_COUNT = 300;
 
 function parseHouseNumber(token: string): string | null {
   if (HOUSE_NUMBER_PATTERN.test(token)) return token;
@@ -89,7 +91,12 @@ function readCandidate(tokens: readonly string[], startIndex: number): AddressCa
   return { houseNumber: number + (suffix ?? ''), street, isComplete, startIndex, trailingTokens };
 }
 
-/** Lists every reading of `tokens` as a house number and a street, in text order. */
+/** Lists the readings of `tokens` as a house number and a street, in text order. */
 export function findAddressCandidates(tokens: readonly string[]): AddressCandidate[] {
-  return tokens.flatMap((_, index) => readCandidate(tokens, index) ?? []);
+  const candidates: AddressCandidate[] = [];
+  for (let index = 0; index < tokens.length && candidates.length < MAX_CANDIDATE_COUNT; index += 1) {
+    const candidate = readCandidate(tokens, index);
+    if (candidate) candidates.push(candidate);
+  }
+  return candidates;
 }

@@ -1,6 +1,6 @@
 import { APP_SCHEME, createPath } from '../../domain/links';
 
-const APP_LINK_PATTERN = new RegExp(`^${APP_SCHEME}:/*([^?]*)(?:\\?([^]*))?$`, 'i');
+const APP_LINK_PATTERN = new RegExp(`^${APP_SCHEME}:[/\\\\\\s]*([^?]*)(?:\\?([^]*))?$`, 'i');
 
 /**
  * Keeps what a person types into a link as text: a "%" that starts no escape, an "&" that starts no parameter, and

@@ -18,8 +18,8 @@ function describeFailure(failure: PageReadFailure, host: string): { title: strin
   switch (failure) {
     case 'blocked':
       return {
-        title: 'The site said no',
-        subtitle: `${host} doesn’t let apps read this page. ${SEARCH_ADVICE}`,
+        title: 'The site blocks apps',
+        subtitle: `${host} didn’t let the app read this page. ${SEARCH_ADVICE}`,
       };
     case 'refused':
       return {

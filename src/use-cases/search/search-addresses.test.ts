@@ -154,3 +154,27 @@ test('a pin in Hoboken is rejected without a request', async () => {
   });
   expect(city.requests).toEqual([]);
 });
+
+test.each(['333 Thistle Ave, Nutley', '333 Thistle Ave Apt 4B, Glen Wild', '333 thistle ave nutley'])(
+  '"%s" may be in another town, so the city’s building is only offered',
+  async (text) => {
+    expect(await searchAddresses(geocoder, text)).toMatchObject({
+      status: 'nearMiss',
+      places: [{ bbl: '3000300003' }],
+    });
+  },
+);
+
+test.each([
+  'rear door',
+  '2nd floor',
+  'Apt 4B',
+  'near the park',
+  'Juniper Ave',
+  'Brook',
+  'NY',
+  'Sunnyhill, Brooklyn',
+  'Sunnyhill 11216',
+])('", %s" after an address names no other town', async (remark) => {
+  expect((await searchAddresses(geocoder, `333 Thistle Ave, ${remark}`)).status).toBe('exact');
+});

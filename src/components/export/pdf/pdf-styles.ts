@@ -52,7 +52,8 @@ const DOCUMENT_RULES = `
   .route { display: inline-block; width: 20px; margin-left: 3px; border-radius: 50%; text-align: center;
     font-size: 13px; line-height: 20px; font-weight: 700; white-space: nowrap; }
   .route.abbreviation { font-size: 8px; vertical-align: top; }
-  .source { padding: 2px 0; font-size: 11px; line-height: 15px; }
+  .source { align-items: baseline; padding: 3px 0; font-size: 10.5px; line-height: 14px; }
+  .source strong { flex: none; width: 33%; }
 
   .track { position: relative; height: 5px; margin: 6px 5px 6px 0; border-radius: 3px; background: ${colors.fill}; }
   .track > * { position: absolute; }

@@ -1,3 +1,5 @@
+import { groups } from 'd3-array';
+
 import { formatDate, type CalendarDate } from '../../../domain/calendar';
 import { DATA_CAVEAT, DATA_SOURCES } from '../../../domain/data-sources';
 import { html, type Html } from '../../../domain/export/html';
@@ -5,7 +7,13 @@ import { describeReportGaps, listReportGaps } from '../../../domain/export/repor
 import { joinDetails } from '../../../domain/format';
 import { getPlacePath } from '../../../domain/links';
 import { NONE_RECORDED } from '../../../domain/report/metric';
-import type { Report, Section, Standout, StandoutSummary } from '../../../domain/report/report-model';
+import type {
+  Report,
+  Section,
+  SourceDate,
+  Standout,
+  StandoutSummary,
+} from '../../../domain/report/report-model';
 import { UNAVAILABLE_TEXT } from '../../../domain/report/report-text';
 import { getStandoutTone } from '../../report/standout-tone';
 import { describeExportDate, PRODUCT_NAME, TRACK_LEGEND } from '../export-text';
@@ -21,11 +29,11 @@ function renderPart(title: string, asOf: CalendarDate | null, blocks: readonly H
     <h2>${title}</h2>
     <span class="caption">${asOf && `As of ${formatDate(asOf)}`}</span>
   </div>`;
-  const groups =
+  const blockGroups =
     blocks.length < 4
       ? [[heading, ...blocks]]
       : [[heading, ...blocks.slice(0, 2)], ...blocks.slice(2, -2), blocks.slice(-2)];
-  return html`<section>${groups.map((group) => html`<div class="unbroken">${group}</div>`)}</section>`;
+  return html`<section>${blockGroups.map((group) => html`<div class="unbroken">${group}</div>`)}</section>`;
 }
 
 function renderMessage(text: string): Html {
@@ -89,19 +97,28 @@ function renderLinks({ officialLinks }: Report): Html | null {
     : renderPart('Official records', null, officialLinks.map(renderLink));
 }
 
+/** Returns "Evictions; Rat inspections (as of Jan 9, 2027).", with one sentence per date. */
+function describeSources(sources: readonly SourceDate[]): string {
+  return groups(sources, ({ asOf }) => asOf)
+    .map(([asOf, entries]) => {
+      const names = entries.map(({ source }) => DATA_SOURCES[source].name);
+      return `${names.join('; ')} (as of ${formatDate(asOf)}).`;
+    })
+    .join(' ');
+}
+
 function renderSources({ sources, relatedLinks, place }: Report): Html {
-  const sourceLines = sources.map(({ source, asOf }) => {
-    const { name, publisher } = DATA_SOURCES[source];
-    return html`<div class="source split">
-      <span>${name} <span class="caption">· ${publisher}</span></span>
-      <span class="caption">${formatDate(asOf)}</span>
-    </div>`;
-  });
+  const publisherRows = groups(sources, ({ source }) => DATA_SOURCES[source].publisher).map(
+    ([publisher, entries]) =>
+      html`<div class="row source">
+        <strong>${publisher}</strong>
+        <span class="fill">${describeSources(entries)}</span>
+      </div>`,
+  );
   const appLinks = [{ label: 'Open the current report', href: getPlacePath(place) }, ...relatedLinks];
   return renderPart('About this data', null, [
     html`<div class="row">${renderLabel(DATA_CAVEAT, TRACK_LEGEND)}</div>`,
-    html`<h3>Sources, each with the date of its data</h3>
-      ${sourceLines}`,
+    ...publisherRows,
     html`${appLinks.map(renderLink)}`,
   ]);
 }

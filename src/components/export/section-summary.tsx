@@ -1,11 +1,13 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { selectHeadlineRows, type HeadlineRow } from '../../domain/export/headline-rows';
+import { joinDetails } from '../../domain/format';
 import { NONE_RECORDED } from '../../domain/report/metric';
 import type { Section, Standout } from '../../domain/report/report-model';
 import { UNAVAILABLE_TEXT } from '../../domain/report/report-text';
 import { PercentileTrack } from '../../ui/percentile-track';
-import { lightTheme, radii, spacing, TONE_COLORS, type ColorToken } from '../../ui/theme';
+import { spacing, TONE_COLORS, type ColorToken } from '../../ui/theme';
 import { getFigureTones } from './figure-tones';
 import { ImageText } from './image-text';
 
@@ -15,15 +17,19 @@ function describeEmptySection(section: Section): string {
 }
 
 /** One section of the summary image, reduced to its headline figures. */
-export function SectionTile({ section, standouts }: { section: Section; standouts: readonly Standout[] }) {
+export function SectionSummary({ section, standouts }: { section: Section; standouts: readonly Standout[] }) {
   const rows = selectHeadlineRows(section, standouts);
   return (
-    <View style={styles.tile}>
-      <ImageText variant="bodyStrong">{section.title}</ImageText>
-      {rows.map((row) => (
-        <HeadlineFigure key={row.key} row={row} standouts={standouts} />
-      ))}
-      {rows.length === 0 && <ImageText variant="caption">{describeEmptySection(section)}</ImageText>}
+    <View style={styles.section}>
+      <ImageText variant="captionStrong" style={styles.title}>
+        {section.title}
+      </ImageText>
+      <View style={styles.rows}>
+        {rows.map((row) => (
+          <HeadlineFigure key={row.key} row={row} standouts={standouts} />
+        ))}
+        {rows.length === 0 && <ImageText variant="caption">{describeEmptySection(section)}</ImageText>}
+      </View>
     </View>
   );
 }
@@ -38,17 +44,18 @@ function HeadlineFigure({ row, standouts }: { row: HeadlineRow; standouts: reado
   const { label, detail, valueText, rank, isHazard } = row.metric;
   const { trackTone, valueTone } = getFigureTones(row, standouts);
   return (
-    <View>
-      <FigureLines
-        label={isHazard ? `${label} (class C)` : label}
-        detail={detail}
-        valueText={valueText}
-        valueColor={TONE_COLORS[valueTone].foreground}
-      />
+    <FigureLines
+      label={label}
+      detail={joinDetails(isHazard && 'Class C', detail)}
+      valueText={valueText}
+      valueColor={TONE_COLORS[valueTone].foreground}
+    >
       {row.kind === 'metric' && valueText !== NONE_RECORDED && rank.status === 'ranked' && (
-        <PercentileTrack percentile={rank.percentile} tone={trackTone} />
+        <View style={styles.track}>
+          <PercentileTrack percentile={rank.percentile} tone={trackTone} />
+        </View>
       )}
-    </View>
+    </FigureLines>
   );
 }
 
@@ -57,9 +64,11 @@ interface FigureLinesProps {
   detail: string | null;
   valueText: string | null;
   valueColor?: ColorToken;
+  /** Goes between the label and the value. */
+  children?: ReactNode;
 }
 
-function FigureLines({ label, detail, valueText, valueColor = 'text' }: FigureLinesProps) {
+function FigureLines({ label, detail, valueText, valueColor = 'text', children }: FigureLinesProps) {
   const isNone = valueText === NONE_RECORDED;
   return (
     <View>
@@ -67,6 +76,7 @@ function FigureLines({ label, detail, valueText, valueColor = 'text' }: FigureLi
         <ImageText variant="caption" color="text" style={styles.label}>
           {label}
         </ImageText>
+        {children}
         {valueText !== null && (
           <ImageText
             variant={isNone ? 'caption' : 'label'}
@@ -83,15 +93,11 @@ function FigureLines({ label, detail, valueText, valueColor = 'text' }: FigureLi
 }
 
 const styles = StyleSheet.create({
-  tile: {
-    flexBasis: '40%',
-    flexGrow: 1,
-    gap: spacing.sm,
-    padding: spacing.md,
-    borderRadius: radii.card,
-    backgroundColor: lightTheme.colors.card,
-  },
-  line: { flexDirection: 'row', gap: spacing.sm },
+  section: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.md, paddingVertical: 10 },
+  title: { width: 64 },
+  rows: { flex: 1, gap: 6 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   label: { flex: 1 },
-  value: { maxWidth: '50%', textAlign: 'right' },
+  track: { width: 104 },
+  value: { minWidth: 72, maxWidth: '50%', textAlign: 'right' },
 });
