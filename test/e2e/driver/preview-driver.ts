@@ -11,11 +11,13 @@ export const PREVIEW_TIME = Date.parse('2027-01-11T12:00:00-05:00');
 
 const ACTION_TIMEOUT_MS = 60_000;
 const PAGE_LOAD_TIMEOUT_MS = 180_000;
+const RENDERED_SELECTOR = '#root [role], #root iframe';
 const EXTERNAL_URL_PATTERN = /^https?:\/\/(?!127\.0\.0\.1:\d+\/)/;
 
 export interface PageOptions {
   viewport?: ViewportSize;
-  deviceScaleFactor?: number;
+  /** True starts at Onboarding. */
+  isFirstLaunch?: boolean;
 }
 
 /** A fresh install of the app: its database is in the page's memory. */
@@ -53,11 +55,8 @@ export async function startPreviewDriver(previewUrl: string): Promise<PreviewDri
   const browser = await launchChromium();
 
   async function openPage(path: string, options: PageOptions = {}): Promise<PreviewPage> {
-    const context = await browser.newContext({
-      viewport: PHONE_VIEWPORT,
-      reducedMotion: 'reduce',
-      ...options,
-    });
+    const { viewport = PHONE_VIEWPORT, isFirstLaunch = false } = options;
+    const context = await browser.newContext({ viewport, reducedMotion: 'reduce' });
     context.setDefaultTimeout(ACTION_TIMEOUT_MS);
     const errors = await collectErrors(context);
     // Metro's sockets stay unconnected, so that a file saved during a run does not reload the page.
@@ -65,12 +64,21 @@ export async function startPreviewDriver(previewUrl: string): Promise<PreviewDri
     const overrides: Window['previewOverrides'] = {
       fakeCityUrl: cityServer.url,
       clockOffsetMs: PREVIEW_TIME - Date.now(),
+      isFirstLaunch,
     };
     await context.addInitScript(`window.previewOverrides = ${JSON.stringify(overrides)}`);
 
     const page = await context.newPage();
-    const response = await page.goto(previewUrl + path, { timeout: PAGE_LOAD_TIMEOUT_MS });
-    if (!response?.ok()) throw new Error(`GET ${path} returned status ${response?.status()}`);
+    try {
+      await page.goto(previewUrl + path, { timeout: PAGE_LOAD_TIMEOUT_MS });
+      // After an error, such as a bundle that failed to build, nothing may ever render.
+      if (errors.length === 0)
+        await page.locator(RENDERED_SELECTOR).filter({ visible: true }).first().waitFor();
+      if (errors.length > 0) throw new Error(errors.join('\n'));
+    } catch (error) {
+      await context.close();
+      throw new Error(`The preview did not start at ${path}: ${String(error)}`, { cause: error });
+    }
 
     async function close(): Promise<void> {
       await context.close();
