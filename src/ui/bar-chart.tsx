@@ -2,7 +2,7 @@ import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
 import { Text } from './text';
-import { spacing, type Tone } from './theme';
+import { spacing, TONE_COLORS, type Tone } from './theme';
 import { useTheme } from './use-theme';
 
 const MAX_BAR_HEIGHT = 52;
@@ -14,6 +14,7 @@ export interface Bar {
   value: number;
   /** The text above the bar. Defaults to the value. */
   valueText?: string;
+  /** Highlights the bar. Without a tone it is gray. */
   tone?: Tone;
   /** The period is still running, so the bar is hatched. */
   isIncomplete?: boolean;
@@ -32,8 +33,8 @@ export function BarChart({ label, bars }: BarChartProps) {
   const isDense = bars.length > MAX_WIDE_BAR_COUNT;
   return (
     <View accessible role="img" aria-label={label} style={[styles.chart, isDense && styles.denseChart]}>
-      {bars.map(({ label: barLabel, value, valueText, tone = 'neutral', isIncomplete }, index) => {
-        const color = tone === 'neutral' ? colors.chartMark : colors[tone];
+      {bars.map(({ label: barLabel, value, valueText, tone, isIncomplete }, index) => {
+        const color = colors[tone ? TONE_COLORS[tone].foreground : 'chartMark'];
         const height = Math.max(MIN_BAR_HEIGHT, (value / maxValue) * MAX_BAR_HEIGHT);
         const isHatched = isIncomplete && value > 0;
         return (

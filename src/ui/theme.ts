@@ -120,7 +120,7 @@ export const typeScale = {
   body: { fontFamily: fontFamilies.regular, fontSize: 16, lineHeight: 22, letterSpacing: -0.1 },
   label: { fontFamily: fontFamilies.semiBold, fontSize: 14, lineHeight: 18, letterSpacing: -0.05 },
   captionStrong: { fontFamily: fontFamilies.semiBold, fontSize: 13, lineHeight: 18 },
-  caption: { fontFamily: fontFamilies.regular, fontSize: 13, lineHeight: 18 },
+  caption: { fontFamily: fontFamilies.regular, fontSize: 13, lineHeight: 18, letterSpacing: -0.15 },
   micro: { fontFamily: fontFamilies.regular, fontSize: 11, lineHeight: 14 },
   microStrong: { fontFamily: fontFamilies.bold, fontSize: 11, lineHeight: 14 },
 } as const;

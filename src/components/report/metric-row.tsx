@@ -4,18 +4,17 @@ import { describeRank, NONE_RECORDED, type Metric } from '../../domain/report/me
 import type { RowIcon, RowVisual } from '../../domain/report/report-model';
 import { describeVisual } from '../../domain/report/report-text';
 import { LetterTag } from '../../ui/badge';
-import { ListRow } from '../../ui/list-row';
 import { PercentileTrack } from '../../ui/percentile-track';
 import { RowContainer } from '../../ui/row-container';
 import { Text } from '../../ui/text';
 import { spacing, TONE_COLORS, type Tone } from '../../ui/theme';
 import { useIsLargeText } from '../../ui/use-is-large-text';
-import { ROW_ICONS } from './row-icons';
+import { FactRow } from './fact-row';
 import { RowVisualView } from './row-visual';
 import { joinSpokenParts } from './spoken-text';
 
 /** As long as a typical rank sentence, so that both wrap to the same number of lines. */
-const RANK_PLACEHOLDER = 'Comparing with similar places across the city…';
+const RANK_PLACEHOLDER = 'Comparing with similar places in New York City…';
 const EXPLANATION_HINT = 'Explains this figure';
 
 interface MetricRowProps {
@@ -83,7 +82,7 @@ export function MetricRow({ metric, visual, tone, onPress }: MetricRowProps & { 
       <Text variant="caption">{describeRank(rank) ?? RANK_PLACEHOLDER}</Text>
       {visual && (
         <View style={styles.visual}>
-          <RowVisualView visual={visual} />
+          <RowVisualView visual={visual} highlightTone={tone} />
         </View>
       )}
     </RowContainer>
@@ -94,22 +93,16 @@ export function MetricRow({ metric, visual, tone, onPress }: MetricRowProps & { 
 export function StatusRow({ metric, icon, tone, onPress }: MetricRowProps & { icon: RowIcon }) {
   const isUnfavorable = metric.value > 0 && metric.direction === 'higherWorse';
   return (
-    <ListRow
+    <FactRow
       aria-label={describeMetric(metric, null)}
       accessibilityHint={onPress && EXPLANATION_HINT}
-      icon={ROW_ICONS[icon]}
-      title={metric.label}
-      subtitle={metric.detail}
-      hasChevron={false}
+      icon={icon}
+      label={metric.label}
+      valueText={metric.valueText}
+      valueColor={isUnfavorable ? 'worse' : TONE_COLORS[tone].foreground}
+      details={[metric.detail, describeRank(metric.rank) ?? 'Comparing…']}
       onPress={onPress}
-      trailing={
-        <Text variant="bodyStrong" color={isUnfavorable ? 'worse' : TONE_COLORS[tone].foreground}>
-          {metric.valueText}
-        </Text>
-      }
-    >
-      <Text variant="caption">{describeRank(metric.rank) ?? 'Comparing…'}</Text>
-    </ListRow>
+    />
   );
 }
 

@@ -3,14 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import type { ReportRow } from '../../domain/report/report-model';
 import { describeVisual } from '../../domain/report/report-text';
 import { LinkRow } from '../../ui/link-row';
-import { ListRow } from '../../ui/list-row';
 import { RowContainer } from '../../ui/row-container';
 import { Skeleton, SkeletonGroup } from '../../ui/skeleton';
 import { Text } from '../../ui/text';
 import { spacing, type Tone } from '../../ui/theme';
+import { FactRow } from './fact-row';
 import { MetricRow, StatusRow } from './metric-row';
 import { isExternalLink, type ReportCommands } from './report-commands';
-import { ROW_ICONS } from './row-icons';
 import { RowVisualView } from './row-visual';
 import { joinSpokenParts } from './spoken-text';
 import { StationRow } from './station-row';
@@ -47,13 +46,13 @@ export function ReportRowView({ row, tone, commands, onRetry }: ReportRowViewPro
     case 'fact': {
       const { icon, label, detail, valueText, href } = row;
       return (
-        <ListRow
-          icon={icon ? ROW_ICONS[icon] : undefined}
-          title={label}
-          subtitle={detail}
-          trailing={valueText && <FactValue text={valueText} />}
+        <FactRow
+          icon={icon}
+          label={label}
+          valueText={valueText}
+          details={[detail]}
+          hasChevron={href !== null}
           onPress={href ? () => commands.openLink(href) : undefined}
-          style={styles.fact}
         />
       );
     }
@@ -101,19 +100,6 @@ export function ReportRowView({ row, tone, commands, onRetry }: ReportRowViewPro
   }
 }
 
-/** A figure is set in bold. Words, such as "None recorded", stay quiet. */
-function FactValue({ text }: { text: string }) {
-  return /^\d/.test(text) ? (
-    <Text variant="bodyStrong" isTabular style={styles.factValue}>
-      {text}
-    </Text>
-  ) : (
-    <Text color="secondary" style={[styles.factValue, styles.factWords]}>
-      {text}
-    </Text>
-  );
-}
-
 function LoadingRow({ label }: { label: string }) {
   return (
     <SkeletonGroup label={`${label}: loading`}>
@@ -128,9 +114,6 @@ function LoadingRow({ label }: { label: string }) {
 }
 
 const styles = StyleSheet.create({
-  fact: { paddingVertical: spacing.md },
-  factValue: { textAlign: 'right' },
-  factWords: { fontSize: 15 },
   chart: { paddingVertical: 14, gap: 1 },
   visual: { marginTop: spacing.md },
   heading: { paddingHorizontal: spacing.lg, paddingTop: 14 },

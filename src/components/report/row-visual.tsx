@@ -16,7 +16,7 @@ interface RowVisualViewProps {
 }
 
 /** A row's chart. The row's accessible name includes `describeVisual`. */
-export function RowVisualView({ visual, highlightTone = 'worse' }: RowVisualViewProps) {
+export function RowVisualView({ visual, highlightTone = 'neutral' }: RowVisualViewProps) {
   const styles = useStyles();
   switch (visual.kind) {
     case 'trend':
@@ -26,7 +26,7 @@ export function RowVisualView({ visual, highlightTone = 'worse' }: RowVisualView
           bars={visual.bars.map((bar) => ({
             ...bar,
             valueText: formatCount(bar.value),
-            tone: bar.isHighlighted ? highlightTone : 'neutral',
+            tone: bar.isHighlighted ? highlightTone : undefined,
           }))}
         />
       );

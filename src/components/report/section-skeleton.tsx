@@ -9,14 +9,14 @@ const METRIC_ROW_HEIGHT = 116;
 
 /** How many metric rows fill the height that each section typically has once it has loaded. */
 const SKELETON_ROW_COUNTS: Record<SectionName, number> = {
-  housing: 6,
-  owner: 2,
+  housing: 8,
+  owner: 4,
   court: 3,
-  serviceRequests: 3,
-  crime: 4,
+  serviceRequests: 2,
+  crime: 5,
   flood: 2,
-  schools: 5,
-  nearby: 5,
+  schools: 9,
+  nearby: 7,
 };
 
 export function SectionSkeleton({ name, title }: { name: SectionName; title: string }) {

@@ -76,7 +76,7 @@ function StandoutRow({ standout, onPress }: { standout: Standout; onPress: () =>
     >
       <View style={[styles.badge, { backgroundColor: colors[background] }]}>
         <Text
-          variant={standout.badgeText.length > MAX_LARGE_BADGE_LENGTH ? 'label' : 'heading'}
+          variant={standout.badgeText.length > MAX_LARGE_BADGE_LENGTH ? 'bodyStrong' : 'heading'}
           color={foreground}
         >
           {standout.badgeText}

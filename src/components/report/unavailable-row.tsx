@@ -14,8 +14,7 @@ export function UnavailableRow({ failure, label, onRetry }: UnavailableRowProps)
   return (
     <StateRow
       kind={failure}
-      title={UNAVAILABLE_TEXT[failure]}
-      message={label}
+      title={label ? `${label}: ${UNAVAILABLE_TEXT[failure]}` : UNAVAILABLE_TEXT[failure]}
       action={failure === 'error' ? { label: 'retry', onPress: onRetry } : undefined}
     />
   );

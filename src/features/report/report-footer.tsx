@@ -34,7 +34,7 @@ export const ReportFooter = memo(function ReportFooter(props: ReportFooterProps)
           aria-label={`${DATA_SOURCES[source].name}, as of ${formatDate(asOf)}`}
           style={[styles.source, !isLargeText && styles.inlineSource]}
         >
-          <Text variant="caption" color="text" style={styles.sourceName}>
+          <Text variant="caption" color="text" style={!isLargeText && styles.inlineName}>
             {DATA_SOURCES[source].name}
           </Text>
           <Text variant="caption">{formatDate(asOf)}</Text>
@@ -72,6 +72,6 @@ function LinkSection({ title, links, onOpenLink }: LinkSectionProps) {
 const styles = StyleSheet.create({
   caveat: { marginBottom: spacing.sm },
   source: { paddingVertical: 3 },
-  inlineSource: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.md },
-  sourceName: { flexShrink: 1 },
+  inlineSource: { flexDirection: 'row', gap: spacing.md },
+  inlineName: { flex: 1 },
 });

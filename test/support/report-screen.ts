@@ -1,0 +1,34 @@
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+
+import type { SectionName } from '../../src/domain/report/report-model';
+import { renderApp } from './render-app';
+import type { TestEnvironment } from './test-environment';
+
+/** Returns the queries for one section of the report on screen. */
+export function withinSection(name: SectionName | 'standouts') {
+  return within(screen.getByTestId(`section-${name}`));
+}
+
+export async function waitForReport(): Promise<void> {
+  await waitFor(
+    () => {
+      screen.getByText('What stands out');
+      // A failed assertion on elements would serialize the whole tree on every poll.
+      expect(screen.queryAllByText(/^Updating…|Still comparing|^Comparing/).length).toBe(0);
+      expect(screen.queryAllByLabelText(/^Loading |: loading$/).length).toBe(0);
+    },
+    { timeout: 45_000, interval: 250 },
+  );
+}
+
+/** Starts the app on a report, and waits until no section or rank is loading. */
+export async function openReport(environment: TestEnvironment, path: string) {
+  const app = await renderApp(environment, { initialUrl: path });
+  await waitForReport();
+  return app;
+}
+
+export function pullToRefresh(): void {
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+}
