@@ -1,12 +1,12 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { computeBoundingBox, type BoundingBox, type Coordinates } from '../domain/coordinates';
 import { computeGeometryBounds, type AreaShape } from '../domain/maps/geometry';
 import { useServices } from '../services/services-context';
 import { StateRow } from '../ui/state-view';
-import { spacing } from '../ui/theme';
-import { useTheme } from '../ui/use-theme';
+import { radii, spacing } from '../ui/theme';
+import { createThemedStyles, useTheme } from '../ui/use-theme';
 
 const SHAPE_ID = 'shape';
 const PIN_RADIUS_METERS = 200;
@@ -21,10 +21,11 @@ function computeCameraBounds({ geometry, pin }: InlineMapProps): BoundingBox {
   return geometry === null ? computeBoundingBox(pin, PIN_RADIUS_METERS) : computeGeometryBounds([geometry]);
 }
 
-/** A still map as one row of a card. */
+/** A still map as the first row of a card. */
 export function InlineMap(props: InlineMapProps) {
   const { label, geometry, pin } = props;
   const { AreaMap } = useServices();
+  const styles = useStyles();
   const { scheme, colors } = useTheme();
   const [hasFailed, setHasFailed] = useState(false);
   const shapes = useMemo(() => (geometry === null ? [] : [{ id: SHAPE_ID, geometry }]), [geometry]);
@@ -34,7 +35,7 @@ export function InlineMap(props: InlineMapProps) {
     return <StateRow kind="error" title="Couldn’t draw the map" action={action} />;
   }
   return (
-    <View style={geometry === null ? styles.pinMap : styles.shapeMap}>
+    <View style={[styles.frame, geometry === null ? styles.pinMap : styles.shapeMap]}>
       <AreaMap
         accessibilityLabel={label}
         scheme={scheme}
@@ -51,4 +52,15 @@ export function InlineMap(props: InlineMapProps) {
   );
 }
 
-const styles = StyleSheet.create({ pinMap: { height: 140 }, shapeMap: { height: 230 } });
+const useStyles = createThemedStyles(({ colors }) => ({
+  // The dark basemap has the color of the page, so the card needs an edge here.
+  frame: {
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  pinMap: { height: 140 },
+  shapeMap: { height: 230 },
+}));
