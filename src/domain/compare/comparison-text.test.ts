@@ -55,6 +55,12 @@ test('a detail that both buildings share moves to the caption', () => {
   ]);
 });
 
+test('a count that is equal by chance does not replace the period', () => {
+  const cell = createMetricCell({ detail: '3 found in the past year', period: 'Open today' });
+
+  expect(describeCells(cell, cell).caption).toBe('Open today');
+});
+
 test('different periods are stated for each building', () => {
   const text = describeCells(
     createMetricCell({ period: '12 months to Jan 7' }),

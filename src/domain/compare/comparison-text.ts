@@ -33,6 +33,13 @@ function splitDetail({ detail }: Metric): string[] {
   return detail?.split(DETAIL_SEPARATOR) ?? [];
 }
 
+/** Omits a count that is equal by chance: as the row's caption, "3 found in the past year" would read as its period. */
+function listSharedDetails(first: Metric, second: Metric): string[] {
+  return splitDetail(first)
+    .filter((part) => splitDetail(second).includes(part))
+    .filter((part) => !/^\d/.test(part) || first.explanation.period.includes(part));
+}
+
 function describeShortRank({ rank }: Metric): string {
   if (rank.status === 'ranked') return rank.sentence.replace(` of ${rank.comparisonSet}`, '');
   return describeRank(rank) ?? 'Ranking…';
@@ -75,10 +82,7 @@ export function createRowText(row: ComparisonRow): RowText {
   const [firstMetric, secondMetric] = metrics;
   const periods = new Set(metrics.map((metric) => metric.explanation.period));
   const sharedPeriod = periods.size === 1 ? firstMetric?.explanation.period : undefined;
-  const sharedDetails =
-    firstMetric && secondMetric
-      ? splitDetail(firstMetric).filter((part) => splitDetail(secondMetric).includes(part))
-      : [];
+  const sharedDetails = firstMetric && secondMetric ? listSharedDetails(firstMetric, secondMetric) : [];
   const captionParts = sharedDetails.length > 0 ? sharedDetails : [sharedPeriod];
 
   function describeDetail(metric: Metric): string {

@@ -1,6 +1,5 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { getOtherSide, SIDES, type Pair, type Side } from '../../domain/compare/pair';
 import type { SelectionProblem } from '../../domain/compare/selection';
@@ -10,6 +9,7 @@ import { Button } from '../../ui/button';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { SearchField } from '../../ui/search-field';
 import { spacing } from '../../ui/theme';
+import { useAndroidBack } from '../../ui/use-android-back';
 import type { SideReport } from '../../use-cases/compare/build-comparison';
 import { BuildingChoices } from './building-choices';
 import { BuildingSlot, SIDE_NAMES } from './building-slot';
@@ -40,16 +40,7 @@ export function BuildingPicker({ sides, activeSide, onActivate, onSelect, onCanc
   const linkProblem = active.status === 'empty' && text === '' ? active.problem : null;
   const problem = isSameLotSelected ? 'sameLot' : linkProblem;
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!canCancel || Platform.OS !== 'android') return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onCancel();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [canCancel, onCancel]),
-  );
+  useAndroidBack(canCancel, onCancel);
 
   function handleChangeText(newText: string) {
     setText(newText);

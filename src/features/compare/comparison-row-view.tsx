@@ -83,8 +83,12 @@ export const ComparisonRowView = memo(function ComparisonRowView({
       <View style={[styles.cells, !isLargeText && styles.inlineCells]}>
         {SIDES.map((side) => (
           <View key={side} style={!isLargeText && styles.fill}>
-            {isLargeText && <Text variant="captionStrong">{names[side]}</Text>}
-            <CellView cell={row.cells[side]} text={text.cells[side]} side={side} />
+            <CellView
+              cell={row.cells[side]}
+              text={text.cells[side]}
+              side={side}
+              name={isLargeText ? names[side] : null}
+            />
           </View>
         ))}
       </View>
@@ -96,16 +100,26 @@ export const ComparisonRowView = memo(function ComparisonRowView({
   );
 });
 
-function CellView({ cell, text, side }: { cell: ComparisonCell; text: CellText; side: Side }) {
+interface CellViewProps {
+  cell: ComparisonCell;
+  text: CellText;
+  side: Side;
+  /** Shown above the value when no column heading names the building. */
+  name: string | null;
+}
+
+function CellView({ cell, text, side, name }: CellViewProps) {
   const isRanked = getPercentile(cell) !== null;
+  const valueStyle = getValueStyle(cell);
   return (
     <>
       <View style={styles.valueLine}>
-        <SideMarker side={side} size={10} />
-        <Text {...getValueStyle(cell)} style={styles.fill}>
-          {text.valueText}
+        <SideMarker side={side} size={name === null ? 10 : 14} />
+        <Text {...(name === null ? valueStyle : { variant: 'captionStrong' })} style={styles.fill}>
+          {name ?? text.valueText}
         </Text>
       </View>
+      {name !== null && <Text {...valueStyle}>{text.valueText}</Text>}
       {text.rankText !== null && (
         <Text variant={isRanked ? 'captionStrong' : 'caption'}>{text.rankText}</Text>
       )}
