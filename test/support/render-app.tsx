@@ -29,7 +29,8 @@ export async function renderApp(environment: TestEnvironment, options: RenderOpt
     ),
   });
   // renderRouter enables fake timers, under which real I/O never completes. Leaving them drops pending timers.
-  act(() => jest.runOnlyPendingTimers());
+  // One second covers a debounce, without firing the timeout of a request that the first render started.
+  act(() => jest.advanceTimersByTime(1_000));
   jest.useRealTimers();
   return { ...view, device, services, store };
 }
