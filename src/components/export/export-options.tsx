@@ -31,6 +31,11 @@ export function ExportOptions({ report, onShared }: { report: Report; onShared: 
   const gapText = describeReportGaps(gaps);
   const isLoading = gaps.some((gap) => gap.status === 'loading');
 
+  function handleSuccess() {
+    setState({ status: 'idle' });
+    onShared();
+  }
+
   if (state.status === 'waiting' && !isLoading) setState({ ...state, status: 'exporting' });
 
   if (state.status === 'waiting') {
@@ -59,7 +64,7 @@ export function ExportOptions({ report, onShared }: { report: Report; onShared: 
         <ExportTask
           format={state.format}
           report={report}
-          onSuccess={onShared}
+          onSuccess={handleSuccess}
           onFailure={() => setState({ ...state, status: 'failed' })}
         />
       </>

@@ -9,6 +9,7 @@ import { getPlacePath } from '../../../domain/links';
 import { NONE_RECORDED } from '../../../domain/report/metric';
 import type {
   Report,
+  ReportRow,
   Section,
   SourceDate,
   Standout,
@@ -68,18 +69,24 @@ function renderStandouts({ items, message, asOf }: StandoutSummary): Html {
   return renderPart('What stands out', asOf, message === null ? blocks : [...blocks, renderMessage(message)]);
 }
 
+/** Groups the rows that share a page: a heading with the row after it, and a link or note with the row before it. */
+function groupRows(rows: readonly ReportRow[]): ReportRow[][] {
+  const rowGroups: ReportRow[][] = [];
+  rows.forEach((row, index) => {
+    const isAttached = rows[index - 1]?.kind === 'heading' || row.kind === 'link' || row.kind === 'note';
+    const previousGroup = rowGroups.at(-1);
+    if (isAttached && previousGroup) previousGroup.push(row);
+    else rowGroups.push([row]);
+  });
+  return rowGroups;
+}
+
 function renderSection(section: Section, standouts: readonly Standout[]): Html {
   if (!('rows' in section)) {
     const text = `${UNAVAILABLE_TEXT[section.status]}. This section is missing from this copy.`;
     return renderPart(section.title, null, [renderMessage(text)]);
   }
-  // A heading row joins the block of the row after it.
-  const blocks = section.rows.flatMap((row, index) => {
-    if (row.kind === 'heading') return [];
-    const previousRow = section.rows[index - 1];
-    const heading = previousRow?.kind === 'heading' && renderRow(previousRow, standouts);
-    return [html`${heading}${renderRow(row, standouts)}`];
-  });
+  const blocks = groupRows(section.rows).map((rows) => html`${rows.map((row) => renderRow(row, standouts))}`);
   return renderPart(section.title, section.asOf, blocks.length > 0 ? blocks : [renderMessage(NONE_RECORDED)]);
 }
 
