@@ -1,9 +1,11 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useServices } from '../services/services-context';
-import { listRecentSearches } from '../storage/recent-search-repository';
-import { listVisitedBuildings } from '../storage/visited-building-repository';
-import { clearRecentSearches } from '../use-cases/search/recent-searches';
+import {
+  clearRecentSearches,
+  listRecentSearches,
+  listVisitedBuildings,
+} from '../use-cases/search/recent-searches';
 
 /** The prefix of the query keys of recent searches and visited buildings. */
 export const HISTORY_QUERY_KEY = ['history'];

@@ -1,7 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { BackHandler, Platform } from 'react-native';
 
+import { newItems, savedPlaces } from '../../src/storage/schema';
 import { createLotRow } from '../support/lot-rows';
 import { createCorporateOwner } from '../support/owner-rows';
 import { renderApp } from '../support/render-app';
@@ -164,6 +165,34 @@ test('a link to Search fills the search box', async () => {
   act(() => router.navigate('/?q=park%20slope'));
 
   await waitFor(() => expect(screen.getByRole('searchbox')).toHaveDisplayValue('park slope'));
+});
+
+test('a starred place shows its count of new items', async () => {
+  const environment = await createTestEnvironment();
+  const { orm } = environment.services.database;
+  const place = { kind: 'zip', zip: '11215' };
+  await orm
+    .insert(savedPlaces)
+    .values({
+      id: 1,
+      placeId: 'zip:11215',
+      place,
+      isNotificationEnabled: false,
+      lastSeenAt: 0,
+      isRemoved: false,
+    });
+  const item = {
+    savedPlaceId: 1,
+    source: 'serviceRequests',
+    date: '2027-01-10',
+    summary: {},
+    isNotificationPending: false,
+  };
+  await orm.insert(newItems).values(['1', '2', '3'].map((recordId) => ({ ...item, recordId })));
+
+  await renderApp(environment);
+
+  expect(within(await screen.findByRole('button', { name: '11215' })).getByText('3 new')).toBeOnTheScreen();
 });
 
 describe('after opening a ZIP code', () => {

@@ -5,13 +5,13 @@ import { parseTypedBbl } from '../../domain/search/parse-typed-bbl';
 import type { SearchSource, SourcePlan } from '../../domain/search/search-plan';
 import { Card } from '../../ui/card';
 import { LinkRow } from '../../ui/link-row';
-import { StateView } from '../../ui/state-view';
+import { StateRow, StateView } from '../../ui/state-view';
 import { spacing } from '../../ui/theme';
 import { AddressGroup } from './address-group';
 import { RecentSearches } from './recent-searches';
 import { ResultGroup } from './result-group';
 import { useRevealedSources } from './use-revealed-sources';
-import type { SearchGroups } from './use-search-groups';
+import type { SearchGroup, SearchGroups } from './use-search-groups';
 
 const GROUP_TITLES: Record<SearchSource, string> = {
   address: 'Addresses',
@@ -41,19 +41,26 @@ function describeNoResults({ text, sources, isCompleteAddress }: SourcePlan) {
   return { title: text.length < 3 ? 'Keep typing' : 'No results', message };
 }
 
+function isEmptyGroup({ state }: SearchGroup): boolean {
+  return state.status === 'ready' && state.data.length === 0;
+}
+
 interface SearchResultsProps extends SearchGroups {
   plan: SourcePlan;
   isOnline: boolean;
+  /** True once the user has asked to search an address as a name too. */
+  areNamesIncluded: boolean;
   onSearchNames: () => void;
 }
 
 /** Remount it when the search text changes: the order of its groups belongs to one text. */
-export function SearchResults({ plan, groups, addressSearch, isOnline, onSearchNames }: SearchResultsProps) {
-  const states = plan.sources.map((source) => groups[source].state);
+export function SearchResults(props: SearchResultsProps) {
+  const { plan, groups, addressSearch, isOnline, areNamesIncluded, onSearchNames } = props;
   const settledSources = plan.sources.filter((source) => groups[source].state.status !== 'loading');
   const revealedSources = useRevealedSources(plan.sources, settledSources);
   const pendingSources = plan.sources.filter((source) => !revealedSources.includes(source));
-  const isEmpty = states.every((state) => state.status === 'ready' && state.data.length === 0);
+  const isEmpty = plan.sources.every((source) => isEmptyGroup(groups[source]));
+  const areNamesEmpty = areNamesIncluded && [groups.landlord, groups.restaurant].every(isEmptyGroup);
   const hasAddressFailed = plan.sources.includes('address') && addressSearch.state.status === 'error';
   const isComplete = pendingSources.length === 0;
   const initialRowCount = plan.sources.length === 1 ? SOLE_GROUP_ROW_COUNT : SHARED_ROW_COUNT;
@@ -67,7 +74,7 @@ export function SearchResults({ plan, groups, addressSearch, isOnline, onSearchN
       );
     // The offline banner speaks for every remote group.
     if (shownState.status === 'offline' && !isOnline) return null;
-    if (isPending && state.status === 'ready' && state.data.length === 0) return null;
+    if (isPending && isEmptyGroup(groups[source])) return null;
     const groupProps = { title: GROUP_TITLES[source], state: shownState, retry, initialRowCount };
     return <ResultGroup key={source} {...groupProps} />;
   }
@@ -80,6 +87,11 @@ export function SearchResults({ plan, groups, addressSearch, isOnline, onSearchN
       {isComplete && isOnline && plan.canBeName && !hasAddressFailed && (
         <Card style={styles.nameSearch}>
           <LinkRow label="Search landlords and restaurants too" onPress={onSearchNames} />
+        </Card>
+      )}
+      {areNamesEmpty && (
+        <Card style={styles.nameSearch}>
+          <StateRow kind="empty" icon={SearchX} title="No landlord or restaurant has this name" />
         </Card>
       )}
       {isComplete && (hasAddressFailed || !isOnline) && <RecentSearches />}

@@ -57,6 +57,7 @@ export function SearchScreen() {
           <SearchResults
             plan={plan}
             isOnline={isOnline}
+            areNamesIncluded={searchBox.areNamesIncluded}
             onSearchNames={searchBox.includeNames}
             {...searchBox.searchGroups}
           />

@@ -83,6 +83,7 @@ export function useSearchBox() {
     plan,
     searchGroups,
     isSearching,
+    areNamesIncluded,
     inputRef,
     changeText,
     cancel,

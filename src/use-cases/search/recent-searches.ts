@@ -21,3 +21,6 @@ export async function clearRecentSearches(database: Database): Promise<void> {
   await deleteRecentSearches(database);
   await deleteUnstarredBuildings(database);
 }
+
+export { listRecentSearches } from '../../storage/recent-search-repository';
+export { listVisitedBuildings } from '../../storage/visited-building-repository';

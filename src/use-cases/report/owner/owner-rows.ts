@@ -83,13 +83,13 @@ export function createPortfolioRows(
   }
   const { violationsPerUnit, lotCount, openViolationCount } = totals;
   const violationText =
-    openViolationCount > 0 ? formatQuantity(openViolationCount, 'open violation') : 'No open violations';
+    openViolationCount > 0 ? formatQuantity(openViolationCount, 'open violation') : 'no open violations';
   const rateText = violationsPerUnit
     ? `, or ${formatRate(violationsPerUnit)} per home. ${compareWithCityRate(violationsPerUnit)}`
     : '';
   return [
     createFactRow('linkedBuildings', `Linked to ${formatQuantity(otherLots.length, 'other building')}`, {
-      detail: `${violationText} in all${rateText}`,
+      detail: `Including this one: ${violationText}${rateText}`,
     }),
     ...otherLots.slice(0, LISTED_LOT_COUNT).map(createLinkedLotRow),
     {
