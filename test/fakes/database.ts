@@ -14,7 +14,8 @@ export interface CityDatabase {
   appendRows(tableName: TableName, rows: readonly InputRow[]): Promise<void>;
   /** Returns a getter that calls `computeValue` again only after a write. */
   cacheUntilWrite<Value>(computeValue: () => Promise<Value>): () => Promise<Value>;
-  close(): void;
+  /** Waits for the running queries. A later query rejects. */
+  close(): Promise<void>;
 }
 
 const STORAGE_TYPES: Record<ColumnType, string> = {
@@ -48,14 +49,23 @@ export async function createCityDatabase(): Promise<CityDatabase> {
     threads: '2',
   });
   let writeCount = 0;
+  let isClosed = false;
+  const runningOperations = new Set<Promise<unknown>>();
 
-  async function withConnection<Result>(operation: (connection: DuckDBConnection) => Promise<Result>) {
+  async function runWithConnection<Result>(operation: (connection: DuckDBConnection) => Promise<Result>) {
     const connection = await instance.connect();
     try {
       return await operation(connection);
     } finally {
       connection.closeSync();
     }
+  }
+
+  async function withConnection<Result>(operation: (connection: DuckDBConnection) => Promise<Result>) {
+    if (isClosed) throw new Error('The city database is closed');
+    const result = runWithConnection(operation);
+    runningOperations.add(result);
+    return result.finally(() => runningOperations.delete(result));
   }
 
   const schemaSql = [HAVERSINE_MACRO, ...Object.values(TABLES).map(buildCreateTableSql)].join(';');
@@ -93,6 +103,11 @@ export async function createCityDatabase(): Promise<CityDatabase> {
         return cached.value;
       };
     },
-    close: () => instance.closeSync(),
+    async close() {
+      isClosed = true;
+      // DuckDB connects on a worker thread, which must not use a closed instance.
+      await Promise.allSettled(runningOperations);
+      instance.closeSync();
+    },
   };
 }

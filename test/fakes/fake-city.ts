@@ -78,7 +78,7 @@ export async function createFakeCity({
     featuredAddresses: sampleCity.featuredAddresses,
     async close() {
       network.setOffline(true);
-      database.close();
+      await database.close();
     },
   };
 }
