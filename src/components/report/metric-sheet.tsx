@@ -1,18 +1,20 @@
+import { View } from 'react-native';
+
 import { formatDate } from '../../domain/calendar';
 import { DATA_SOURCES, type DataSourceKey } from '../../domain/data-sources';
 import { formatRate, joinDetails } from '../../domain/format';
-import type { Metric, Ranking } from '../../domain/report/metric';
-import type { SourceDate } from '../../domain/report/report-model';
+import type { Ranking } from '../../domain/report/metric';
+import type { ReportRow, SourceDate } from '../../domain/report/report-model';
 import { Button } from '../../ui/button';
 import { Card, CardContent } from '../../ui/card';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import type { Tone } from '../../ui/theme';
-import { MetricRow } from './metric-row';
+import { MetricRow, StatusRow } from './metric-row';
 
 interface MetricSheetProps {
   isVisible: boolean;
-  metric: Metric;
+  row: Extract<ReportRow, { kind: 'metric' | 'status' }>;
   tone: Tone;
   sourceDates: SourceDate[];
   onOpenLink: (href: string) => void;
@@ -26,20 +28,19 @@ function describeComparison({ comparisonSet, areaComparison }: Ranking, value: n
   return `${setSentence} It is also ${formatRate(areaComparison.ratio)}× ${areaComparison.rateName}.`;
 }
 
-function describeSource(source: DataSourceKey, sourceDates: SourceDate[]): string {
-  const asOf = sourceDates.find((entry) => entry.source === source)?.asOf;
-  const { name, publisher } = DATA_SOURCES[source];
-  return joinDetails(name, publisher, asOf && `As of ${formatDate(asOf)}`);
-}
-
 /** Explains one figure: its period, comparison set, method and sources. */
 export function MetricSheet(props: MetricSheetProps) {
-  const { isVisible, metric, tone, sourceDates, onOpenLink, onRetry, onClose } = props;
+  const { isVisible, row, tone, sourceDates, onOpenLink, onRetry, onClose } = props;
+  const { metric } = row;
   const { rank, link, explanation } = metric;
   return (
     <Sheet isVisible={isVisible} title="About this figure" onClose={onClose}>
       <Card>
-        <MetricRow metric={metric} visual={null} tone={tone} />
+        {row.kind === 'status' ? (
+          <StatusRow metric={metric} icon={row.icon} tone={tone} />
+        ) : (
+          <MetricRow metric={metric} visual={null} tone={tone} />
+        )}
       </Card>
       {rank.status === 'failed' && <Button variant="secondary" label="Retry the rank" onPress={onRetry} />}
       {link && <Button label={link.label} onPress={() => onOpenLink(link.href)} />}
@@ -49,10 +50,14 @@ export function MetricSheet(props: MetricSheetProps) {
           <Definition term="Compared with" text={describeComparison(rank, metric.value)} />
         )}
         <Definition term="Method" text={explanation.method} />
-        <Definition
-          term={explanation.sources.length === 1 ? 'Source' : 'Sources'}
-          text={explanation.sources.map((source) => describeSource(source, sourceDates)).join('\n')}
-        />
+        <CardContent accessible>
+          <Text variant="captionStrong" color="secondary">
+            {explanation.sources.length === 1 ? 'Source' : 'Sources'}
+          </Text>
+          {explanation.sources.map((source) => (
+            <Source key={source} source={source} sourceDates={sourceDates} />
+          ))}
+        </CardContent>
       </Card>
     </Sheet>
   );
@@ -66,5 +71,16 @@ function Definition({ term, text }: { term: string; text: string }) {
       </Text>
       <Text>{text}</Text>
     </CardContent>
+  );
+}
+
+function Source({ source, sourceDates }: { source: DataSourceKey; sourceDates: SourceDate[] }) {
+  const asOf = sourceDates.find((entry) => entry.source === source)?.asOf;
+  const { name, publisher } = DATA_SOURCES[source];
+  return (
+    <View>
+      <Text>{name}</Text>
+      <Text variant="caption">{joinDetails(publisher, asOf && formatDate(asOf))}</Text>
+    </View>
   );
 }

@@ -1,4 +1,4 @@
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
 
@@ -84,7 +84,9 @@ async function renderReport(overrides = {}, serviceOverrides = {}) {
     },
   );
   jest.useRealTimers();
-  await screen.findByRole('heading', { name: '120 Alder Street' });
+  await waitFor(() => expect(environment.store.queryClient.isFetching()).toBe(0));
+  // TanStack Query notifies the star button one task after its query settles.
+  await act(() => new Promise((resolve) => setTimeout(resolve, 0)));
   return view;
 }
 
@@ -103,15 +105,37 @@ test('the selected chip follows the scroll position', async () => {
   expect(screen.getByRole('tab', { name: 'Housing' })).toBeSelected();
 });
 
-test('a chip scrolls to its section', async () => {
-  await renderReport();
-  layOutBlocks({ standouts: 300, housing: 800, flood: 200 });
+function getLastScrollOffset() {
+  return ScrollView.prototype.scrollTo.mock.calls.findLast(([target]) => 'y' in target)[0].y;
+}
 
-  fireEvent.press(screen.getByRole('tab', { name: 'Flood' }));
+describe('after a chip is pressed', () => {
+  // The blocks above Flood, and 12 points of the space above its heading.
+  const FLOOD_OFFSET = 300 + 800 + 12;
 
-  const [{ y }] = ScrollView.prototype.scrollTo.mock.calls.findLast(([target]) => 'y' in target);
-  expect(y).toBeGreaterThanOrEqual(1100);
-  expect(y).toBeLessThan(1120);
+  beforeEach(async () => {
+    await renderReport();
+    layOutBlocks({ standouts: 300, housing: 800, flood: 200 });
+    fireEvent.press(screen.getByRole('tab', { name: 'Flood' }));
+  });
+
+  test('the report scrolls to its section', () => {
+    expect(getLastScrollOffset()).toBe(FLOOD_OFFSET);
+  });
+
+  test('its section stays in view when one above it grows', () => {
+    layOutBlocks({ housing: 950 });
+
+    expect(getLastScrollOffset()).toBe(FLOOD_OFFSET + 150);
+  });
+
+  test('a drag ends the jump', () => {
+    fireEvent(screen.getByTestId('report-scroll-view'), 'scrollBeginDrag');
+
+    layOutBlocks({ housing: 950 });
+
+    expect(getLastScrollOffset()).toBe(FLOOD_OFFSET);
+  });
 });
 
 test('a standout opens the period, comparison, method and source of its figure', async () => {
@@ -122,7 +146,7 @@ test('a standout opens the period, comparison, method and source of its figure',
   expect(screen.getByText('Open today')).toBeOnTheScreen();
   expect(screen.getByText('NYC buildings. It is also 4.3× the rate in 11226.')).toBeOnTheScreen();
   expect(screen.getByText('Divided by the number of homes.')).toBeOnTheScreen();
-  expect(screen.getByText(/Housing code violations.*As of Jan 10, 2027/)).toBeOnTheScreen();
+  expect(screen.getByText('Housing Preservation and Development · Jan 10, 2027')).toBeOnTheScreen();
 });
 
 test('the explanation of a figure leads to its records', async () => {

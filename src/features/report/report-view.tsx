@@ -57,7 +57,10 @@ export function ReportView({ model, retry, refresh }: ObservedModel<AssembledRep
   const pullToRefresh = usePullToRefresh(refresh);
   const { commands, explainedMetricKey, isSheetVisible, closeSheet, hasLinkFailed, dismissLinkFailure } =
     useReportCommands();
-  const explainedMetric = sections.flatMap(listSectionMetrics).find(({ key }) => key === explainedMetricKey);
+  const explainedRow = sections
+    .flatMap(listSectionRows)
+    .filter((row) => 'metric' in row)
+    .find((row) => row.metric.key === explainedMetricKey);
   const retryAll = () => void retry();
 
   const summaryBlock: Block = {
@@ -135,11 +138,11 @@ export function ReportView({ model, retry, refresh }: ObservedModel<AssembledRep
           />
         )}
       />
-      {explainedMetric && (
+      {explainedRow && (
         <MetricSheet
           isVisible={isSheetVisible}
-          metric={explainedMetric}
-          tone={mapTonesByMetricKey(standouts.items)[explainedMetric.key] ?? 'neutral'}
+          row={explainedRow}
+          tone={mapTonesByMetricKey(standouts.items)[explainedRow.metric.key] ?? 'neutral'}
           sourceDates={report.sources}
           onOpenLink={commands.openLink}
           onRetry={retryAll}
