@@ -63,7 +63,7 @@ export function PreviewAreaMap(props: AreaMapProps) {
   const reportMapError = useEffectEvent(() => props.onMapError?.());
   const reportPress = useEffectEvent((areaId: string | null) => props.onAreaPress?.(areaId));
   const fitCamera = useEffectEvent(() =>
-    loadedMap?.fitBounds(toLngLatBounds(props.camera.bounds), {
+    loadedMap?.resize().fitBounds(toLngLatBounds(props.camera.bounds), {
       padding: props.camera.padding,
       animate: false,
     }),

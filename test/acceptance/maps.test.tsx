@@ -37,7 +37,7 @@ async function createEnvironment() {
 const getMap = () => screen.getByLabelText(/^Map: /);
 const listShapeIds = () => getMap().props.shapes.map((shape) => shape.id);
 const listRowLabels = () =>
-  screen.queryAllByRole('button', { name: / of \d+ |Not ranked/ }).map((row) => row.props.accessibilityLabel);
+  screen.queryAllByLabelText(/ of \d+ |Not ranked/).map((row) => row.props.accessibilityLabel);
 
 async function openMap(initialUrl = '/maps', environment?) {
   const app = await renderApp(environment ?? (await createEnvironment()), { initialUrl });
@@ -65,13 +65,14 @@ test('acceptance 7: the crime layer redraws by precinct, and its list is ranked 
   fireEvent.press(screen.getByRole('radio', { name: 'Precinct' }));
 
   await waitFor(() => expect(listShapeIds()).toEqual(['14', '70', '75']));
-  expect(getMap().props.colorsByAreaId).toMatchObject({ 14: '#810F7C', 1: '#F3FAFD' });
+  expect(getMap().props.colorsByAreaId).toEqual({ 14: '#810F7C', 75: '#8C96C6', 70: '#F3FAFD' });
   pressButton('List');
   await waitFor(() =>
-    expect(listRowLabels().slice(0, 3)).toEqual([
-      expect.stringMatching(/^Midtown South Precinct.* 1\.0 per 1,000 residents\. Highest of 77 precincts/),
+    expect(listRowLabels().slice(0, 4)).toEqual([
+      expect.stringMatching(/^Midtown South Precinct.* 1\.0 per 1,000 residents\. Highest of 3 precincts/),
       expect.stringMatching(/^75th Precinct.*2nd highest/),
-      expect.stringMatching(/^70th Precinct.*3rd highest/),
+      expect.stringMatching(/^70th Precinct.*Lowest of 3/),
+      expect.stringMatching(/^1st Precinct.*Not ranked: no figures published/),
     ]),
   );
 });
@@ -232,7 +233,7 @@ test('the list sorts lowest first', async () => {
 test('a ZIP row opens the ZIP report', async () => {
   const app = await openList();
 
-  pressButton(/^11216/);
+  fireEvent.press(screen.getByLabelText(/^11216/));
 
   await waitFor(() => expect(app.getPathname()).toBe('/zip/11216'));
 });
@@ -240,7 +241,7 @@ test('a ZIP row opens the ZIP report', async () => {
 test('a precinct row opens the precinct on the map with its ZIP codes', async () => {
   await openList('?layer=crime&geography=precinct');
 
-  pressButton(/^70th Precinct/);
+  fireEvent.press(screen.getByLabelText(/^70th Precinct/));
 
   expect(await screen.findByRole('button', { name: '11226' })).toBeOnTheScreen();
   expect(getMap().props.selectedAreaId).toBe('70');

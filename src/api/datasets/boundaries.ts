@@ -18,7 +18,7 @@ const BOUNDARY_TABLES: Record<Geography, { dataset: Dataset; idColumn: string }>
   },
 };
 
-/** About 20 m, which reduces 3.5 MB of geometry to a sixth. */
+/** About 20 m, which reduces 3.5 MB of geometry to a tenth. */
 const SIMPLIFY_TOLERANCE_DEGREES = 0.0002;
 /** Five decimals, or about 1 m. */
 const UNITS_PER_DEGREE = 100_000;

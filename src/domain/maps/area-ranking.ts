@@ -7,7 +7,7 @@ import { MAP_AREAS, type MapArea } from './map-areas';
 import type { Geography } from './map-layers';
 import { createFigure, findUnrankedReason, type AreaFigure, type Measure } from './measures';
 
-export const COLOR_CLASS_COUNT = 5;
+const COLOR_CLASS_COUNT = 5;
 
 export interface AreaRank {
   status: 'ranked';
@@ -38,13 +38,20 @@ export interface AreaRanking {
   cityFigure: AreaFigure;
 }
 
+/**
+ * `getFigure` returns null for an area that its source omits. With `onlyAreaId`, `statistics` holds that area
+ * alone, because a ZIP report ranks two dozen figures on each update.
+ */
 export function rankAreas(
   geography: Geography,
   measure: Measure,
-  getFigure: (area: MapArea) => AreaFigure,
+  getFigure: (area: MapArea) => AreaFigure | null,
+  onlyAreaId?: string,
 ): AreaRanking {
   const entries = MAP_AREAS[geography].map((area) => {
     const figure = getFigure(area);
+    if (figure === null)
+      return { area, figure: createFigure(0, 0), reason: 'Not ranked: no figures published' };
     return { area, figure, reason: findUnrankedReason(figure, measure) };
   });
   const sortedRatios = sortAscending(
@@ -71,11 +78,13 @@ export function rankAreas(
   }
 
   return {
-    statistics: entries.map(({ area, figure, reason }) => ({
-      area,
-      figure,
-      rank: reason === null ? computeRank(figure.ratio ?? 0) : { status: 'unranked', reason },
-    })),
+    statistics: entries
+      .filter(({ area }) => onlyAreaId === undefined || area.id === onlyAreaId)
+      .map(({ area, figure, reason }) => ({
+        area,
+        figure,
+        rank: reason === null ? computeRank(figure.ratio ?? 0) : { status: 'unranked', reason },
+      })),
     sortedRatios,
     classThresholds,
     cityFigure: createFigure(

@@ -6,7 +6,7 @@ import { computeGeometryBounds, type AreaShape } from '../../domain/maps/geometr
 const CITY_BOUNDS: BoundingBox = { south: 40.495, west: -74.256, north: 40.916, east: -73.7 };
 const PIN_RADIUS_METERS = 1_500;
 /** Keeps the neighbors of an area in view, which its color is read against. */
-const AREA_MARGIN_DEGREES = 0.012;
+const AREA_MARGIN_DEGREES = 0.025;
 
 /** Returns the area that a link selects, and the bounds that show it or the link's pin. */
 export function findMapFocus(shapes: readonly AreaShape[], areaId: string | null, pin: Coordinates | null) {

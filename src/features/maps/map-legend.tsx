@@ -14,12 +14,14 @@ const MAX_FONT_SCALE = 1.1;
 
 interface MapLegendProps {
   title: string;
+  /** Leaves out the title, on a short screen. */
+  isCompact: boolean;
   ranking: AreaRanking;
   measure: Measure;
   ramp: readonly string[];
 }
 
-export function MapLegend({ title, ranking, measure, ramp }: MapLegendProps) {
+export function MapLegend({ title, isCompact, ranking, measure, ramp }: MapLegendProps) {
   const styles = useStyles();
   const thresholdTexts = ranking.classThresholds.map((ratio) => measure.formatRatio(ratio));
   if (thresholdTexts.length === 0) return null;
@@ -29,9 +31,11 @@ export function MapLegend({ title, ranking, measure, ramp }: MapLegendProps) {
       aria-label={`Legend: ${title}. Five colors, divided at ${formatList(thresholdTexts)}`}
       style={styles.card}
     >
-      <Text variant="microStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-        {title}
-      </Text>
+      {!isCompact && (
+        <Text variant="microStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {title}
+        </Text>
+      )}
       <View style={styles.ramp}>
         {ramp.map((backgroundColor) => (
           <View key={backgroundColor} style={[styles.swatch, { backgroundColor }]} />

@@ -10,12 +10,11 @@ import { findMapArea } from '../../domain/maps/map-areas';
 import { useServices } from '../../services/services-context';
 import { Banner } from '../../ui/banner';
 import { MAP_COLORS } from '../../ui/map-colors';
-import { StateRow } from '../../ui/state-view';
 import { spacing } from '../../ui/theme';
 import { createThemedStyles, useTheme } from '../../ui/use-theme';
 import type { LayerModel } from '../../use-cases/area-statistics/layer-model';
 import { AreaDetails } from './area-details';
-import { LayerProgress } from './layer-progress';
+import { LayerStatus } from './layer-status';
 import { LayerSummary } from './layer-summary';
 import { MapControls } from './map-controls';
 import { findMapFocus } from './map-focus';
@@ -29,6 +28,9 @@ import { useMapShapes } from './use-map-shapes';
 
 // The camera's padding is fixed, so that the map stays still while the panel changes height.
 const CONTROLS_HEIGHT = 104;
+const COMPACT_LEGEND_HEIGHT = 44;
+const MAX_COMPACT_WINDOW_HEIGHT = 700;
+const LOADING_FILL_OPACITY = 0.35;
 const SUMMARY_PANEL_HEIGHT = 150;
 const AREA_PANEL_WINDOW_FRACTION = 0.33;
 
@@ -63,6 +65,7 @@ export function MapScreen() {
     [shapes, linkedAreaId, lat, lon],
   );
   const selectedArea = findMapArea(geography, selection ?? focus.areaId ?? NO_SELECTION);
+  const isCompact = windowHeight <= MAX_COMPACT_WINDOW_HEIGHT;
   const hasMap = shapeStatus === 'ready' && renderFailure !== 'map';
 
   function selectArea(areaId: string | null) {
@@ -77,19 +80,9 @@ export function MapScreen() {
     setRenderAttempt(renderAttempt + 1);
   }
 
-  const layerStatus =
-    model.status === 'ready' ? null : model.status === 'loading' ? (
-      <LayerProgress key={`${layer}:${geography}`} layer={layer} />
-    ) : (
-      <View style={styles.fullBleed}>
-        <StateRow
-          kind={model.status}
-          title={model.status === 'offline' ? 'Not available offline' : 'Couldn’t load'}
-          message={getLayerTitle(choice)}
-          action={{ label: 'retry', onPress: retryAll }}
-        />
-      </View>
-    );
+  const layerStatus = model.status !== 'ready' && (
+    <LayerStatus {...choice} status={model.status} onRetry={retryAll} />
+  );
 
   return (
     <View style={styles.screen}>
@@ -99,12 +92,13 @@ export function MapScreen() {
         scheme={scheme}
         shapes={shapes}
         colorsByAreaId={mapColorsByAreaId(model, ramp)}
+        fillOpacity={model.status === 'ready' ? 1 : LOADING_FILL_OPACITY}
         selectedAreaId={selectedArea?.id ?? null}
         pins={pin ? [pin] : []}
         camera={{
           bounds: focus.bounds,
           padding: {
-            top: insets.top + CONTROLS_HEIGHT,
+            top: insets.top + CONTROLS_HEIGHT + (isCompact ? COMPACT_LEGEND_HEIGHT : 0),
             right: spacing.sm,
             bottom:
               linkedAreaId || pin
@@ -146,6 +140,7 @@ export function MapScreen() {
           {hasMap && model.status === 'ready' && (
             <MapLegend
               title={getLayerTitle(choice)}
+              isCompact={isCompact}
               ranking={model.ranking}
               measure={LAYER_DEFINITIONS[layer].measure}
               ramp={ramp}
@@ -182,5 +177,4 @@ const useStyles = createThemedStyles(({ colors, scheme }) => ({
     pointerEvents: 'box-none',
   },
   banner: { backgroundColor: colors.card },
-  fullBleed: { marginHorizontal: -spacing.lg },
 }));

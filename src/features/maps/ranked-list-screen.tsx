@@ -139,7 +139,7 @@ function RankedList({ model, ramp, onRetry, ...choice }: RankedListProps) {
         )}
         <SearchField
           label={filterLabel}
-          placeholder={filterLabel}
+          placeholder={`${label} or neighborhood`}
           value={filterText}
           onChangeText={setFilterText}
           maxLength={MAX_FILTER_LENGTH}

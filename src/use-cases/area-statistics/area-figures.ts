@@ -4,12 +4,13 @@ import type { Geography } from '../../domain/maps/map-layers';
 import { createFigure, createShareFigure, type AreaFigure } from '../../domain/maps/measures';
 import { countGraded, type GradeCounts } from '../../domain/restaurant';
 import { VIOLATION_BASELINES, type ViolationTotals } from '../../domain/violation-baselines';
+import type { PrecinctCrime } from '../citywide/precinct-crime';
 import type { AreaCounts } from './area-counts';
 import type { AreaGrades, AreaSchools } from './area-resources';
 
 // The maps and the ZIP report both take their figures from these functions, so they agree.
 
-export type GetFigure = (area: MapArea) => AreaFigure;
+export type GetFigure = (area: MapArea) => AreaFigure | null;
 
 export function getViolationTotals(geography: Geography, areaId: string): ViolationTotals {
   const { byZip, byPrecinct } = VIOLATION_BASELINES.totals;
@@ -39,6 +40,14 @@ export function selectFloodShare(
 
 export function selectPerResident(counts: AreaCounts): GetFigure {
   return ({ id, population }) => createFigure(counts[id] ?? 0, population);
+}
+
+/** A precinct without a single complaint of any kind is missing from the data, not free of crime. */
+export function selectPrecinctFelonies(precincts: readonly PrecinctCrime[]): GetFigure {
+  return ({ id, population }) => {
+    const crime = precincts.find(({ precinct }) => String(precinct) === id);
+    return crime ? createFigure(crime.majorFelonyCount, population) : null;
+  };
 }
 
 export function selectPerZipHome(counts: AreaCounts): GetFigure {

@@ -7,7 +7,7 @@ import type { AreaShape } from '../../domain/maps/geometry';
 import type { Geography } from '../../domain/maps/map-layers';
 import type { Resource } from '../resources/resource';
 
-const LOCATE_CHUNK_POINT_COUNT = 200;
+const LOCATE_CHUNK_POINT_COUNT = 400;
 
 export function createBoundariesResource(geography: Geography): Resource<AreaShape[]> {
   return {

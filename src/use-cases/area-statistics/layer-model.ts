@@ -12,6 +12,7 @@ import {
   selectFloodShare,
   selectGradeAShare,
   selectPerResident,
+  selectPrecinctFelonies,
   selectSchoolShare,
   selectViolations,
   type GetFigure,
@@ -98,9 +99,7 @@ export function buildLayerModel(layer: MapLayer, geography: Geography, read: Rea
             isEstimate: true,
           }))
         : readLayer(PRECINCT_CRIME_RESOURCE, 'currentComplaints', ({ period, precincts }) => ({
-            getFigure: selectPerResident(
-              Object.fromEntries(precincts.map((entry) => [entry.precinct, entry.majorFelonyCount])),
-            ),
+            getFigure: selectPrecinctFelonies(precincts),
             periodText: describeCrimePeriod(period),
           }));
   }

@@ -39,7 +39,7 @@ function createCrimeRows(context: ZipContext, { period, majorFelonyCounts }: Are
     describeFigure: () => periodText,
     isEstimate: true,
     layer: 'crime',
-    standout: { topic: 'crime', subject: 'major felonies', canBeFavorable: true },
+    standout: { topic: 'crime', subject: 'major felonies reported', canBeFavorable: true },
     explanation: { period: periodText, method: describeMethod('zip'), sources },
   });
   const missingText = describeMissingComplaints(period);
@@ -70,8 +70,7 @@ function createCrashRows(context: ZipContext, crashes: ZipCrashes): ReportRow[] 
       label: 'People injured in crashes',
       measure: MEASURES.perThousandResidents,
       getFigure: selectPerResident(crashes.injuredCount),
-      describeFigure: () =>
-        killedCount > 0 ? `Another ${formatCount(killedCount)} killed` : 'No one killed',
+      describeFigure: () => (killedCount > 0 ? `${formatCount(killedCount)} killed` : 'No one killed'),
       standout: { topic: 'crashes', subject: 'people injured in crashes', canBeFavorable: true },
       explanation: explain('Drivers, passengers, cyclists and pedestrians injured in reported crashes.'),
     }),

@@ -32,7 +32,7 @@ interface RecordKind {
 const BEDBUG_FINDINGS: RecordKind = {
   key: 'bedbugFindings',
   label: 'Bedbug findings',
-  subject: 'confirmed bedbug findings',
+  subject: 'bedbug findings in 5 years',
   resource: ZIP_TOTALS.bedbugFindings,
   source: 'violations',
   period: 'Past 5 years',
@@ -43,7 +43,7 @@ const COURT_RECORD_KINDS: RecordKind[] = [
   {
     key: 'courtCases',
     label: 'Housing court cases',
-    subject: 'housing court cases',
+    subject: 'housing court cases in 5 years',
     resource: ZIP_TOTALS.courtCases,
     source: 'litigations',
     period: 'Past 5 years',
@@ -61,7 +61,7 @@ const COURT_RECORD_KINDS: RecordKind[] = [
   {
     key: 'evictions',
     label: 'Evictions',
-    subject: 'evictions',
+    subject: 'evictions in 5 years',
     resource: ZIP_TOTALS.evictions,
     source: 'evictions',
     period: 'Past 5 years',

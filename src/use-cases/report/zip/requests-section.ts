@@ -23,7 +23,7 @@ function createRequestRows(context: ZipContext, requests: AreaRequests): ReportR
       measure,
       getFigure: selectPerResident(requests.all),
       layer: 'requests',
-      standout: { topic: 'requests', subject: 'service requests a year', canBeFavorable: true },
+      standout: { topic: 'requests', subject: 'service requests in a year', canBeFavorable: true },
       explanation: explain(LAYER_DEFINITIONS.requests.describeMethod('zip')),
     }),
     createZipMetricRow(context, {
@@ -33,7 +33,7 @@ function createRequestRows(context: ZipContext, requests: AreaRequests): ReportR
       getFigure: selectPerZipHome(requests.heat),
       standout: {
         topic: 'heat',
-        subject: 'heat or hot water requests a year',
+        subject: 'heat or hot water requests in a year',
         canBeFavorable: !isMostlyHouses(context.area),
       },
       explanation: explain(
@@ -45,7 +45,7 @@ function createRequestRows(context: ZipContext, requests: AreaRequests): ReportR
       label: 'Noise',
       measure,
       getFigure: selectPerResident(requests.noise),
-      standout: { topic: 'requests', subject: 'noise requests a year', canBeFavorable: true },
+      standout: { topic: 'requests', subject: 'noise requests in a year', canBeFavorable: true },
       explanation: explain(
         `311 requests about noise of any kind. One person can file many. ${describeResidents('zip')}`,
       ),
@@ -55,7 +55,7 @@ function createRequestRows(context: ZipContext, requests: AreaRequests): ReportR
       label: 'Rats or mice',
       measure,
       getFigure: selectPerResident(requests.rodent),
-      standout: { topic: 'requests', subject: 'rat or mouse requests a year', canBeFavorable: true },
+      standout: { topic: 'requests', subject: 'rat or mouse requests in a year', canBeFavorable: true },
       explanation: explain(
         `311 requests to the Health Department about rats or mice. ${describeResidents('zip')}`,
       ),

@@ -1,12 +1,12 @@
 import type { ZipArea } from '../../../domain/areas';
 import type { CalendarDate } from '../../../domain/calendar';
 import type { DataSourceKey } from '../../../domain/data-sources';
-import { formatCount, joinDetails } from '../../../domain/format';
+import { formatCount, formatOrdinal, formatShare, joinDetails } from '../../../domain/format';
 import { getMapPath } from '../../../domain/links';
-import { describePosition, rankAreas } from '../../../domain/maps/area-ranking';
+import { rankAreas, type AreaRanking, type AreaStatistic } from '../../../domain/maps/area-ranking';
 import type { MapLayer } from '../../../domain/maps/map-layers';
 import type { AreaFigure, Measure } from '../../../domain/maps/measures';
-import { createMetricRow, NONE_RECORDED, type Metric } from '../../../domain/report/metric';
+import { createMetricRow, NONE_RECORDED, type Metric, type Rank } from '../../../domain/report/metric';
 import {
   compareWithArea,
   computeRanking,
@@ -33,7 +33,7 @@ export interface ZipMetricOptions {
   /** Null for a figure that is neither good nor bad news. `subject` follows the raw figure in the headline. */
   standout: { topic: string; subject: string; canBeFavorable: boolean } | null;
   direction?: Metric['direction'];
-  /** Ends the detail line. */
+  /** A part of the detail line. */
   describeFigure?(figure: AreaFigure): string;
   isEstimate?: boolean;
   isHazard?: boolean;
@@ -42,75 +42,93 @@ export interface ZipMetricOptions {
   visual?: RowVisual;
 }
 
+function isShare({ unitText }: Measure): boolean {
+  return unitText === '';
+}
+
+function createRank({ figure, rank }: AreaStatistic, ranking: AreaRanking, options: ZipMetricOptions): Rank {
+  if (rank.status === 'unranked') return { status: 'withheld', reason: rank.reason };
+  const { measure, direction } = options;
+  const { cityFigure, sortedRatios } = ranking;
+  const percentileRank = computeRanking({
+    value: rank.ratio,
+    sortedValues: sortedRatios,
+    comparisonSet: 'NYC ZIP codes',
+    wording: isShare(measure) && direction === 'higherBetter' ? SHARE_WORDING : COUNT_WORDING,
+    areaComparison: compareWithArea(
+      { recordCount: figure.count, denominator: figure.denominator },
+      { recordCount: cityFigure.count, denominator: cityFigure.denominator },
+      isShare(measure) ? 'the city’s share' : 'the city’s rate',
+    ),
+  });
+  if (rank.ratio === 0) return percentileRank;
+  const positionText = `${rank.isTied ? 'tied for ' : ''}${formatOrdinal(rank.position)} of ${sortedRatios.length}`;
+  return { ...percentileRank, sentence: `${percentileRank.sentence} (${positionText})` };
+}
+
+/** `headline` reads "56,786 open violations, 2.03 per home" or "61.0% of lots are in a flood area". */
+function formatFigure(figure: AreaFigure, cityFigure: AreaFigure, options: ZipMetricOptions) {
+  const { measure, standout, isEstimate } = options;
+  const subject = standout?.subject ?? '';
+  const cityText = cityFigure.ratio !== null && `NYC ${measure.formatRatio(cityFigure.ratio)}`;
+  if (figure.ratio === null || (figure.count === 0 && !isShare(measure))) {
+    const detail = cityText ? `${cityText} ${measure.unitText}`.trim() : null;
+    return { value: 0, valueText: NONE_RECORDED, detail, headline: `No ${subject}`, badgeText: '0' };
+  }
+  const ratioText = measure.formatRatio(figure.ratio);
+  const basisText = options.describeFigure?.(figure);
+  if (isShare(measure)) {
+    return {
+      value: Math.round(figure.ratio * 1000) / 10,
+      valueText: ratioText,
+      detail: joinDetails(basisText, cityText),
+      headline: `${ratioText} ${subject}`,
+      badgeText: formatShare(figure.ratio),
+    };
+  }
+  const countText = formatCount(figure.count);
+  const rateText = `${ratioText} ${measure.unitText}`;
+  return {
+    value: figure.count,
+    valueText: countText,
+    detail: joinDetails(`${rateText} (${cityText})`, basisText),
+    headline: `${isEstimate ? 'About ' : ''}${countText} ${subject}, ${rateText}`,
+    badgeText: ratioText,
+  };
+}
+
 /** Ranks a figure of the report's ZIP area among all ZIP areas, and compares it with the city's rate. */
 export function createZipMetricRow({ area }: ZipContext, options: ZipMetricOptions): ReportRow {
-  const { key, label, measure, standout, layer, direction = 'higherWorse', isHazard = false } = options;
-  const ranking = rankAreas('zip', measure, options.getFigure);
-  const statistic = ranking.statistics.find((candidate) => candidate.area.id === area.zip);
+  const { key, label, measure, standout, layer, explanation } = options;
+  const ranking = rankAreas('zip', measure, options.getFigure, area.zip);
+  const [statistic] = ranking.statistics;
   if (statistic === undefined) throw new RangeError(`ZIP area ${area.zip} has no statistic`);
-  const { figure, rank } = statistic;
-  const { cityFigure, sortedRatios } = ranking;
-
-  const isShare = measure.unitText === '';
-  const ratioText = figure.ratio === null ? null : measure.formatRatio(figure.ratio);
-  const figureText = isShare ? (ratioText ?? NONE_RECORDED) : formatCount(figure.count);
-  const hasRecords = isShare ? figure.ratio !== null : figure.count > 0;
-  const cityText = cityFigure.ratio !== null && `NYC ${measure.formatRatio(cityFigure.ratio)}`;
-  const rateText =
-    !isShare && hasRecords && ratioText !== null
-      ? `${ratioText} ${measure.unitText} (${cityText})`
-      : cityText && `${cityText} ${measure.unitText}`.trim();
+  const { headline, badgeText, ...figureFields } = formatFigure(
+    statistic.figure,
+    ranking.cityFigure,
+    options,
+  );
 
   const metric: Metric = {
     key,
     label,
-    value: isShare ? Math.round((figure.ratio ?? 0) * 1000) / 10 : figure.count,
-    valueText: hasRecords ? figureText : NONE_RECORDED,
-    detail:
-      joinDetails(
-        rateText,
-        rank.status === 'ranked' && figure.count > 0 && describePosition(rank, ranking),
-        hasRecords && options.describeFigure?.(figure),
-      ) || null,
-    direction,
-    isHazard,
-    rank:
-      rank.status === 'unranked'
-        ? { status: 'withheld', reason: rank.reason }
-        : computeRanking({
-            value: rank.ratio,
-            sortedValues: sortedRatios,
-            comparisonSet: 'NYC ZIP codes',
-            wording: isShare && direction === 'higherBetter' ? SHARE_WORDING : COUNT_WORDING,
-            areaComparison: compareWithArea(
-              { recordCount: figure.count, denominator: figure.denominator },
-              { recordCount: cityFigure.count, denominator: cityFigure.denominator },
-              isShare ? 'the city’s share' : `the city’s rate ${measure.unitText}`,
-            ),
-          }),
+    ...figureFields,
+    direction: options.direction ?? 'higherWorse',
+    isHazard: options.isHazard ?? false,
+    rank: createRank(statistic, ranking, options),
     standout: standout && {
       topic: standout.topic,
       canBeFavorable: standout.canBeFavorable,
-      rule: isShare ? 'rate' : 'count',
-      headline: createHeadline(options, hasRecords ? ratioText : null, standout.subject),
-      badgeText: ratioText ?? figureText,
+      rule: isShare(measure) ? 'rate' : 'count',
+      headline,
+      badgeText,
     },
-    explanation: options.explanation,
+    explanation,
     link: layer
       ? { label: 'See it on the map', href: getMapPath({ layer, geography: 'zip', area: area.zip }) }
       : null,
   };
-  return createMetricRow(metric, hasRecords ? options.visual : null);
-}
-
-/** Returns "2.03 open violations per home", "No evictions" or "61.0% of lots are in a flood area". */
-function createHeadline(
-  { measure, isEstimate }: ZipMetricOptions,
-  ratioText: string | null,
-  subject: string,
-) {
-  if (ratioText === null) return `No ${subject}`;
-  return [isEstimate && 'About', ratioText, subject, measure.unitText].filter(Boolean).join(' ');
+  return createMetricRow(metric, metric.valueText === NONE_RECORDED ? null : options.visual);
 }
 
 /** Builds the rows that one resource gives. `subject` names them while the resource is missing. */
