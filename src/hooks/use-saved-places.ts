@@ -1,10 +1,16 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useId } from 'react';
+import { useEffect, useEffectEvent, useId } from 'react';
 
+import { isAddressUnknown } from '../domain/follow/saved-place';
 import { getPlaceId, type Place } from '../domain/place';
 import type { FollowServices } from '../services/follow-services';
 import { useServices } from '../services/services-context';
-import { listSavedPlaces, starPlace, unstarPlace } from '../use-cases/follow/saved-places';
+import {
+  listSavedPlaces,
+  starPlace,
+  unstarPlace,
+  updatePlaceAddress,
+} from '../use-cases/follow/saved-places';
 import { MANUAL_CHECK, runUpdateCheck } from '../use-cases/follow/update-check';
 import { requestPermissionOnce } from '../use-cases/settings/settings';
 
@@ -31,12 +37,23 @@ export function useFollowMutation<Result, Input = void>(
   });
 }
 
+/** A building that was starred before its address loaded takes the address once `place` has it. */
+function useAddressUpdate(storedPlace: Place | undefined, place: Place): void {
+  const update = useFollowMutation(updatePlaceAddress);
+  const startUpdate = useEffectEvent(() => update.mutate(place));
+  const isUpdateNeeded =
+    storedPlace !== undefined && isAddressUnknown(storedPlace) && !isAddressUnknown(place);
+  useEffect(() => {
+    if (isUpdateNeeded) startUpdate();
+  }, [isUpdateNeeded]);
+}
+
 /** `failure` describes the last toggle until `clearFailure` or the next toggle. */
 export function useStar(place: Place) {
   const { haptics } = useServices();
   const placeId = getPlaceId(place);
-  const savedPlaces = useSavedPlaces();
-  const isStored = savedPlaces.data?.some((savedPlace) => savedPlace.placeId === placeId) ?? false;
+  const storedPlace = useSavedPlaces().data?.find((savedPlace) => savedPlace.placeId === placeId)?.place;
+  useAddressUpdate(storedPlace, place);
   const permissionRequest = useFollowMutation(requestPermissionOnce);
 
   const toggle = useFollowMutation(async (services, shouldStar: boolean) => {
@@ -51,7 +68,7 @@ export function useStar(place: Place) {
     return outcome;
   });
 
-  const isStarred = toggle.isPending ? toggle.variables : isStored;
+  const isStarred = toggle.isPending ? toggle.variables : storedPlace !== undefined;
   const saveFailure = toggle.isError ? 'saveFailed' : null;
   return {
     isStarred,

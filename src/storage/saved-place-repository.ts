@@ -65,6 +65,13 @@ export function insertSavedPlace(database: Database, place: Place, starredAt: nu
   });
 }
 
+export async function updateSavedPlace({ orm }: Database, place: Place): Promise<void> {
+  await orm
+    .update(savedPlaces)
+    .set({ place })
+    .where(eq(savedPlaces.placeId, getPlaceId(place)));
+}
+
 export async function deleteSavedPlace({ orm }: Database, placeId: string): Promise<void> {
   await orm.delete(savedPlaces).where(eq(savedPlaces.placeId, placeId));
 }

@@ -1,4 +1,5 @@
 import { formatQuantity } from '../format';
+import { formatLotLabel } from '../lot';
 import type { Place } from '../place';
 
 export const MAX_SAVED_PLACE_COUNT = 100;
@@ -20,6 +21,11 @@ export interface SavedPlace {
   lastSeenAt: number;
   newCount: number;
   newCountBySource: Record<FollowedSource, number>;
+}
+
+/** True for a building that is labeled by its lot number, as before its address has loaded. */
+export function isAddressUnknown(place: Place): boolean {
+  return place.kind === 'building' && place.label === formatLotLabel(place.bbl, null);
 }
 
 /** Returns "2 violations, 1 service request", or an empty string without new items. */

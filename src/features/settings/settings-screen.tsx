@@ -24,7 +24,7 @@ import { spacing } from '../../ui/theme';
 import { enableNotifications } from '../../use-cases/settings/settings';
 import { StorageCard } from './storage-card';
 
-const INTERVAL_OPTIONS = CHECK_INTERVALS_HOURS.map((hours) => ({ value: hours, label: `${hours} hours` }));
+const INTERVAL_OPTIONS = CHECK_INTERVALS_HOURS.map((hours) => ({ value: hours, label: `${hours} h` }));
 
 export function SettingsScreen() {
   const settings = useSettings();

@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { router, useSegments } from 'expo-router';
+import { useCallback, useEffect, useRef } from 'react';
 import { AppState } from 'react-native';
 
 import { SAVED_PATH } from '../../domain/links';
@@ -12,10 +12,19 @@ import { FOREGROUND_CHECK, runUpdateCheck } from '../../use-cases/follow/update-
 
 const TAB_PATHS = ['/', SAVED_PATH];
 
-function openPath(path: string): void {
-  // `navigate` alone would push a second set of tabs over an open report.
-  if (TAB_PATHS.includes(path) && router.canDismiss()) router.dismissTo(path);
-  else router.navigate(path);
+/** Returns a function of stable identity that opens a route. */
+function useOpenPath(): (path: string) => void {
+  const isTabVisible = useSegments()[0] === '(tabs)';
+  const isTabVisibleRef = useRef(isTabVisible);
+  useEffect(() => {
+    isTabVisibleRef.current = isTabVisible;
+  }, [isTabVisible]);
+
+  return useCallback((path) => {
+    // `navigate` would push a second set of tabs over an open report.
+    if (TAB_PATHS.includes(path) && !isTabVisibleRef.current) router.dismissTo(path);
+    else router.navigate(path);
+  }, []);
 }
 
 /** Checks the places that are due at launch, on return to the foreground and when the connection returns. */
@@ -49,5 +58,6 @@ export function AppEvents() {
     [queryClient],
   );
   useForegroundChecks();
+  const openPath = useOpenPath();
   return <SystemEvents onOpenPath={openPath} />;
 }

@@ -1,7 +1,7 @@
 import { max } from 'd3-array';
 
 import type { NewItem } from '../../domain/follow/new-item';
-import type { SavedPlace } from '../../domain/follow/saved-place';
+import { isAddressUnknown, type SavedPlace } from '../../domain/follow/saved-place';
 import type { Place } from '../../domain/place';
 import type { FollowServices } from '../../services/follow-services';
 import { deleteSeenItems } from '../../storage/new-item-repository';
@@ -11,6 +11,7 @@ import {
   insertSavedPlace,
   markPlaceRemoved,
   unmarkPlaceRemoved,
+  updateSavedPlace,
   type SaveOutcome,
 } from '../../storage/saved-place-repository';
 import { saveVisitedBuilding } from '../../storage/visited-building-repository';
@@ -24,14 +25,25 @@ export {
   writePlaceNotification,
 } from '../../storage/saved-place-repository';
 
+/** Links from the widget and system search carry only ids, and the report reads the address stored here. */
+async function storeAddress({ database, clock }: FollowServices, place: Place): Promise<void> {
+  if (place.kind === 'building' && !isAddressUnknown(place))
+    await saveVisitedBuilding(database, place, clock.getTime());
+}
+
 /** The caller then runs the place's first check, which records the existing ids as known. */
 export async function starPlace(services: FollowServices, place: Place): Promise<SaveOutcome> {
-  const now = services.clock.getTime();
-  // Links from the widget and system search carry only ids, and the report reads its address from this table.
-  if (place.kind === 'building') await saveVisitedBuilding(services.database, place, now);
-  const outcome = await insertSavedPlace(services.database, place, now);
+  await storeAddress(services, place);
+  const outcome = await insertSavedPlace(services.database, place, services.clock.getTime());
   await publishSavedPlaces(services);
   return outcome;
+}
+
+/** Gives a saved place the address of `place`. */
+export async function updatePlaceAddress(services: FollowServices, place: Place): Promise<void> {
+  await storeAddress(services, place);
+  await updateSavedPlace(services.database, place);
+  await publishSavedPlaces(services);
 }
 
 export async function unstarPlace(services: FollowServices, placeId: string): Promise<void> {
