@@ -1,4 +1,4 @@
-import { formatCount } from '../format';
+import { formatCount, formatQuantity } from '../format';
 import type { Count, RowVisual, UnavailableStatus } from './report-model';
 
 export const UNAVAILABLE_TEXT: Record<UnavailableStatus, string> = {
@@ -28,4 +28,8 @@ export function describeVisual(visual: RowVisual): string {
         .flatMap(({ label, count }) => (count > 0 ? [`${formatCount(count)} ${label}`] : []))
         .join(' · ');
   }
+}
+
+export function describeUnreadableRows(unreadableRowCount: number): string {
+  return `${formatQuantity(unreadableRowCount, 'entry', 'entries')} in the city’s data couldn’t be read, so these figures may be too low.`;
 }

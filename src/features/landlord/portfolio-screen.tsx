@@ -6,11 +6,10 @@ import { PortfolioExportButton } from '../../components/export/portfolio-export-
 import { FreshnessBanner } from '../../components/report/freshness-banner';
 import { formatShortDate } from '../../domain/calendar';
 import { DATA_CAVEAT } from '../../domain/data-sources';
-import { formatQuantity } from '../../domain/format';
 import { getBuildingPath } from '../../domain/links';
 import { describeLandlordLinks, formatLandlordName, type Landlord } from '../../domain/owner/landlord';
 import type { LinkedLot, Portfolio } from '../../domain/owner/portfolio';
-import { UNAVAILABLE_TEXT } from '../../domain/report/report-text';
+import { describeUnreadableRows, UNAVAILABLE_TEXT } from '../../domain/report/report-text';
 import { useModel } from '../../hooks/use-model';
 import { useOpenResult } from '../../hooks/use-open-result';
 import { usePullToRefresh } from '../../hooks/use-pull-to-refresh';
@@ -65,10 +64,7 @@ function PortfolioStatus({ state, onRetry }: { state: ResourceState<Portfolio>; 
         <FreshnessBanner freshness={state} onRetry={onRetry} />
       </View>
       {unreadableRowCount > 0 && (
-        <Banner
-          message={`${formatQuantity(unreadableRowCount, 'entry', 'entries')} in the city’s data couldn’t be read, so these figures may be too low.`}
-          style={styles.block}
-        />
+        <Banner message={describeUnreadableRows(unreadableRowCount)} style={styles.block} />
       )}
       {data.lots.length === 0 ? (
         <StateView

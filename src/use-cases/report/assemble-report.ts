@@ -1,7 +1,6 @@
 import { descending, min, sum } from 'd3-array';
 
 import type { CalendarDate } from '../../domain/calendar';
-import { formatQuantity } from '../../domain/format';
 import { redactBlockedWords } from '../../domain/report/blocklist';
 import {
   SECTION_TITLES,
@@ -15,6 +14,7 @@ import {
   type SourceDate,
   type UnavailableStatus,
 } from '../../domain/report/report-model';
+import { describeUnreadableRows } from '../../domain/report/report-text';
 import { mergeSourceDates } from '../../domain/report/source-dates';
 import { summarizeStandouts } from '../../domain/report/standout-summary';
 import type { ReadResource, ReadyState, ResourceScope, ResourceState } from '../resources/resource';
@@ -75,7 +75,7 @@ function createSection(name: SectionName, content: SectionContent, readings: Ite
   const note: ReportRow = {
     kind: 'note',
     key: `${name}UnreadableRows`,
-    text: `${formatQuantity(unreadableRowCount, 'entry', 'entries')} in the city’s data couldn’t be read, so these figures may be too low.`,
+    text: describeUnreadableRows(unreadableRowCount),
   };
   return { name, title, status: 'ok', asOf: content.asOf, rows: [...content.rows, note] };
 }
