@@ -46,12 +46,14 @@ test('Export hands the share sheet a PDF with every section', async () => {
   await findButton(page, /^PDF/).click();
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
 
-  const [html] = await (
-    await getControls(page)
-  ).evaluate(({ device }) =>
-    device.services.exporter.sharedFiles.map((file) => (file.format === 'pdf' ? file.html : null)),
+  const controls = await getControls(page);
+  const [pdfText] = await controls.evaluate(({ device }) =>
+    device.services.exporter.sharedFiles.map(
+      (file) =>
+        file.format === 'pdf' && new DOMParser().parseFromString(file.html, 'text/html').body.textContent,
+    ),
   );
-  for (const title of SECTION_TITLES) expect(html).toContain(title.replace('&', '&amp;'));
+  for (const title of SECTION_TITLES) expect(pdfText).toContain(title);
 });
 
 test('Export saves an image that is named after the address', async () => {

@@ -67,6 +67,8 @@ export async function startPreviewDriver(previewUrl: string): Promise<PreviewDri
       isFirstLaunch,
     };
     await context.addInitScript(`window.previewOverrides = ${JSON.stringify(overrides)}`);
+    // The print dialog pauses the page, and nothing can close it in a headless browser.
+    await context.addInitScript('window.print = () => {}');
 
     const page = await context.newPage();
     try {
