@@ -35,6 +35,7 @@ export function SectionSummary({ section, standouts }: { section: Section; stand
 }
 
 function HeadlineFigure({ row, standouts }: { row: HeadlineRow; standouts: readonly Standout[] }) {
+  if (row.kind === 'heading') return <ImageText variant="caption">{row.text}</ImageText>;
   if (row.kind === 'unavailable') {
     return <FigureLines label={row.label} detail={UNAVAILABLE_TEXT[row.status]} valueText={null} />;
   }

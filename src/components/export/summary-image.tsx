@@ -70,7 +70,10 @@ export function SummaryImage({ ref, report, today, onLayout }: SummaryImageProps
                 <ImageText style={styles.message}>{standouts.message}</ImageText>
               )}
             </Card>
-            <Card style={styles.sections}>
+            <ImageText variant="heading" style={styles.laterHeading}>
+              Main figures
+            </ImageText>
+            <Card>
               {report.sections.map((section) => (
                 <SectionSummary key={section.name} section={section} standouts={standouts.items} />
               ))}
@@ -124,6 +127,6 @@ const styles = StyleSheet.create({
   },
   badge: { minWidth: 60, alignItems: 'center', padding: spacing.sm, borderRadius: radii.tile },
   message: { padding: spacing.md },
-  sections: { marginVertical: spacing.xs },
+  laterHeading: { marginTop: spacing.sm },
   fill: { flex: 1 },
 });

@@ -1,6 +1,9 @@
 import { listSectionRows, type ReportRow, type Section, type Standout } from '../report/report-model';
 
-export type HeadlineRow = Extract<ReportRow, { kind: 'metric' | 'status' | 'fact' | 'unavailable' }>;
+export type HeadlineRow = Extract<
+  ReportRow,
+  { kind: 'metric' | 'status' | 'fact' | 'heading' | 'unavailable' }
+>;
 
 const HEADLINE_COUNT = 2;
 const PORTFOLIO_ROW_KEY = 'linkedBuildings';
@@ -27,6 +30,8 @@ export function selectHeadlineRows(section: Section, standouts: readonly Standou
     if (selectedRows.size < HEADLINE_COUNT) selectedRows.add(row);
   }
   return [
+    // A leading heading says what the rows under it are.
+    ...rows.slice(0, 1).filter((row) => row.kind === 'heading'),
     ...candidates.filter((row) => selectedRows.has(row)),
     ...rows.filter((row) => row.kind === 'unavailable'),
   ];

@@ -30,13 +30,13 @@ const DOCUMENT_RULES = `
   h1 { margin: 16px 0 4px; font-size: 36px; line-height: 40px; letter-spacing: -0.9px; }
   .subtitle { font-size: 16px; line-height: 22px; }
 
-  .section-heading { padding: 24px 0 6px; border-bottom: 2px solid ${colors.band}; }
+  .section-heading { padding: 22px 0 5px; border-bottom: 2px solid ${colors.band}; }
   h2 { font-size: 18px; line-height: 22px; letter-spacing: -0.3px; }
   h3 { padding-top: 12px; font-size: 11px; color: ${colors.secondary}; }
   .banner { margin-top: 12px; padding: 10px 14px; border-radius: ${radii.tile}px; background: var(--tint); }
   .banner strong { color: var(--tone); }
 
-  .row { display: flex; align-items: center; gap: 18px; padding: 7px 0; border-bottom: 1px solid ${colors.hairline}; }
+  .row { display: flex; align-items: center; gap: 18px; padding: 5px 0; border-bottom: 1px solid ${colors.hairline}; }
   .row.figure { align-items: flex-start; }
   .fill { flex: 1; min-width: 0; }
   .comparison { flex: none; width: 44%; }

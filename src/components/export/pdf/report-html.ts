@@ -21,9 +21,11 @@ import { describeExportDate, PRODUCT_NAME, TRACK_LEGEND } from '../export-text';
 import { createPdfStyles } from './pdf-styles';
 import { renderLabel, renderLink, renderRow } from './row-html';
 
+const MAX_UNBROKEN_BLOCK_COUNT = 5;
+
 /**
- * A page can break only between `blocks`, and never just after the first or just before the last. WebKit ignores
- * `break-after: avoid`, so the blocks that stay together share an element.
+ * A short part stays on one page. A long one breaks only between `blocks`, with two or more on each side. WebKit
+ * ignores `break-after: avoid`, so the blocks that stay together share an element.
  */
 function renderPart(title: string, asOf: CalendarDate | null, blocks: readonly Html[]): Html {
   const heading = html`<div class="section-heading split">
@@ -31,7 +33,7 @@ function renderPart(title: string, asOf: CalendarDate | null, blocks: readonly H
     <span class="caption">${asOf && `As of ${formatDate(asOf)}`}</span>
   </div>`;
   const blockGroups =
-    blocks.length < 4
+    blocks.length <= MAX_UNBROKEN_BLOCK_COUNT
       ? [[heading, ...blocks]]
       : [[heading, ...blocks.slice(0, 2)], ...blocks.slice(2, -2), blocks.slice(-2)];
   return html`<section>${blockGroups.map((group) => html`<div class="unbroken">${group}</div>`)}</section>`;
@@ -125,7 +127,7 @@ function renderSources({ sources, relatedLinks, place }: Report): Html {
   const appLinks = [{ label: 'Open the current report', href: getPlacePath(place) }, ...relatedLinks];
   return renderPart('About this data', null, [
     html`<div class="row">${renderLabel(DATA_CAVEAT, TRACK_LEGEND)}</div>`,
-    ...publisherRows,
+    html`${publisherRows}`,
     html`${appLinks.map(renderLink)}`,
   ]);
 }
