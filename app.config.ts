@@ -113,7 +113,7 @@ const config: ExpoConfig = {
   plugins: [
     // Mods run in reverse order, so the first plugin can remove what the others add.
     './plugins/with-privacy.ts',
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-background-task',
     '@maplibre/maplibre-react-native',
     ['expo-notifications', { icon: './assets/images/notification-icon.png', color: '#B3123A' }],
