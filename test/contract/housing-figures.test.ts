@@ -10,10 +10,13 @@ const getCity = shareSampleCity({ now, scale: 'empty', dataDirectories: [getData
 
 // The dates in the SQL below assume that `now` is January 1, 2027.
 describe.each(expectedReports.buildings)('$address', ({ bbl, values, percentiles, isPublicHousing }) => {
-  const loadReport = async () => loadHousingReport(await createTestEnvironment({ city: getCity(), now }), bbl);
+  const loadReport = async () =>
+    loadHousingReport(await createTestEnvironment({ city: getCity(), now }), bbl);
 
   async function countInSql(datasetId, condition, aggregate = 'count(*)') {
-    const [row] = await getCity().runSql(`SELECT ${aggregate} AS total FROM "${datasetId}" WHERE bbl = '${bbl}' AND (${condition})`);
+    const [row] = await getCity().runSql(
+      `SELECT ${aggregate} AS total FROM "${datasetId}" WHERE bbl = '${bbl}' AND (${condition})`,
+    );
     return Number(row.total);
   }
 
@@ -23,7 +26,9 @@ describe.each(expectedReports.buildings)('$address', ({ bbl, values, percentiles
   test('has the expected counts', async () => {
     const report = await loadReport();
 
-    expect(Object.fromEntries(Object.keys(values).map((key) => [key, getMetric(report, key).value]))).toEqual(values);
+    expect(Object.fromEntries(Object.keys(values).map((key) => [key, getMetric(report, key).value]))).toEqual(
+      values,
+    );
   });
 
   test.each(['openViolations', 'openClassCViolations'])('has the expected rank for %s', async (key) => {
@@ -50,7 +55,9 @@ describe.each(expectedReports.buildings)('$address', ({ bbl, values, percentiles
   });
 
   test('has the violations of each year', async () => {
-    const expectedCounts = await Promise.all([2023, 2024, 2025, 2026, 2027].map((year) => countViolations(`year(inspectiondate) = ${year}`)));
+    const expectedCounts = await Promise.all(
+      [2023, 2024, 2025, 2026, 2027].map((year) => countViolations(`year(inspectiondate) = ${year}`)),
+    );
 
     const { visual } = findRow(await loadReport(), 'violationsByYear');
 
@@ -59,11 +66,16 @@ describe.each(expectedReports.buildings)('$address', ({ bbl, values, percentiles
 
   test('states how many open violations were found in the past year', async () => {
     const recentCount = await countOpenViolations(`inspectiondate >= '2026-01-01'`);
-    const specialTexts = { 0: 'Every open violation is over a year old', [values.openViolations]: 'Every open violation was found' };
+    const specialTexts = {
+      0: 'Every open violation is over a year old',
+      [values.openViolations]: 'Every open violation was found',
+    };
 
     const row = findRow(await loadReport(), 'violationsByYear');
 
-    expect(row.finding ?? row.text).toMatch(new RegExp(`^${specialTexts[recentCount] ?? `${recentCount} open violations? w`}`));
+    expect(row.finding ?? row.text).toMatch(
+      new RegExp(`^${specialTexts[recentCount] ?? `${recentCount} open violations? w`}`),
+    );
   });
 
   test.each([
@@ -80,16 +92,23 @@ describe.each(expectedReports.buildings)('$address', ({ bbl, values, percentiles
 
   test('has the failed rat inspections, or was never inspected', async () => {
     const rowCount = await countInSql('p937-wjvj', 'true');
-    const failedCount = await countInSql('p937-wjvj', `contains(result, 'Rat Activity') AND year(inspection_date) >= 2023`);
+    const failedCount = await countInSql(
+      'p937-wjvj',
+      `contains(result, 'Rat Activity') AND year(inspection_date) >= 2023`,
+    );
 
     const report = await loadReport();
 
-    const figure = findRow(report, 'failedRatInspections')?.metric.value ?? findRow(report, 'ratInspections').valueText;
+    const figure =
+      findRow(report, 'failedRatInspections')?.metric.value ?? findRow(report, 'ratInspections').valueText;
     expect(figure).toBe(rowCount === 0 ? 'Never inspected' : failedCount);
   });
 
   test('shows “Filed zero” exactly when the owner’s filings report no bedbugs', async () => {
-    const filingCount = await countInSql('wz6d-d3jb', `filling_period_end_date >= '2024-01-01' AND infested_dwelling_unit_count = 0`);
+    const filingCount = await countInSql(
+      'wz6d-d3jb',
+      `filling_period_end_date >= '2024-01-01' AND infested_dwelling_unit_count = 0`,
+    );
 
     expect(findRow(await loadReport(), 'bedbugFiling')?.valueText === 'Filed zero').toBe(filingCount > 0);
   });
@@ -100,7 +119,9 @@ describe.each(expectedReports.buildings)('$address', ({ bbl, values, percentiles
       alternativeEnforcement: await countInSql('hcir-3275', 'discharge_date IS NULL'),
     };
 
-    expect((await loadReport()).pinnedStatuses.map(({ key }) => key)).toEqual(Object.keys(counts).filter((key) => counts[key] > 0));
+    expect((await loadReport()).pinnedStatuses.map(({ key }) => key)).toEqual(
+      Object.keys(counts).filter((key) => counts[key] > 0),
+    );
   });
 
   test('has the harassment findings', async () => {
@@ -113,7 +134,9 @@ describe.each(expectedReports.buildings)('$address', ({ bbl, values, percentiles
 test('at least 90% of the real violations get a specific title', () => {
   const rows = readDataJson('rows', 'wvxf-dwi5.json');
 
-  const titledRows = rows.filter((row) => findSpecificTitle({ orderNumber: row.ordernumber, description: row.novdescription }) !== null);
+  const titledRows = rows.filter(
+    (row) => findSpecificTitle({ orderNumber: row.ordernumber, description: row.novdescription }) !== null,
+  );
 
   expect(titledRows.length / rows.length).toBeGreaterThanOrEqual(0.9);
 });

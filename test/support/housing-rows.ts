@@ -65,7 +65,9 @@ export function repeatRow<Result>(count: number, createRow: (index: number) => R
 }
 
 /** Creates a city with `rowsByTable`. Without PLUTO rows it holds the default lot. */
-export async function createEnvironmentWithRows(rowsByTable: Partial<Record<TableName, Row[]>>): Promise<TestEnvironment> {
+export async function createEnvironmentWithRows(
+  rowsByTable: Partial<Record<TableName, Row[]>>,
+): Promise<TestEnvironment> {
   const environment = await createTestEnvironment();
   for (const [tableName, rows] of Object.entries({ pluto: [createLotRow()], ...rowsByTable })) {
     await environment.city.insertRows(tableName as TableName, rows);

@@ -7,7 +7,8 @@ import { formatStreetAddress } from '../../domain/text-case';
 import type { PortalClient } from '../portal-client';
 import { matchAll, matchAny, soql } from '../soql';
 import { dateColumn, optionalBblColumn, optionalNumberColumn, optionalTextColumn } from './column-schemas';
-import { apartmentColumn, DATASET, descriptionColumn, listRowBbls, matchLot } from './violations';
+import { apartmentColumn, descriptionColumn } from './violation-records';
+import { DATASET, listRowBbls, matchLot } from './violations';
 
 // Only the id and the date are required: a row that fails the schema would never be reported.
 const columns = z.object({

@@ -7,26 +7,17 @@ import { getPastFiveYears, getPastYear, listTrendYears, TREND_LENGTH } from '../
 import { VIOLATION_TOPICS, type ViolationTopic } from '../../domain/housing/violation-topics';
 import {
   VIOLATION_CLASSES,
-  type Violation,
   type ViolationClass,
-  type ViolationFilter,
   type ViolationSummary,
 } from '../../domain/housing/violations';
 import type { Dataset, PortalClient } from '../portal-client';
 import { matchAll, matchAny, soql, type SoqlExpression } from '../soql';
-import {
-  numberColumn,
-  optionalBblColumn,
-  optionalDateColumn,
-  optionalNumberColumn,
-  optionalTextColumn,
-} from './column-schemas';
+import { numberColumn, optionalBblColumn, optionalNumberColumn } from './column-schemas';
 import {
   countMatches,
   fetchCountsByLot,
   fetchCountsByZip,
   type LotCount,
-  type PageRange,
   type ZipCount,
 } from './record-counts';
 import type { DateRange } from '../../domain/reporting-period';
@@ -35,7 +26,7 @@ import { matchDateRange } from './date-range-queries';
 export const DATASET: Dataset = { id: 'wvxf-dwi5', source: 'violations', portal: 'cityPortal' };
 const INSPECTION_DATE = soql`inspectiondate`;
 
-const statusColumn = z.enum(['Open', 'Close']);
+export const statusColumn = z.enum(['Open', 'Close']);
 
 /** Some rows have no `bbl`, and on a renumbered lot `bbl` differs from `block` and `lot`. */
 export function matchLot(bbl: Bbl): SoqlExpression {
@@ -43,7 +34,7 @@ export function matchLot(bbl: Bbl): SoqlExpression {
   return soql`bbl = ${bbl} OR (boroid = ${boroughCode} AND block = ${block} AND lot = ${lot})`;
 }
 
-function matchTopic(topic: ViolationTopic): SoqlExpression {
+export function matchTopic(topic: ViolationTopic): SoqlExpression {
   return soql`ordernumber in ${VIOLATION_TOPICS[topic].orderNumbers}`;
 }
 
@@ -142,96 +133,6 @@ export function fetchBedbugFindingsByLot(
 
 export function fetchBedbugFindingsByZip(portal: PortalClient, period: DateRange): Promise<ZipCount[]> {
   return fetchCountsByZip(portal, DATASET, 'zip', matchBedbugFindings(period));
-}
-
-function matchFilter(
-  bbl: Bbl,
-  { status, violationClass, topic, apartment }: ViolationFilter,
-): SoqlExpression {
-  return matchAll(
-    matchLot(bbl),
-    status === 'all' ? null : soql`violationstatus = ${status === 'open' ? 'Open' : 'Close'}`,
-    soql`class in ${violationClass === null ? ['A', 'B', 'C'] : [violationClass]}`,
-    topic === null ? null : matchTopic(topic),
-    apartment === null ? null : soql`apartment in ${listApartmentSpellings(apartment)}`,
-  );
-}
-
-/** Inspectors write one apartment as "6J", "6-J" or "6 J". */
-function listApartmentSpellings(apartment: string): string[] {
-  return [
-    ...new Set(['', '-', ' '].map((separator) => apartment.replace(/^(\d+)([A-Z]+)$/, `$1${separator}$2`))),
-  ];
-}
-
-export const apartmentColumn = optionalTextColumn.transform((text) =>
-  text === null || text === 'N/A' ? null : text.replace(/^(\d+)[- ]([A-Z]+)$/, '$1$2'),
-);
-
-/** The city's text has U+001A in place of an apostrophe. */
-export const descriptionColumn = optionalTextColumn.transform(
-  (text) => text?.replaceAll('\u001a', '’') ?? null,
-);
-
-const violationColumns = z.object({
-  violationid: z.string(),
-  class: z.enum(VIOLATION_CLASSES),
-  violationstatus: statusColumn,
-  inspectiondate: optionalDateColumn,
-  apartment: apartmentColumn,
-  ordernumber: optionalTextColumn,
-  novdescription: descriptionColumn,
-  currentstatus: optionalTextColumn,
-  buildingid: optionalTextColumn,
-});
-
-const violationRowSchema = violationColumns.transform((row): Violation => ({
-  id: row.violationid,
-  violationClass: row.class,
-  isOpen: row.violationstatus === 'Open',
-  inspectedOn: row.inspectiondate,
-  apartment: row.apartment,
-  orderNumber: row.ordernumber,
-  description: row.novdescription,
-  workflowStatus: row.currentstatus,
-  buildingId: row.buildingid,
-}));
-
-/** Fetches one page, newest first. */
-export function fetchViolations(
-  portal: PortalClient,
-  bbl: Bbl,
-  filter: ViolationFilter,
-  page: PageRange,
-): Promise<Violation[]> {
-  const select = Object.keys(violationColumns.shape);
-  const order = ['inspectiondate DESC', 'violationid DESC'];
-  return portal.fetchRows(
-    DATASET,
-    { select, where: matchFilter(bbl, filter), order, ...page },
-    violationRowSchema,
-  );
-}
-
-/** Counts the violations that match `filter` in each apartment. An apartment can have several entries. */
-export function fetchViolationCountsByApartment(
-  portal: PortalClient,
-  bbl: Bbl,
-  filter: ViolationFilter,
-): Promise<{ apartment: string | null; count: number }[]> {
-  const group = ['apartment'];
-  return portal.fetchAllRows(
-    DATASET,
-    {
-      select: ['apartment', 'count(*) AS record_count'],
-      where: matchFilter(bbl, filter),
-      group,
-      order: group,
-    },
-    z
-      .object({ apartment: apartmentColumn, record_count: numberColumn })
-      .transform((row) => ({ apartment: row.apartment, count: row.record_count })),
-  );
 }
 
 /** Matches a superset of `matchLot` for each of `bbls`, in a URL of bounded length. */

@@ -1,6 +1,12 @@
 import { summarizeBedbugFilings } from './bedbug-filings';
 
-const FILING = { buildingId: '1', filedOn: '2025-12-01', periodEndDate: '2025-10-31', unitCount: 10, infestedUnitCount: 4 };
+const FILING = {
+  buildingId: '1',
+  filedOn: '2025-12-01',
+  periodEndDate: '2025-10-31',
+  unitCount: 10,
+  infestedUnitCount: 4,
+};
 
 test('a later filing for a building replaces its earlier one', () => {
   const correction = { ...FILING, filedOn: '2026-02-01', infestedUnitCount: 1 };
@@ -9,7 +15,11 @@ test('a later filing for a building replaces its earlier one', () => {
 });
 
 test('sums the buildings of the newest period only', () => {
-  const filings = [FILING, { ...FILING, buildingId: '2' }, { ...FILING, buildingId: '3', periodEndDate: '2024-10-31' }];
+  const filings = [
+    FILING,
+    { ...FILING, buildingId: '2' },
+    { ...FILING, buildingId: '3', periodEndDate: '2024-10-31' },
+  ];
 
   expect(summarizeBedbugFilings(filings)).toEqual({ periodEndDate: '2025-10-31', infestedUnitCount: 8 });
 });

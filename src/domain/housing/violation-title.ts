@@ -156,7 +156,9 @@ export function findSpecificTitle({ orderNumber, description }: ViolationText): 
 export function getViolationTitle(violation: ViolationText): string {
   const specificTitle = findSpecificTitle(violation);
   if (specificTitle !== null) return specificTitle;
-  const text = formatSentenceCase(extractInstruction(violation.description ?? '').replace(NUISANCE_PATTERN, ''));
+  const text = formatSentenceCase(
+    extractInstruction(violation.description ?? '').replace(NUISANCE_PATTERN, ''),
+  );
   if (text.length <= MAX_TITLE_LENGTH) return text || 'Housing code violation';
   return `${text.slice(0, MAX_TITLE_LENGTH).replace(/\W+\w*$/, '')}…`;
 }

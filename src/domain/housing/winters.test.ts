@@ -14,9 +14,9 @@ test.each([
 });
 
 test('lists five complete winters in summer', () => {
-  expect(countDaysByWinter([], '2027-07-04').map(({ startYear, isComplete }) => [startYear, isComplete])).toEqual(
-    [2022, 2023, 2024, 2025, 2026].map((startYear) => [startYear, true]),
-  );
+  expect(
+    countDaysByWinter([], '2027-07-04').map(({ startYear, isComplete }) => [startYear, isComplete]),
+  ).toEqual([2022, 2023, 2024, 2025, 2026].map((startYear) => [startYear, true]));
 });
 
 test('ignores a date after today', () => {

@@ -59,7 +59,13 @@ export function FilterChip<Value extends string>(props: FilterChipProps<Value>) 
           ))}
           {children}
         </Card>
-        {options.length > shownOptionCount && <Button variant="secondary" label="Show more" onPress={() => setShownOptionCount(shownOptionCount + OPTION_PAGE_LENGTH)} />}
+        {options.length > shownOptionCount && (
+          <Button
+            variant="secondary"
+            label="Show more"
+            onPress={() => setShownOptionCount(shownOptionCount + OPTION_PAGE_LENGTH)}
+          />
+        )}
       </Sheet>
     </>
   );

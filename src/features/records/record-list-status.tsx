@@ -2,9 +2,8 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { StyleSheet, View } from 'react-native';
 
 import { formatShortDate } from '../../domain/calendar';
-import { formatQuantity } from '../../domain/format';
 import { NONE_RECORDED } from '../../domain/report/metric';
-import { UNAVAILABLE_TEXT } from '../../domain/report/report-text';
+import { describeUnreadableRows, UNAVAILABLE_TEXT } from '../../domain/report/report-text';
 import { useToday } from '../../hooks/use-today';
 import type { Action } from '../../ui/action';
 import { Banner } from '../../ui/banner';
@@ -71,10 +70,7 @@ function ListSummary({ list }: { list: LoadedRecordList }) {
   return (
     <>
       {unreadableRowCount > 0 && (
-        <Banner
-          message={`${formatQuantity(unreadableRowCount, 'entry', 'entries')} in the city’s data couldn’t be read.`}
-          style={styles.banner}
-        />
+        <Banner message={describeUnreadableRows(unreadableRowCount)} style={styles.banner} />
       )}
       <View style={entries[0]?.groupLabel !== undefined && styles.aboveGroupLabel}>
         <SectionHeading

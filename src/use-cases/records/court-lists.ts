@@ -54,7 +54,8 @@ export const COURT_CASE_LIST: RecordListDefinition = {
       key: `court-cases:${bbl}`,
       source: 'litigations',
       pageCount,
-      summary: summary.status === 'ready' ? `${describeCount(summary.data.caseCount, 'case')} in 5 years` : null,
+      summary:
+        summary.status === 'ready' ? `${describeCount(summary.data.caseCount, 'case')} in 5 years` : null,
       fetchPage: async ({ portal, today }, page) =>
         (await fetchCourtCases(portal, bbl, page)).map((courtCase) => createCaseEntry(courtCase, today)),
     });

@@ -19,17 +19,28 @@ function loadList({ store }, definition, pageCount = 1) {
 }
 
 function loadViolations(environment, filter = {}, pageCount = 1) {
-  const definition = defineViolationList({ status: 'open', violationClass: null, topic: null, apartment: null, ...filter });
+  const definition = defineViolationList({
+    status: 'open',
+    violationClass: null,
+    topic: null,
+    apartment: null,
+    ...filter,
+  });
   return loadList(environment, definition, pageCount);
 }
 
 describe('paging', () => {
-  const createEnvironment = () => createEnvironmentWithRows({ violations: repeatRow(250, () => createViolationRow()) });
+  const createEnvironment = () =>
+    createEnvironmentWithRows({ violations: repeatRow(250, () => createViolationRow()) });
 
   test('states the total with the first page', async () => {
     const list = await loadViolations(await createEnvironment());
 
-    expect([list.entries.length, list.summary, list.nextPage]).toEqual([100, '250 open violations', 'available']);
+    expect([list.entries.length, list.summary, list.nextPage]).toEqual([
+      100,
+      '250 open violations',
+      'available',
+    ]);
   });
 
   test('yields every record once when all share a date', async () => {
@@ -81,7 +92,9 @@ describe('violation filters', () => {
 });
 
 test('groups court cases by period, and never shows an impossible date', async () => {
-  const litigations = ['2025-03-10', '2010-03-10', '0204-03-10'].map((caseopendate) => createCaseRow({ caseopendate }));
+  const litigations = ['2025-03-10', '2010-03-10', '0204-03-10'].map((caseopendate) =>
+    createCaseRow({ caseopendate }),
+  );
 
   const list = await loadList(await createEnvironmentWithRows({ litigations }), COURT_CASE_LIST);
 
@@ -94,15 +107,24 @@ test('groups court cases by period, and never shows an impossible date', async (
 });
 
 test('labels a harassment allegation as one', async () => {
-  const litigations = [null, 'After Trial'].map((findingofharassment) => createCaseRow({ casetype: 'Tenant Action/Harrassment', findingofharassment }));
+  const litigations = [null, 'After Trial'].map((findingofharassment) =>
+    createCaseRow({ casetype: 'Tenant Action/Harrassment', findingofharassment }),
+  );
 
   const list = await loadList(await createEnvironmentWithRows({ litigations }), COURT_CASE_LIST);
 
-  expect(list.entries.map((entry) => entry.title)).toEqual(['Court found tenant harassment', 'Tenant alleged harassment']);
+  expect(list.entries.map((entry) => entry.title)).toEqual([
+    'Court found tenant harassment',
+    'Tenant alleged harassment',
+  ]);
 });
 
 test('lists the service requests of the past year and marks those in progress', async () => {
-  const serviceRequests = [{ status: 'In Progress', created_date: '2027-01-03' }, {}, { created_date: '2025-01-01' }].map(createRequestRow);
+  const serviceRequests = [
+    { status: 'In Progress', created_date: '2027-01-03' },
+    {},
+    { created_date: '2025-01-01' },
+  ].map(createRequestRow);
 
   const list = await loadList(await createEnvironmentWithRows({ serviceRequests }), SERVICE_REQUEST_LIST);
 
@@ -113,7 +135,9 @@ test('lists the service requests of the past year and marks those in progress', 
 });
 
 test('does not show an empty nearby list for a lot without a position', async () => {
-  const environment = await createEnvironmentWithRows({ pluto: [createLotRow({ latitude: 0, longitude: 0 })] });
+  const environment = await createEnvironmentWithRows({
+    pluto: [createLotRow({ latitude: 0, longitude: 0 })],
+  });
 
   expect(await loadList(environment, SHED_LIST)).toEqual({ status: 'noPosition' });
 });

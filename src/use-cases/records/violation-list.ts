@@ -1,6 +1,6 @@
 import { ascending, rollups, sum } from 'd3-array';
 
-import { fetchViolationCountsByApartment, fetchViolations } from '../../api/datasets/violations';
+import { fetchViolationCountsByApartment, fetchViolations } from '../../api/datasets/violation-records';
 import type { Bbl } from '../../domain/bbl';
 import { formatDate, type CalendarDate } from '../../domain/calendar';
 import { formatQuantity, joinDetails } from '../../domain/format';

@@ -24,7 +24,10 @@ export function buildCasePart(
   } = summary;
   const link = { label: 'See the court cases', href: getRecordsPath(context, 'court-cases') };
   const caseHeadline = `${describeCount(caseCount, 'housing court case')} against the owner in 5 years`;
-  const findingHeadline = findingCount === 0 ? 'No court finding of tenant harassment' : `A court found tenant harassment (${formatQuantity(findingCount, 'case')})`;
+  const findingHeadline =
+    findingCount === 0
+      ? 'No court finding of tenant harassment'
+      : `A court found tenant harassment (${formatQuantity(findingCount, 'case')})`;
 
   const caseMetric = createCountMetric(profile, {
     key: 'courtCases',

@@ -11,7 +11,9 @@ import { getMetric, getSection } from '../../../../test/support/load-report';
 const HARASSMENT = { casetype: 'Tenant Action/Harrassment' };
 
 test('counts the cases opened in the past five years', async () => {
-  const litigations = ['2022-01-11', '2027-01-11', '2022-01-10', '2030-01-01', null].map((caseopendate) => createCaseRow({ caseopendate }));
+  const litigations = ['2022-01-11', '2027-01-11', '2022-01-10', '2030-01-01', null].map((caseopendate) =>
+    createCaseRow({ caseopendate }),
+  );
 
   expect(getMetric(await loadReportOfRows({ litigations }), 'courtCases').value).toBe(2);
 });
@@ -38,9 +40,17 @@ test('counts harassment findings of any date apart from allegations', async () =
 });
 
 test('counts the residential evictions of the past five years', async () => {
-  const evictions = [{}, {}, { residential_commercial_ind: 'Commercial' }, { executed_date: '2019-01-01' }, { executed_date: '2070-01-01' }];
+  const evictions = [
+    {},
+    {},
+    { residential_commercial_ind: 'Commercial' },
+    { executed_date: '2019-01-01' },
+    { executed_date: '2070-01-01' },
+  ];
 
-  expect(getMetric(await loadReportOfRows({ evictions: evictions.map(createEvictionRow) }), 'evictions').value).toBe(2);
+  expect(
+    getMetric(await loadReportOfRows({ evictions: evictions.map(createEvictionRow) }), 'evictions').value,
+  ).toBe(2);
 });
 
 test('never downloads the apartment or the index number of an eviction', async () => {
@@ -48,7 +58,9 @@ test('never downloads the apartment or the index number of an eviction', async (
 
   await loadHousingReport(environment);
 
-  const selections = environment.city.requests.filter(({ target }) => target === 'evictions').map(({ url }) => new URL(url).searchParams.get('$select'));
+  const selections = environment.city.requests
+    .filter(({ target }) => target === 'evictions')
+    .map(({ url }) => new URL(url).searchParams.get('$select'));
   expect(selections).toContain('executed_date');
   expect(selections.join()).not.toMatch(/apt|index|docket|address/);
 });

@@ -32,7 +32,10 @@ export function buildBedbugFindingPart(
   read: ReadResource,
 ): PartContent {
   // A standout compares the fact of a finding, so the count is an aside.
-  const headline = count === 0 ? 'No bedbug findings in 5 years' : `Inspectors found bedbugs in the past 5 years (${formatQuantity(count, 'finding')})`;
+  const headline =
+    count === 0
+      ? 'No bedbug findings in 5 years'
+      : `Inspectors found bedbugs in the past 5 years (${formatQuantity(count, 'finding')})`;
   const metric = createCountMetric(profile, {
     key: 'bedbugFindings',
     label: 'Bedbugs found by inspectors',

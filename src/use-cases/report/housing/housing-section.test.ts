@@ -10,8 +10,19 @@ import { getMetric, getSection } from '../../../../test/support/load-report';
 import { createLotRow, TEST_BBL } from '../../../../test/support/lot-rows';
 import { createVacateStatus } from './pinned-statuses';
 
-const VACATE_ORDER = { bbl: TEST_BBL, vacate_type: 'Partial', vacate_effective_date: '2026-04-17', primary_vacate_reason: 'Fire Damage' };
-const FILING = { bbl: TEST_BBL, building_id: '1', of_dwelling_units: 12, filing_date: '2025-12-05', filling_period_end_date: '2025-10-31' };
+const VACATE_ORDER = {
+  bbl: TEST_BBL,
+  vacate_type: 'Partial',
+  vacate_effective_date: '2026-04-17',
+  primary_vacate_reason: 'Fire Damage',
+};
+const FILING = {
+  bbl: TEST_BBL,
+  building_id: '1',
+  of_dwelling_units: 12,
+  filing_date: '2025-12-05',
+  filling_period_end_date: '2025-10-31',
+};
 
 async function loadReportWithFault(target, rowsByTable = {}) {
   const environment = await createEnvironmentWithRows(rowsByTable);
@@ -44,7 +55,9 @@ describe('pinned statuses', () => {
   test('says when the order is for another building on the lot', () => {
     const order = { bin: '3000002', extent: 'entire', effectiveOn: null, reason: null };
 
-    expect(createVacateStatus([order], { bin: '3000001', today: '2027-01-11' }).detail).toBe('Another building on this lot.');
+    expect(createVacateStatus([order], { bin: '3000001', today: '2027-01-11' }).detail).toBe(
+      'Another building on this lot.',
+    );
   });
 
   test.each([
@@ -78,13 +91,31 @@ describe('failed requests', () => {
 });
 
 test('counts the distinct days with a heat request in each winter', async () => {
-  const dates = ['2025-10-01T00:10:00', '2025-10-01T22:00:00', '2026-05-31T23:50:00', '2026-06-01', '2024-12-25', '2027-01-02'];
-  const serviceRequests = dates.map((date) => createRequestRow({ complaint_type: 'HEAT/HOT WATER', created_date: date }));
+  const dates = [
+    '2025-10-01T00:10:00',
+    '2025-10-01T22:00:00',
+    '2026-05-31T23:50:00',
+    '2026-06-01',
+    '2024-12-25',
+    '2027-01-02',
+  ];
+  const serviceRequests = dates.map((date) =>
+    createRequestRow({ complaint_type: 'HEAT/HOT WATER', created_date: date }),
+  );
 
-  const row = findRow(await loadReportOfRows({ serviceRequests: [...serviceRequests, createRequestRow()] }), 'heatDays');
+  const row = findRow(
+    await loadReportOfRows({ serviceRequests: [...serviceRequests, createRequestRow()] }),
+    'heatDays',
+  );
 
   expect(row.metric).toMatchObject({ value: 2, detail: 'Reported on 2 days last winter, up from 1' });
-  expect(row.visual.bars.map(({ label, value }) => `${label}: ${value}`)).toEqual(['22–23: 0', '23–24: 0', '24–25: 1', '25–26: 2', 'So far: 1']);
+  expect(row.visual.bars.map(({ label, value }) => `${label}: ${value}`)).toEqual([
+    '22–23: 0',
+    '23–24: 0',
+    '24–25: 1',
+    '25–26: 2',
+    'So far: 1',
+  ]);
 });
 
 describe('bedbugs', () => {
@@ -109,32 +140,57 @@ describe('bedbugs', () => {
   });
 
   test('says when nothing was filed after an old filing', async () => {
-    const bedbugFilings = [{ ...FILING, filling_period_end_date: '2024-10-31', infested_dwelling_unit_count: 0 }];
+    const bedbugFilings = [
+      { ...FILING, filling_period_end_date: '2024-10-31', infested_dwelling_unit_count: 0 },
+    ];
 
-    expect(findRow(await loadReportOfRows({ bedbugFilings }), 'bedbugFiling').detail).toContain('Nothing filed since');
+    expect(findRow(await loadReportOfRows({ bedbugFilings }), 'bedbugFiling').detail).toContain(
+      'Nothing filed since',
+    );
   });
 
   test('expects no filing from a two-family house', async () => {
-    expect(findRow(await loadReportOfRows({ pluto: [createLotRow({ unitsres: 2 })] }), 'bedbugFiling')).toBeUndefined();
+    expect(
+      findRow(await loadReportOfRows({ pluto: [createLotRow({ unitsres: 2 })] }), 'bedbugFiling'),
+    ).toBeUndefined();
   });
 });
 
 describe('rats', () => {
-  const createInspection = (result, date = '2025-06-01') => ({ bbl: TEST_BBL, result, inspection_date: date });
+  const createInspection = (result, date = '2025-06-01') => ({
+    bbl: TEST_BBL,
+    result,
+    inspection_date: date,
+  });
 
   test('counts the inspections that failed for rats', async () => {
-    const results = ['Failed for Rat Activity', 'Failed for Rat Activity and Other Reason', 'Failed for Other Reason', 'Passed', 'Bait applied'];
+    const results = [
+      'Failed for Rat Activity',
+      'Failed for Rat Activity and Other Reason',
+      'Failed for Other Reason',
+      'Passed',
+      'Bait applied',
+    ];
 
-    const report = await loadReportOfRows({ rodentInspections: results.map((result) => createInspection(result)) });
+    const report = await loadReportOfRows({
+      rodentInspections: results.map((result) => createInspection(result)),
+    });
 
-    expect(getMetric(report, 'failedRatInspections')).toMatchObject({ value: 2, detail: '4 inspections since 2023', rank: { status: 'ranked' } });
+    expect(getMetric(report, 'failedRatInspections')).toMatchObject({
+      value: 2,
+      detail: '4 inspections since 2023',
+      rank: { status: 'ranked' },
+    });
   });
 
   test.each([
     ['Never inspected', []],
     ['None since 2019', [createInspection('Passed', '2019-04-02')]],
   ])('shows “%s” as a fact and not as a pass', async (valueText, rodentInspections) => {
-    expect(findRow(await loadReportOfRows({ rodentInspections }), 'ratInspections')).toMatchObject({ kind: 'fact', valueText });
+    expect(findRow(await loadReportOfRows({ rodentInspections }), 'ratInspections')).toMatchObject({
+      kind: 'fact',
+      valueText,
+    });
   });
 });
 
@@ -147,7 +203,9 @@ test.each([
   ['a condominium', { bldgclass: 'R4' }, undefined],
   ['public housing', { ownername: 'NYC HOUSING AUTHORITY' }, undefined],
 ])('applies the rent stabilization rule to %s', async (_, lotRow, label) => {
-  expect(findRow(await loadReportOfRows({ pluto: [createLotRow(lotRow)] }), 'rentStabilization')?.label).toBe(label);
+  expect(findRow(await loadReportOfRows({ pluto: [createLotRow(lotRow)] }), 'rentStabilization')?.label).toBe(
+    label,
+  );
 });
 
 test('links to the official records of the lot', async () => {
