@@ -1,3 +1,4 @@
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,6 +8,7 @@ import { RowContainer, type RowContainerProps } from '../../ui/row-container';
 import { Text } from '../../ui/text';
 import { spacing, type ColorToken } from '../../ui/theme';
 import { useIsLargeText } from '../../ui/use-is-large-text';
+import { isExternalLink } from './report-commands';
 import { ROW_ICONS } from './row-icons';
 
 /** On a narrow screen, the value moves under the label rather than squeeze it below this width. */
@@ -19,19 +21,12 @@ interface FactRowProps extends Omit<RowContainerProps, 'children' | 'style'> {
   valueColor?: ColorToken;
   /** One caption line each. */
   details: (string | null)[];
-  hasChevron?: boolean;
+  /** The destination of `onPress`, which selects the trailing arrow. */
+  href?: string | null;
 }
 
 /** A statement without a track. The value shares the label's line, and the details take the full width. */
-export function FactRow({
-  icon,
-  label,
-  valueText,
-  valueColor,
-  details,
-  hasChevron,
-  ...rowProps
-}: FactRowProps) {
+export function FactRow({ icon, label, valueText, valueColor, details, href, ...rowProps }: FactRowProps) {
   const isLargeText = useIsLargeText();
   // Words in a row without an icon, such as "Never inspected", are as quiet as "None recorded".
   const isValueStrong = icon !== null || /^\d/.test(valueText ?? '');
@@ -61,7 +56,9 @@ export function FactRow({
           ) : null,
         )}
       </View>
-      {hasChevron && <Icon icon={ChevronRight} size={18} color="secondary" />}
+      {href ? (
+        <Icon icon={isExternalLink(href) ? ArrowUpRight : ChevronRight} size={18} color="secondary" />
+      ) : null}
     </RowContainer>
   );
 }

@@ -51,7 +51,7 @@ export function ReportRowView({ row, tone, commands, onRetry }: ReportRowViewPro
           label={label}
           valueText={valueText}
           details={[detail]}
-          hasChevron={href !== null}
+          href={href}
           onPress={href ? () => commands.openLink(href) : undefined}
         />
       );
