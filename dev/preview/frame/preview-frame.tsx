@@ -25,8 +25,8 @@ export function PreviewFrame() {
           Offline
         </label>
         <FollowPanel getControls={getControls} />
-        {status && <FeaturedAddresses status={status} onOpen={(path) => getControls()?.openPath(path)} />}
         <SharePanel address={status?.featuredAddresses[0]?.address} getControls={getControls} />
+        {status && <FeaturedAddresses status={status} onOpen={(path) => getControls()?.openPath(path)} />}
       </aside>
     </div>
   );
