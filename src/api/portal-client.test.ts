@@ -121,6 +121,29 @@ describe('validation', () => {
     });
   });
 
+  test('a column that the response omits is an error, although its schema allows null', async () => {
+    await city.insertRows('violations', [{ violationid: 1, class: 'A' }]);
+    city.injectFault({ target: 'all', fault: 'droppedColumn' });
+
+    await expect(createClient().fetchRows(DATASET, QUERY, rowSchema.partial())).rejects.toThrow(
+      'Dataset wvxf-dwi5 omitted columns: class',
+    );
+  });
+
+  test('a column that is null in every row is not an omitted column', async () => {
+    await city.insertRows('violations', [{ violationid: 1 }]);
+
+    expect(await createClient().fetchRows(DATASET, QUERY, rowSchema.partial())).toEqual([
+      { violationid: '1' },
+    ]);
+  });
+
+  test('a response without a field list is accepted', async () => {
+    const http = createHttpClient(async () => Response.json([{ violationid: '1', class: 'A' }]));
+
+    expect(await createClient({ http }).fetchRows(DATASET, QUERY, rowSchema)).toHaveLength(1);
+  });
+
   test('a body that is not an array is an error', async () => {
     city.injectFault({ target: 'all', fault: { status: 200 } });
 

@@ -7,7 +7,7 @@ import type { DataSourceKey } from '../domain/data-sources';
 import type { Endpoints } from './endpoints';
 import { throwIfAborted, type HttpClient, type JsonResponse, type RequestPolicy } from './http-client';
 import { RequestError } from './request-error';
-import { serializeQuery, type SoqlQuery } from './soql';
+import { listOutputNames, serializeQuery, type SoqlQuery } from './soql';
 
 export interface Dataset {
   id: string;
@@ -63,6 +63,19 @@ function readPublicationDate(headers: Headers): CalendarDate | null {
   return Number.isNaN(epochMs) ? null : toCalendarDate(epochMs);
 }
 
+/**
+ * A row omits its null columns, so only `X-SODA2-Fields` tells a dropped column from a null value. The portal
+ * omits that header on wide results, and then nothing can be verified.
+ */
+function verifyColumns(dataset: Dataset, query: SoqlQuery, headers: Headers): void {
+  const fieldsText = headers.get('X-SODA2-Fields');
+  if (fieldsText === null) return;
+  const missingNames = listOutputNames(query).filter((name) => !fieldsText.includes(`"${name}"`));
+  if (missingNames.length > 0) {
+    throw new RequestError('malformed', `Dataset ${dataset.id} omitted columns: ${missingNames.join(', ')}`);
+  }
+}
+
 export function createPortalClient({ http, endpoints, policy, appToken }: PortalClientOptions): PortalClient {
   const scheduleInteractive = pLimit(INTERACTIVE_CONCURRENCY);
   const scheduleBulk = pLimit(BULK_CONCURRENCY);
@@ -96,6 +109,7 @@ export function createPortalClient({ http, endpoints, policy, appToken }: Portal
   ) {
     const { body, headers } = await sendQuery(dataset, query, scope);
     if (!Array.isArray(body)) throw new RequestError('malformed', `Dataset ${dataset.id} returned no array`);
+    verifyColumns(dataset, query, headers);
     const results = await mapInChunks(body, VALIDATION_CHUNK_ROW_COUNT, (row) => rowSchema.safeParse(row));
     throwIfAborted(scope.signal);
     const rows = results.filter((result) => result.success).map((result) => result.data);

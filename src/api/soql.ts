@@ -66,10 +66,19 @@ export function matchPolygonAt({ lat, lon }: Coordinates): SoqlExpression {
   return soql`intersects(the_geom, ${`POINT(${lon} ${lat})`})`;
 }
 
+function listSelectTexts(query: SoqlQuery): string[] {
+  return query.select.map((column) => (typeof column === 'string' ? column : column.soqlText));
+}
+
+/** Returns the name that each selected column has in a response row: its alias, or its own name. */
+export function listOutputNames(query: SoqlQuery): string[] {
+  return listSelectTexts(query).flatMap((text) => /(?:^| AS )(\w+)$/.exec(text)?.[1] ?? []);
+}
+
 /** Returns the SODA 2.1 URL parameters of `query`. */
 export function serializeQuery(query: SoqlQuery): Record<string, string> {
   const parameters = {
-    $select: query.select.map((column) => (typeof column === 'string' ? column : column.soqlText)).join(','),
+    $select: listSelectTexts(query).join(','),
     $where: query.where?.soqlText,
     $group: query.group?.join(','),
     $having: query.having?.soqlText,

@@ -4,6 +4,9 @@ import type { ServiceResponse } from './service-response';
 
 export interface LoggedRequest {
   url: string;
+  method: string;
+  credentials: string | undefined;
+  hasBody: boolean;
   /** By lower-case name. */
   headers: Record<string, string>;
   target: RequestTarget | null;
@@ -64,6 +67,9 @@ export function createFakeNetwork(services: FakeServices): FakeNetwork {
       const route = routeRequest(services, new URL(url), headers);
       const request: LoggedRequest = {
         url,
+        method: init?.method ?? sourceRequest?.method ?? 'GET',
+        credentials: init?.credentials ?? sourceRequest?.credentials,
+        hasBody: Boolean(init?.body ?? sourceRequest?.body),
         headers,
         target: route.target,
         status: null,

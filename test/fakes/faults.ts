@@ -10,6 +10,8 @@ export const NAMED_FAULTS = [
   'truncatedBody',
   'malformedBody',
   'missingColumn',
+  'droppedColumn',
+  'unreadableRow',
   'network',
 ] as const;
 export type Fault = { status: number } | (typeof NAMED_FAULTS)[number];
@@ -49,6 +51,25 @@ export function createFaultQueue(): FaultQueue {
   };
 }
 
+/** Removes the last column from the rows and from the field list of a portal response that keeps status 200. */
+function dropLastColumn(response: ServiceResponse): ServiceResponse {
+  const fieldsText = response.headers['X-SODA2-Fields'];
+  if (fieldsText === undefined) return response;
+  const names: string[] = JSON.parse(fieldsText);
+  const droppedName = names.pop();
+  const rows: unknown = JSON.parse(response.bodyText, (name, value) =>
+    name === droppedName ? undefined : value,
+  );
+  return createJsonResponse(200, rows, { ...response.headers, 'X-SODA2-Fields': JSON.stringify(names) });
+}
+
+/** Replaces the first row of a portal response with a value that no row schema accepts. */
+function corruptFirstRow(response: ServiceResponse): ServiceResponse {
+  const rows: unknown = JSON.parse(response.bodyText);
+  if (!Array.isArray(rows) || rows.length === 0) return response;
+  return { ...response, bodyText: JSON.stringify([null, ...rows.slice(1)]) };
+}
+
 /** Rejects as `fetch` does on a network failure, and never settles on a timeout. */
 export async function answerWithFault(
   fault: Fault,
@@ -70,6 +91,10 @@ export async function answerWithFault(
       return target === 'rainfallFlood'
         ? createArcGisErrorResponse("'outFields' parameter is invalid")
         : createErrorResponse(createMissingColumnError('renamed_column'));
+    case 'droppedColumn':
+      return dropLastColumn(await answerRequest());
+    case 'unreadableRow':
+      return corruptFirstRow(await answerRequest());
     case 'truncatedBody': {
       const response = await answerRequest();
       return { ...response, bodyText: response.bodyText.slice(0, response.bodyText.length / 2) };
