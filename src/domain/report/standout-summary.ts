@@ -13,6 +13,8 @@ import { selectStandouts } from './standouts';
 interface SummaryInput {
   sections: readonly Section[];
   hasPinnedStatus: boolean;
+  /** True when rows about the place were unreadable, so that a finding can be missing. */
+  hasUnreadableRows?: boolean;
   /** "the ZIP" for a building, "the city" for a ZIP area. */
   comparisonArea: string;
 }
@@ -48,6 +50,7 @@ function describeFailures(sections: readonly Section[]): string | null {
 export function summarizeStandouts({
   sections,
   hasPinnedStatus,
+  hasUnreadableRows = false,
   comparisonArea,
 }: SummaryInput): StandoutSummary {
   const items = selectStandouts(
@@ -58,7 +61,8 @@ export function summarizeStandouts({
   const isLoading = sections.some(
     (section) => hasStatus(section, 'loading') || hasRankStatus(section, 'loading'),
   );
-  const failureText = describeFailures(sections);
+  const failureText =
+    describeFailures(sections) ?? (hasUnreadableRows ? 'Some of the city’s data couldn’t be read.' : null);
 
   function createMessage(): string | null {
     if (failureText !== null) {

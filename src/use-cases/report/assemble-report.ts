@@ -63,13 +63,19 @@ function listReadyStates(readings: Iterable<Reading>, scopes: ResourceScope[]): 
   );
 }
 
-function createSection(name: SectionName, content: SectionContent, readings: Iterable<Reading>): Section {
+function countUnreadableRows(readings: Iterable<Reading>, scopes: ResourceScope[]): number {
+  return sum(listReadyStates(readings, scopes), (state) => state.unreadableRowCount);
+}
+
+/** A figure that can be too low is never good news. */
+function withholdFavorableStandout(row: ReportRow): ReportRow {
+  if (!('metric' in row) || row.metric.standout === null) return row;
+  return { ...row, metric: { ...row.metric, standout: { ...row.metric.standout, canBeFavorable: false } } };
+}
+
+function createSection(name: SectionName, content: SectionContent, unreadableRowCount: number): Section {
   const title = SECTION_TITLES[name];
   if (!('rows' in content)) return { name, title, status: content.status };
-  const unreadableRowCount = sum(
-    listReadyStates(readings, ['place', 'citywide']),
-    (state) => state.unreadableRowCount,
-  );
   if (unreadableRowCount === 0)
     return { name, title, status: content.status, asOf: content.asOf, rows: content.rows };
   const note: ReportRow = {
@@ -77,7 +83,13 @@ function createSection(name: SectionName, content: SectionContent, readings: Ite
     key: `${name}UnreadableRows`,
     text: describeUnreadableRows(unreadableRowCount),
   };
-  return { name, title, status: 'ok', asOf: content.asOf, rows: [...content.rows, note] };
+  return {
+    name,
+    title,
+    status: 'ok',
+    asOf: content.asOf,
+    rows: [...content.rows.map(withholdFavorableStandout), note],
+  };
 }
 
 function summarizeFreshness(readings: readonly Reading[]): Freshness {
@@ -108,6 +120,12 @@ export function assembleReport<Context>(
   context: Context,
   read: ReadResource,
 ): AssembledReport {
+  const isBuilding = header.place.kind === 'building';
+  // A building's raw figures never come from a baseline, so an older baseline does not date them.
+  const figureScopes: ResourceScope[] = isBuilding
+    ? ['place', 'citywide']
+    : ['place', 'citywide', 'baseline'];
+
   const results = definitions.map(({ name, buildContent }) => {
     const readings = new Map<string, Reading>();
     const content = buildContent(context, (resource) => {
@@ -115,18 +133,14 @@ export function assembleReport<Context>(
       readings.set(resource.key, { scope: resource.scope, state });
       return state;
     });
-    return { content, readings, section: createSection(name, content, readings.values()) };
+    const unreadableRowCount = countUnreadableRows(readings.values(), figureScopes);
+    return { content, readings, section: createSection(name, content, unreadableRowCount) };
   });
 
   const sections = results.map(({ section }) => section);
   const loadedContents = results.flatMap(({ content }) => ('rows' in content ? [content] : []));
   const allReadings = results.flatMap(({ readings }) => [...readings.values()]);
   const pinnedStatuses = results.flatMap(({ content }) => content.pinnedStatuses ?? []);
-  const isBuilding = header.place.kind === 'building';
-  // A building's raw figures never come from a baseline, so an older baseline does not date them.
-  const sourceScopes: ResourceScope[] = isBuilding
-    ? ['place', 'citywide']
-    : ['place', 'citywide', 'baseline'];
 
   return {
     report: {
@@ -136,11 +150,12 @@ export function assembleReport<Context>(
       standouts: summarizeStandouts({
         sections,
         hasPinnedStatus: pinnedStatuses.length > 0,
+        hasUnreadableRows: countUnreadableRows(allReadings, figureScopes) > 0,
         comparisonArea: isBuilding ? 'the ZIP' : 'the city',
       }),
       questions: selectQuestions(loadedContents.flatMap((content) => content.questions ?? [])),
       sources: mergeSourceDates([
-        ...listReadyStates(allReadings, sourceScopes).flatMap((state) => state.sources),
+        ...listReadyStates(allReadings, figureScopes).flatMap((state) => state.sources),
         ...loadedContents.flatMap((content) => content.bundledSources ?? []),
       ]),
       freshness: summarizeFreshness(allReadings),

@@ -47,6 +47,7 @@ export function observeModel<Model>(
       });
       return { model: replaceEqualDeep(previousModel, model) };
     } catch (error) {
+      if (store.rejectStoredCopies([...resources.values()])) return rebuildModel(previousModel);
       // Thrown from a timer, the error would end the app. `getModel` throws it to the error boundary.
       return { error };
     }

@@ -1,4 +1,4 @@
-import { QueryClient, type FetchQueryOptions } from '@tanstack/query-core';
+import { QueryClient, QueryObserver, type FetchQueryOptions } from '@tanstack/query-core';
 
 import type { PageSummary } from '../../api/portal-client';
 import type { DataServices } from '../../services/data-services';
@@ -24,6 +24,11 @@ export interface ResourceStore {
   load<Data>(resource: Resource<Data>): Promise<Snapshot<Data>>;
   /** Fetches the resources regardless of their age. A failure shows in their state. */
   refresh(resources: readonly Resource<unknown>[]): Promise<void>;
+  /**
+   * Call it when code throws on the data of `resources`. Their copies from SQLite, whose shape is not validated,
+   * then count as missing and are fetched again. Returns false when there is no such copy left to reject.
+   */
+  rejectStoredCopies(resources: readonly Resource<unknown>[]): boolean;
   /** Calls `listener` for each downloaded page, to show progress. Returns the function that unsubscribes it. */
   subscribeToPages(listener: (page: PageSummary) => void): () => void;
 }
@@ -37,6 +42,12 @@ export function createResourceStore(services: DataServices): ResourceStore {
       mutations: { networkMode: 'always' },
     },
   });
+
+  const storedCopyStatuses = new WeakMap<Snapshot<unknown>, 'accepted' | 'rejected'>();
+
+  function isUsable<Data>(snapshot: Snapshot<Data> | undefined): snapshot is Snapshot<Data> {
+    return snapshot !== undefined && storedCopyStatuses.get(snapshot) !== 'rejected';
+  }
 
   function isFresh({ fetchedAt, expiresAt }: Snapshot<unknown>): boolean {
     const now = clock.getTime();
@@ -59,16 +70,25 @@ export function createResourceStore(services: DataServices): ResourceStore {
     // With a copy in memory, this run is a refresh and skips the cache.
     if (queryClient.getQueryData(queryKey) === undefined) {
       const cachedSnapshot = await readSnapshot(database, resource);
-      if (cachedSnapshot !== null && isFresh(cachedSnapshot)) return cachedSnapshot;
-      if (cachedSnapshot !== null) queryClient.setQueryData(queryKey, cachedSnapshot);
+      if (cachedSnapshot !== null) {
+        storedCopyStatuses.set(cachedSnapshot, 'accepted');
+        if (isFresh(cachedSnapshot)) return cachedSnapshot;
+        queryClient.setQueryData(queryKey, cachedSnapshot);
+      }
     }
     if (!network.isOnline()) throw new OfflineError('The device is offline');
     if (resource.scope === 'baseline') await waitForPlaceRequests();
+    const dependencies: Resource<unknown>[] = [];
+    function loadSnapshot<DependencyData>(dependency: Resource<DependencyData>) {
+      dependencies.push(dependency);
+      return load(dependency);
+    }
     try {
       const onPage = (page: PageSummary) => pageListeners.forEach((listener) => listener(page));
-      const snapshot = await fetchSnapshot(services, resource, { signal, loadSnapshot: load, onPage });
+      const snapshot = await fetchSnapshot(services, resource, { signal, loadSnapshot, onPage });
       return await storeSnapshot(database, resource, snapshot);
     } catch (error) {
+      if (error instanceof TypeError) rejectStoredCopies(dependencies);
       throw network.isOnline() ? error : new OfflineError('The device went offline');
     }
   }
@@ -78,7 +98,7 @@ export function createResourceStore(services: DataServices): ResourceStore {
       queryKey: getQueryKey(resource),
       // TanStack Query cancels an unobserved query only if its function has read `context.signal`.
       queryFn: (context) => runQuery(resource, resource.scope === 'place' ? context.signal : undefined),
-      staleTime: ({ state }) => (state.data !== undefined && isFresh(state.data) ? Infinity : 0),
+      staleTime: ({ state }) => (isUsable(state.data) && isFresh(state.data) ? Infinity : 0),
       structuralSharing: false,
     };
   }
@@ -88,9 +108,10 @@ export function createResourceStore(services: DataServices): ResourceStore {
     const isFetching = state?.fetchStatus === 'fetching';
     const hasFailed = state?.status === 'error' && !isFetching;
     const failure = state?.error instanceof OfflineError ? 'offline' : 'error';
-    if (state?.data === undefined) return { status: hasFailed ? failure : 'loading' };
+    const snapshot = state?.data;
+    if (!isUsable(snapshot)) return { status: hasFailed ? failure : 'loading' };
     return {
-      ...state.data,
+      ...snapshot,
       status: 'ready',
       isRefreshing: isFetching,
       refreshFailure: hasFailed ? failure : null,
@@ -98,13 +119,38 @@ export function createResourceStore(services: DataServices): ResourceStore {
   }
 
   async function load<Data>(resource: Resource<Data>): Promise<Snapshot<Data>> {
+    const options = getQueryOptions(resource);
+    // Without an observer of its own, the query is canceled when a screen that also reads the resource closes.
+    const unsubscribe = new QueryObserver(queryClient, { ...options, enabled: false }).subscribe(
+      () => undefined,
+    );
     try {
-      return await queryClient.fetchQuery(getQueryOptions(resource));
+      return await queryClient.fetchQuery(options);
     } catch (error) {
       const lastGoodSnapshot = queryClient.getQueryData<Snapshot<Data>>(getQueryKey(resource));
-      if (lastGoodSnapshot === undefined) throw error;
+      if (!isUsable(lastGoodSnapshot)) throw error;
       return lastGoodSnapshot;
+    } finally {
+      unsubscribe();
     }
+  }
+
+  async function refresh(resources: readonly Resource<unknown>[]): Promise<void> {
+    await Promise.all(
+      resources.map((resource) => queryClient.prefetchQuery({ ...getQueryOptions(resource), staleTime: 0 })),
+    );
+  }
+
+  function rejectStoredCopies(resources: readonly Resource<unknown>[]): boolean {
+    const rejectedResources: Resource<unknown>[] = [];
+    for (const resource of resources) {
+      const snapshot = queryClient.getQueryData<Snapshot<unknown>>(getQueryKey(resource));
+      if (snapshot === undefined || storedCopyStatuses.get(snapshot) !== 'accepted') continue;
+      storedCopyStatuses.set(snapshot, 'rejected');
+      rejectedResources.push(resource);
+    }
+    void refresh(rejectedResources);
+    return rejectedResources.length > 0;
   }
 
   return {
@@ -113,13 +159,8 @@ export function createResourceStore(services: DataServices): ResourceStore {
     getQueryOptions,
     getState,
     load,
-    async refresh(resources) {
-      await Promise.all(
-        resources.map((resource) =>
-          queryClient.prefetchQuery({ ...getQueryOptions(resource), staleTime: 0 }),
-        ),
-      );
-    },
+    refresh,
+    rejectStoredCopies,
     subscribeToPages(listener) {
       pageListeners.add(listener);
       return () => pageListeners.delete(listener);
