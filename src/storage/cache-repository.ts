@@ -28,14 +28,14 @@ export async function readCachePayload(
 
 /** Stores `entry`, then deletes the oldest entries beyond `maxCacheLength`. */
 export async function writeCacheEntry(
-  { orm }: Database,
+  { cacheOrm }: Database,
   entry: CacheEntry,
   maxCacheLength = MAX_CACHE_LENGTH,
 ) {
-  await orm.run(sql`
+  await cacheOrm.run(sql`
     INSERT OR REPLACE INTO cache_entries (key, version, stored_at, payload_length, payload)
     VALUES (${entry.key}, ${entry.version}, ${entry.storedAt}, ${entry.payload.length}, ${entry.payload})`);
-  await orm.run(sql`
+  await cacheOrm.run(sql`
     DELETE FROM cache_entries WHERE key IN (
       SELECT key FROM (
         SELECT key, sum(payload_length) OVER (ORDER BY stored_at DESC, rowid DESC) AS cumulative_length

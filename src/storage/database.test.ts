@@ -64,3 +64,49 @@ test('the cache deletes its oldest entries beyond the size bound', async () => {
   const payloads = await Promise.all(keys.map((key) => readCachePayload(database, key, 1)));
   expect(payloads).toEqual([null, '0123456789', '0123456789']);
 });
+
+describe('on a full disk', () => {
+  const LONG_TEXT = 'x'.repeat(20_000);
+  const INSERT_NOTE = `INSERT INTO notes VALUES ('${LONG_TEXT}')`;
+
+  async function openFullDatabase(keys) {
+    const database = await openMemoryDatabase();
+    await database.orm.run('CREATE TABLE notes (text TEXT)');
+    for (const [storedAt, key] of keys.entries())
+      await writeCacheEntry(database, { ...createEntry(key, storedAt), payload: 'x'.repeat(600_000) });
+    // SQLite raises the limit to the current page count.
+    await database.orm.run('PRAGMA max_page_count = 1');
+    return database;
+  }
+
+  function listCacheKeys({ orm }) {
+    return orm.select({ key: schema.cacheEntries.key }).from(schema.cacheEntries);
+  }
+
+  test.each([
+    ['a statement', (database) => database.orm.run(INSERT_NOTE)],
+    ['a transaction', (database) => database.runTransaction((transaction) => transaction.run(INSERT_NOTE))],
+  ])('%s succeeds by evicting only the oldest cache entry', async (_, writeNote) => {
+    const database = await openFullDatabase(['oldest', 'newest']);
+
+    await writeNote(database);
+
+    expect(await listCacheKeys(database)).toEqual([{ key: 'newest' }]);
+  });
+
+  test('a write fails when there is nothing to evict', async () => {
+    const { orm } = await openFullDatabase([]);
+
+    await expect(orm.run(INSERT_NOTE)).rejects.toMatchObject({
+      cause: { message: 'database or disk is full' },
+    });
+  });
+
+  test('a cache write fails and evicts nothing', async () => {
+    const database = await openFullDatabase(['oldest']);
+
+    await expect(writeCacheEntry(database, { ...createEntry('new'), payload: LONG_TEXT })).rejects.toThrow();
+
+    expect(await listCacheKeys(database)).toEqual([{ key: 'oldest' }]);
+  });
+});

@@ -12,9 +12,29 @@ export type ExecuteSql = (statement: string, parameters: SqlParameter[]) => Prom
 export type Orm = SqliteRemoteDatabase;
 
 export interface Database {
+  /** On a full disk, a write evicts the oldest cache entries and runs once more. So does a transaction. */
   orm: Orm;
+  /** Evicts nothing on a full disk, where a write that cannot fit would only destroy good entries. */
+  cacheOrm: Orm;
   /** Runs `callback` alone on the connection. Inside it, use only `transaction`: `orm` would wait forever. */
   runTransaction<Result>(callback: (transaction: Orm) => Promise<Result>): Promise<Result>;
+}
+
+/** Room for thousands of user rows. SQLite keeps the freed pages in its file and reuses them. */
+const EVICTED_PAYLOAD_LENGTH = 500_000;
+
+const EVICTION_STATEMENT = `
+  DELETE FROM cache_entries WHERE key IN (
+    SELECT key FROM (
+      SELECT key, sum(payload_length) OVER (ORDER BY stored_at, rowid) - payload_length AS preceding_length
+      FROM cache_entries
+    ) WHERE preceding_length < ${EVICTED_PAYLOAD_LENGTH}
+  )`;
+
+/** Matches the message of SQLITE_FULL. Drizzle wraps the driver's error in one of its own. */
+function isDiskFull(error: unknown): boolean {
+  if (error instanceof Error && error.cause !== undefined) return isDiskFull(error.cause);
+  return String(error).includes('database or disk is full');
 }
 
 function createOrm(executeSql: ExecuteSql): Orm {
@@ -27,10 +47,23 @@ export async function openDatabase(executeSql: ExecuteSql, migrations = MIGRATIO
   const enqueue = pLimit(1);
   const transactionOrm = createOrm(executeSql);
 
+  function enqueueWithEviction<Result>(runStatements: () => Promise<Result>): Promise<Result> {
+    return enqueue(async () => {
+      try {
+        return await runStatements();
+      } catch (error) {
+        if (!isDiskFull(error)) throw error;
+        await executeSql(EVICTION_STATEMENT, []).catch(() => Promise.reject(error));
+        return runStatements();
+      }
+    });
+  }
+
   const database: Database = {
-    orm: createOrm((statement, parameters) => enqueue(() => executeSql(statement, parameters))),
+    orm: createOrm((statement, parameters) => enqueueWithEviction(() => executeSql(statement, parameters))),
+    cacheOrm: createOrm((statement, parameters) => enqueue(() => executeSql(statement, parameters))),
     runTransaction: (callback) =>
-      enqueue(async () => {
+      enqueueWithEviction(async () => {
         await executeSql('BEGIN IMMEDIATE', []);
         try {
           const result = await callback(transactionOrm);
