@@ -1,12 +1,12 @@
 import { join } from 'node:path';
 import type { Page, Request } from 'playwright-core';
 
+import { darkTheme, lightTheme, type Theme } from '../../src/ui/theme';
 import { findText, openPath, setOffline } from '../../test/e2e/driver/app-actions';
 import { PHONE_VIEWPORT, type PreviewDriver, type PreviewPage } from '../../test/e2e/driver/preview-driver';
 import type { Scene } from './scene';
 
 const VIEWPORTS = [PHONE_VIEWPORT, { width: 320, height: 568 }];
-const COLOR_SCHEMES = ['light', 'dark'] as const;
 const MAX_FULL_LENGTH = 9000;
 /** Longer than the search debounce, and than the pause between a response and the request that depends on it. */
 const IDLE_INTERVAL_MS = 400;
@@ -22,7 +22,8 @@ function watchRequests(page: Page): () => Promise<void> {
     startedCount += 1;
     pendingRequests.add(request);
   });
-  page.on('requestfinished', (request) => pendingRequests.delete(request));
+  // A request whose body is never read has no "requestfinished" event.
+  page.on('response', (response) => pendingRequests.delete(response.request()));
   page.on('requestfailed', (request) => pendingRequests.delete(request));
 
   return async function waitUntilIdle() {
@@ -78,6 +79,18 @@ function measureOverflow(page: Page): Promise<number> {
   });
 }
 
+/** Switches the color scheme, and waits until the screen's ground has the theme's color. */
+async function applyTheme(page: Page, { scheme, colors }: Theme): Promise<void> {
+  await page.emulateMedia({ colorScheme: scheme });
+  await page.waitForFunction((groundColor) => {
+    const { style } = document.createElement('div');
+    style.color = groundColor;
+    return [...document.querySelectorAll('div')].some(
+      (element) => getComputedStyle(element).backgroundColor === style.color,
+    );
+  }, colors.ground);
+}
+
 /** Saves the scene in each color scheme and viewport. Rejects when the page reports an error. */
 export async function captureScene(
   driver: PreviewDriver,
@@ -87,24 +100,20 @@ export async function captureScene(
   const preview = await driver.openPage('/', { isFirstLaunch: scene.isFirstLaunch });
   const { page, errors } = preview;
 
-  async function saveBothSchemes(sizeName: string): Promise<void> {
-    for (const colorScheme of COLOR_SCHEMES) {
-      await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(LAYOUT_DELAY_MS);
-      await page.screenshot({ path: join(outputDirectory, `${scene.name}.${sizeName}.${colorScheme}.png`) });
-    }
-  }
-
   try {
     await enterScene(preview, scene);
-    const fullLength = Math.min(MAX_FULL_LENGTH, PHONE_VIEWPORT.height + (await measureOverflow(page)));
-    for (const viewport of VIEWPORTS) {
-      await page.setViewportSize(viewport);
-      await saveBothSchemes(`${viewport.width}x${viewport.height}`);
-    }
+    const sizes = VIEWPORTS.map((viewport) => ({ viewport, name: `${viewport.width}x${viewport.height}` }));
     if (scene.isLong) {
-      await page.setViewportSize({ width: PHONE_VIEWPORT.width, height: fullLength });
-      await saveBothSchemes('full');
+      const height = Math.min(MAX_FULL_LENGTH, PHONE_VIEWPORT.height + (await measureOverflow(page)));
+      sizes.push({ viewport: { ...PHONE_VIEWPORT, height }, name: 'full' });
+    }
+    for (const theme of [lightTheme, darkTheme]) {
+      await applyTheme(page, theme);
+      for (const { viewport, name } of sizes) {
+        await page.setViewportSize(viewport);
+        await page.waitForTimeout(LAYOUT_DELAY_MS);
+        await page.screenshot({ path: join(outputDirectory, `${scene.name}.${name}.${theme.scheme}.png`) });
+      }
     }
     if (errors.length > 0) throw new Error(errors.join('\n'));
   } finally {
