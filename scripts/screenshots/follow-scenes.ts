@@ -64,7 +64,7 @@ export const FOLLOW_SCENES: Scene[] = [
     condition: 'error',
     path: SAVED_PATH,
     interact: pressButtons('Check now'),
-    expectedText: 'Couldn’t',
+    expectedText: 'didn’t answer',
   },
   {
     name: 'saved-offline',

@@ -15,6 +15,8 @@ export const SIDE_NAMES = ['First building', 'Second building'] as const;
 /** Keeps the height of a line whose text has not arrived. */
 const NO_BREAK_SPACE = '\u00A0';
 
+const MAX_INLINE_TITLE_LENGTH = 26;
+
 interface BuildingSlotProps {
   side: Side;
   /** Null while no building is chosen. */
@@ -25,7 +27,7 @@ interface BuildingSlotProps {
 /** One of the two buildings on the band. Pressing it starts the choice of another. */
 export function BuildingSlot({ side, report, onPress }: BuildingSlotProps) {
   const styles = useStyles();
-  const isLargeText = useIsLargeText();
+  const isActionStacked = useIsLargeText() || (report?.title.length ?? 0) > MAX_INLINE_TITLE_LENGTH;
   const facts = report && joinDetails(...report.headerFacts);
   const actionLabel = report ? 'Change' : 'Choose';
   const action = (
@@ -48,7 +50,7 @@ export function BuildingSlot({ side, report, onPress }: BuildingSlotProps) {
           <Text variant="heading" color={report ? 'onBand' : 'onBandSecondary'} style={styles.texts}>
             {report?.title ?? SIDE_NAMES[side]}
           </Text>
-          {!isLargeText && action}
+          {!isActionStacked && action}
         </View>
         {report && (
           <Text variant="caption" color="onBandSecondary">
@@ -57,7 +59,7 @@ export function BuildingSlot({ side, report, onPress }: BuildingSlotProps) {
             {facts || NO_BREAK_SPACE}
           </Text>
         )}
-        {isLargeText && action}
+        {isActionStacked && <View style={styles.stackedAction}>{action}</View>}
       </View>
     </Pressable>
   );
@@ -77,7 +79,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   marker: { marginTop: spacing.xs },
   texts: { flex: 1 },
   titleLine: { flexDirection: 'row', gap: spacing.sm },
+  stackedAction: { marginTop: spacing.xs },
   action: {
+    flexShrink: 0,
     alignSelf: 'flex-start',
     paddingHorizontal: 10,
     paddingVertical: spacing.xs,
