@@ -1,5 +1,4 @@
-import { bisectLeft, bisectRight, sum } from 'd3-array';
-import { scaleQuantile } from 'd3-scale';
+import { bisectLeft, bisectRight, quantileSorted, range, sum } from 'd3-array';
 
 import { formatOrdinal } from '../format';
 import { sortAscending } from '../report/ranking';
@@ -58,10 +57,9 @@ export function rankAreas(
     entries.filter(({ reason }) => reason === null).map(({ figure }) => figure.ratio ?? 0),
   );
   const rankedCount = sortedRatios.length;
-  const classThresholds =
-    rankedCount === 0
-      ? []
-      : scaleQuantile(sortedRatios, Array<null>(COLOR_CLASS_COUNT).fill(null)).quantiles();
+  const classThresholds = range(1, COLOR_CLASS_COUNT).flatMap(
+    (classCount) => quantileSorted(sortedRatios, classCount / COLOR_CLASS_COUNT) ?? [],
+  );
 
   function computeRank(ratio: number): AreaRank {
     const lowerCount = bisectLeft(sortedRatios, ratio);
