@@ -13,10 +13,21 @@ export const DAY_MS = 24 * HOUR_MS;
 
 const MONTH_NAMES = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
 
+/** Each call of `tzOffset` formats a date with `Intl`, which Hermes passes to the operating system. */
+const offsetsMsByEpochHour = new Map<number, number>();
+
+/** New York's offset from UTC changes only on the hour. */
+function getNewYorkOffsetMs(epochMs: number): number {
+  const epochHour = Math.floor(epochMs / HOUR_MS);
+  const offsetMs =
+    offsetsMsByEpochHour.get(epochHour) ?? tzOffset('America/New_York', new Date(epochMs)) * MINUTE_MS;
+  offsetsMsByEpochHour.set(epochHour, offsetMs);
+  return offsetMs;
+}
+
 /** Returns the New York wall-clock time as `YYYY-MM-DDTHH:mm:ss.sss`, the portal's floating timestamp. */
 export function toFloatingTimestamp(epochMs: number): string {
-  const offsetMs = tzOffset('America/New_York', new Date(epochMs)) * MINUTE_MS;
-  return new Date(epochMs + offsetMs).toISOString().slice(0, -1);
+  return new Date(epochMs + getNewYorkOffsetMs(epochMs)).toISOString().slice(0, -1);
 }
 
 export function toCalendarDate(epochMs: number): CalendarDate {

@@ -14,7 +14,7 @@ export const CITY_BOUNDING_BOX: BoundingBox = { south: 40.47, west: -74.27, nort
 export const NEARBY_RADIUS_METERS = 250;
 export const NEARBY_RADIUS_TEXT = 'about 3 blocks (820 ft)';
 
-const METERS_PER_DEGREE_LATITUDE = 111_195;
+export const METERS_PER_DEGREE_LATITUDE = 111_195;
 
 function computeMetersPerDegreeLongitude(lat: number): number {
   return METERS_PER_DEGREE_LATITUDE * Math.cos((lat * Math.PI) / 180);

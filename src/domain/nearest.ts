@@ -1,4 +1,4 @@
-import { computeDistanceMeters, type Coordinates } from './coordinates';
+import { computeDistanceMeters, METERS_PER_DEGREE_LATITUDE, type Coordinates } from './coordinates';
 
 export type WithDistance<Item> = Item & { distanceMeters: number };
 
@@ -24,12 +24,18 @@ export function selectNearest<Item extends { coordinates: Coordinates | null }>(
   count: number,
 ): WithDistance<Item>[] {
   const nearest: { item: Item; distanceMeters: number }[] = [];
+  let limitMeters = Infinity;
   for (const item of items) {
     if (item.coordinates === null) continue;
+    // The difference in latitude alone excludes most items, at a fraction of the cost of their distance.
+    const northMeters = (item.coordinates.lat - origin.lat) * METERS_PER_DEGREE_LATITUDE;
+    if (northMeters >= limitMeters || -northMeters >= limitMeters) continue;
     const distanceMeters = computeDistanceMeters(origin, item.coordinates);
-    if (distanceMeters >= (nearest[count - 1]?.distanceMeters ?? Infinity)) continue;
-    nearest.push({ item, distanceMeters });
-    nearest.sort((first, second) => first.distanceMeters - second.distanceMeters).splice(count);
+    if (distanceMeters >= limitMeters) continue;
+    const index = nearest.findLastIndex((entry) => entry.distanceMeters <= distanceMeters) + 1;
+    nearest.splice(index, 0, { item, distanceMeters });
+    nearest.splice(count);
+    limitMeters = nearest[count - 1]?.distanceMeters ?? Infinity;
   }
   return nearest.map(({ item, distanceMeters }) => ({ ...item, distanceMeters }));
 }

@@ -1,5 +1,5 @@
 import { deduplicateBy } from './collections';
-import { computeDistanceMeters, type Coordinates } from './coordinates';
+import type { Coordinates } from './coordinates';
 import { formatList } from './format';
 import { selectNearest } from './nearest';
 import type { StationRoute } from './report/report-model';
@@ -71,9 +71,6 @@ export function findNearestComplexes(
 
 /** Returns the straight-line distance to the nearest station, in whole meters. */
 export function computeSubwayDistance(stations: readonly Station[], origin: Coordinates): number {
-  let distanceMeters = Infinity;
-  for (const { coordinates } of stations) {
-    if (coordinates) distanceMeters = Math.min(distanceMeters, computeDistanceMeters(origin, coordinates));
-  }
-  return Math.round(distanceMeters);
+  const [nearestStation] = selectNearest(stations, origin, 1);
+  return Math.round(nearestStation?.distanceMeters ?? Infinity);
 }
