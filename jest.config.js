@@ -2,7 +2,7 @@ const { transform, transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const ESM_PACKAGES = [
   'ofetch|destr|ufo|p-limit|yocto-queue',
-  'd3-.*|internmap|delaunator|robust-predicates|kdbush',
+  'd3-.*|internmap|delaunator|robust-predicates',
   'htmlparser2|entities|domhandler|domutils|domelementtype|dom-serializer',
   'lucide-react-native',
 ].join('|');

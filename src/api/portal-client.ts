@@ -1,8 +1,8 @@
 import pLimit from 'p-limit';
-import type { ZodType } from 'zod';
+import { z, type ZodType } from 'zod';
 
 import { toCalendarDate, type CalendarDate } from '../domain/calendar';
-import { mapInChunks } from '../domain/collections';
+import { forEachInSlices } from '../domain/collections';
 import type { DataSourceKey } from '../domain/data-sources';
 import type { Endpoints } from './endpoints';
 import { throwIfAborted, type HttpClient, type JsonResponse, type RequestPolicy } from './http-client';
@@ -35,11 +35,20 @@ export interface RequestScope {
   onPage?: (page: PageSummary) => void;
 }
 
+type VisitRow<Row> = (row: Row) => void;
+
 export interface PortalClient {
   /** Fetches at most `query.limit` rows. Never derive a total from the length of the result. */
   fetchRows<Row>(dataset: Dataset, query: SoqlQuery, rowSchema: ZodType<Row>): Promise<Row[]>;
   /** Fetches every matching row, page by page. */
   fetchAllRows<Row>(dataset: Dataset, query: PagedQuery, rowSchema: ZodType<Row>): Promise<Row[]>;
+  /** Passes every matching row to `visitRow` and retains none, for downloads that would fill the heap. */
+  visitAllRows<Row>(
+    dataset: Dataset,
+    query: PagedQuery,
+    rowSchema: ZodType<Row>,
+    visitRow: VisitRow<Row>,
+  ): Promise<void>;
   /** Returns a client whose requests use `scope`. It shares this client's concurrency slots. */
   withScope(scope: RequestScope): PortalClient;
 }
@@ -52,7 +61,8 @@ export interface PortalClientOptions {
 }
 
 export const PAGE_ROW_COUNT = 10_000;
-const VALIDATION_CHUNK_ROW_COUNT = 1_000;
+/** From this page size on, compiling the row schema takes less time than it saves. */
+const MIN_COMPILED_ROW_COUNT = 100;
 const INTERACTIVE_CONCURRENCY = 16;
 const BULK_CONCURRENCY = 8;
 
@@ -74,6 +84,29 @@ function verifyColumns(dataset: Dataset, query: SoqlQuery, headers: Headers): vo
   if (missingNames.length > 0) {
     throw new RequestError('malformed', `Dataset ${dataset.id} omitted columns: ${missingNames.join(', ')}`);
   }
+}
+
+/** Passes each readable row of `body` to `visitRow`, and returns their count. */
+async function visitReadableRows<Row>(
+  body: readonly unknown[],
+  rowSchema: ZodType<Row>,
+  visitRow: VisitRow<Row>,
+): Promise<number> {
+  const schema = body.length >= MIN_COMPILED_ROW_COUNT ? z.compile(rowSchema) : rowSchema;
+  let readableRowCount = 0;
+  await forEachInSlices(body, (row) => {
+    const result = schema.safeParse(row);
+    if (!result.success) return;
+    readableRowCount += 1;
+    visitRow(result.data);
+  });
+  return readableRowCount;
+}
+
+async function collectRows<Row>(visitRows: (visitRow: VisitRow<Row>) => Promise<unknown>): Promise<Row[]> {
+  const rows: Row[] = [];
+  await visitRows((row) => rows.push(row));
+  return rows;
 }
 
 export function createPortalClient({ http, endpoints, policy, appToken }: PortalClientOptions): PortalClient {
@@ -101,49 +134,45 @@ export function createPortalClient({ http, endpoints, policy, appToken }: Portal
     }
   }
 
-  async function fetchPage<Row>(
+  async function visitPage<Row>(
     dataset: Dataset,
     query: SoqlQuery,
     rowSchema: ZodType<Row>,
+    visitRow: VisitRow<Row>,
     scope: RequestScope,
   ) {
     const { body, headers } = await sendQuery(dataset, query, scope);
     if (!Array.isArray(body)) throw new RequestError('malformed', `Dataset ${dataset.id} returned no array`);
     verifyColumns(dataset, query, headers);
-    const results = await mapInChunks(body, VALIDATION_CHUNK_ROW_COUNT, (row) => rowSchema.safeParse(row));
+    const readableRowCount = await visitReadableRows(body, rowSchema, visitRow);
     throwIfAborted(scope.signal);
-    const rows = results.filter((result) => result.success).map((result) => result.data);
     // Without one readable row, a changed column would otherwise read as "None recorded".
-    if (rows.length === 0 && body.length > 0) {
+    if (readableRowCount === 0 && body.length > 0) {
       throw new RequestError('malformed', `All ${body.length} rows of dataset ${dataset.id} are unreadable`);
     }
     scope.onPage?.({
       source: dataset.source,
       asOf: readPublicationDate(headers),
       rowCount: body.length,
-      unreadableRowCount: body.length - rows.length,
+      unreadableRowCount: body.length - readableRowCount,
     });
-    return { rows, isFull: body.length >= query.limit };
+    return { isFull: body.length >= query.limit };
   }
 
   function createScopedClient(scope: RequestScope): PortalClient {
+    const visitAllRows: PortalClient['visitAllRows'] = async (dataset, query, rowSchema, visitRow) => {
+      for (let offset = 0; ; offset += PAGE_ROW_COUNT) {
+        const pageQuery = { ...query, limit: PAGE_ROW_COUNT, offset };
+        const { isFull } = await visitPage(dataset, pageQuery, rowSchema, visitRow, scope);
+        if (!isFull) return;
+      }
+    };
     return {
-      async fetchRows(dataset, query, rowSchema) {
-        return (await fetchPage(dataset, query, rowSchema, scope)).rows;
-      },
-      async fetchAllRows<Row>(dataset: Dataset, query: PagedQuery, rowSchema: ZodType<Row>) {
-        let rows: Row[] = [];
-        for (let offset = 0; ; offset += PAGE_ROW_COUNT) {
-          const page = await fetchPage(
-            dataset,
-            { ...query, limit: PAGE_ROW_COUNT, offset },
-            rowSchema,
-            scope,
-          );
-          rows = rows.concat(page.rows);
-          if (!page.isFull) return rows;
-        }
-      },
+      fetchRows: (dataset, query, rowSchema) =>
+        collectRows((visitRow) => visitPage(dataset, query, rowSchema, visitRow, scope)),
+      fetchAllRows: (dataset, query, rowSchema) =>
+        collectRows((visitRow) => visitAllRows(dataset, query, rowSchema, visitRow)),
+      visitAllRows,
       withScope: (nestedScope) => createScopedClient({ ...scope, ...nestedScope }),
     };
   }

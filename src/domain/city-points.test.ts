@@ -55,7 +55,7 @@ test('finds exactly the points that a full scan finds', async () => {
   );
 });
 
-test('finds points across several spatial indexes', async () => {
+test('finds points throughout a long list', async () => {
   const center = { lat: 40.7, lon: -73.95 };
   const positions = Array.from({ length: 12_000 }, (_, index) => (index % 5_999 === 0 ? center : null));
 

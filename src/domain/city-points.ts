@@ -1,7 +1,6 @@
-import KDBush from 'kdbush';
-
-import { mapInChunks, yieldToEventLoop } from './collections';
+import { forEachInSlices } from './collections';
 import { computeBoundingBox, computeDistanceMeters, type Coordinates } from './coordinates';
+import { createGridIndex } from './grid-index';
 
 /** Records at one position. `coordinates` is null when the city's position is missing or impossible. */
 export interface CityPoint<CountName extends string> {
@@ -24,26 +23,33 @@ export interface CityPoints<CountName extends string> {
 }
 
 const UNITS_PER_DEGREE = 10_000_000;
-const PACK_CHUNK_POINT_COUNT = 4_000;
-/** Building one spatial index is a single task, so a long list gets several. */
-const INDEX_POINT_COUNT = 5_000;
-const QUERY_CHUNK_CENTER_COUNT = 300;
+/** About 200 m. */
+const INDEX_CELL_DEGREES = 0.002;
+
+export function createCityPoints<CountName extends string>(
+  countNames: readonly CountName[],
+): CityPoints<CountName> {
+  return { countNames, lats: [], lons: [], zips: [], countColumns: countNames.map(() => []) };
+}
+
+export function appendCityPoint<CountName extends string>(
+  points: CityPoints<CountName>,
+  { coordinates, zip, counts }: CityPoint<CountName>,
+): void {
+  points.lats.push(Math.round((coordinates?.lat ?? 0) * UNITS_PER_DEGREE));
+  points.lons.push(Math.round((coordinates?.lon ?? 0) * UNITS_PER_DEGREE));
+  points.zips.push(Number(zip) || 0);
+  let columnIndex = 0;
+  for (const name of points.countNames) points.countColumns[columnIndex++]?.push(counts[name]);
+}
 
 export async function packCityPoints<CountName extends string>(
   countNames: readonly CountName[],
   points: readonly CityPoint<CountName>[],
 ): Promise<CityPoints<CountName>> {
-  const lats: number[] = [];
-  const lons: number[] = [];
-  const zips: number[] = [];
-  const columns = countNames.map((name) => ({ name, values: new Array<number>() }));
-  await mapInChunks(points, PACK_CHUNK_POINT_COUNT, ({ coordinates, zip, counts }) => {
-    lats.push(Math.round((coordinates?.lat ?? 0) * UNITS_PER_DEGREE));
-    lons.push(Math.round((coordinates?.lon ?? 0) * UNITS_PER_DEGREE));
-    zips.push(Number(zip) || 0);
-    for (const { name, values } of columns) values.push(counts[name]);
-  });
-  return { countNames, lats, lons, zips, countColumns: columns.map(({ values }) => values) };
+  const packedPoints = createCityPoints(countNames);
+  await forEachInSlices(points, (point) => appendCityPoint(packedPoints, point));
+  return packedPoints;
 }
 
 export function getPointCoordinates(points: CityPoints<string>, index: number): Coordinates | null {
@@ -64,13 +70,6 @@ export function getCountColumn<CountName extends string>(
   return points.countColumns[points.countNames.indexOf(countName)] ?? [];
 }
 
-function buildSpatialIndex(points: CityPoints<string>, startIndex: number): KDBush {
-  const lons = points.lons.slice(startIndex, startIndex + INDEX_POINT_COUNT);
-  const spatialIndex = new KDBush(lons.length, undefined, Int32Array);
-  lons.forEach((lon, offset) => spatialIndex.add(lon, points.lats[startIndex + offset] ?? 0));
-  return spatialIndex.finish();
-}
-
 /** Returns, for each of `centers`, the indexes of the points within `radiusMeters` of it. */
 export async function findPointsAround(
   points: CityPoints<string>,
@@ -79,26 +78,18 @@ export async function findPointsAround(
 ): Promise<number[][]> {
   const searches = centers.map((center) => ({
     center,
-    box: computeBoundingBox(center, radiusMeters),
+    bounds: computeBoundingBox(center, radiusMeters),
     pointIndexes: new Array<number>(),
   }));
-  for (let startIndex = 0; startIndex < points.lats.length; startIndex += INDEX_POINT_COUNT) {
-    await yieldToEventLoop();
-    const spatialIndex = buildSpatialIndex(points, startIndex);
-    await mapInChunks(searches, QUERY_CHUNK_CENTER_COUNT, ({ center, box, pointIndexes }) => {
-      const offsets = spatialIndex.range(
-        box.west * UNITS_PER_DEGREE,
-        box.south * UNITS_PER_DEGREE,
-        box.east * UNITS_PER_DEGREE,
-        box.north * UNITS_PER_DEGREE,
-      );
-      for (const offset of offsets) {
-        const coordinates = getPointCoordinates(points, startIndex + offset);
-        if (coordinates !== null && computeDistanceMeters(center, coordinates) <= radiusMeters) {
-          pointIndexes.push(startIndex + offset);
-        }
-      }
-    });
-  }
+  // There are up to a hundred times more points than centers, so the index holds the centers.
+  const findSearches = createGridIndex(searches, INDEX_CELL_DEGREES);
+  await forEachInSlices(points.lats, (_, index) => {
+    const coordinates = getPointCoordinates(points, index);
+    const candidates = coordinates && findSearches(coordinates.lat, coordinates.lon);
+    if (!candidates) return;
+    for (const { center, pointIndexes } of candidates) {
+      if (computeDistanceMeters(center, coordinates) <= radiusMeters) pointIndexes.push(index);
+    }
+  });
   return searches.map((search) => search.pointIndexes);
 }

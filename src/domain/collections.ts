@@ -19,17 +19,31 @@ export function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
-/** Maps `items`, yielding to the event loop between chunks so that a long list does not block touches. */
-export async function mapInChunks<Item, Result>(
+/** About half a frame. A duration, unlike an item count, also holds on a slow phone. */
+const TIME_SLICE_MS = 8;
+
+/** Visits `items`, and yields to the event loop after each time slice so that a long list does not block touches. */
+export async function forEachInSlices<Item>(
   items: readonly Item[],
-  chunkSize: number,
-  mapItem: (item: Item) => Result,
+  visitItem: (item: Item, index: number) => void,
+): Promise<void> {
+  let index = 0;
+  let deadline = Date.now() + TIME_SLICE_MS;
+  for (const item of items) {
+    visitItem(item, index++);
+    if (Date.now() < deadline) continue;
+    await yieldToEventLoop();
+    deadline = Date.now() + TIME_SLICE_MS;
+  }
+}
+
+/** Maps `items` in the time slices of `forEachInSlices`. */
+export async function mapInSlices<Item, Result>(
+  items: readonly Item[],
+  mapItem: (item: Item, index: number) => Result,
 ): Promise<Result[]> {
   const results: Result[] = [];
-  for (const chunk of splitIntoChunks(items, chunkSize)) {
-    if (items.length > chunkSize) await yieldToEventLoop();
-    for (const item of chunk) results.push(mapItem(item));
-  }
+  await forEachInSlices(items, (item, index) => results.push(mapItem(item, index)));
   return results;
 }
 

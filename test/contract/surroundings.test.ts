@@ -2,6 +2,7 @@ import { createClients } from '../../src/api/create-clients';
 import { fetchIsInSandyArea } from '../../src/api/datasets/sandy-inundation';
 import { fetchRestaurantDetails, fetchRestaurantPoints } from '../../src/api/datasets/restaurant-inspections';
 import { fetchSchoolZone, fetchZoneAt } from '../../src/api/datasets/school-zones';
+import { getCountColumn } from '../../src/domain/city-points';
 import { findFindingTitle } from '../../src/domain/restaurant-findings';
 import { combineScores, ZONE_LEVELS } from '../../src/domain/school';
 import { findNearestComplexes } from '../../src/domain/subway';
@@ -129,7 +130,8 @@ describe('real rows', () => {
 
     const points = await fetchRestaurantPoints(portal);
 
-    const countPoints = (countName) => points.filter(({ counts }) => counts[countName] === 1).length;
+    const countPoints = (countName) =>
+      getCountColumn(points, countName).filter((count) => count === 1).length;
     expect(['gradeACount', 'gradeBCount', 'gradeCCount', 'pendingCount'].map(countPoints)).toEqual(
       ['A', 'B', 'C', 'pending'].map(countRestaurants),
     );

@@ -1,7 +1,7 @@
 import type { MultiPolygon, Position } from 'geojson';
 import { z } from 'zod';
 
-import { mapInChunks } from '../../domain/collections';
+import { mapInSlices } from '../../domain/collections';
 import { toCityCoordinates } from '../../domain/coordinates';
 import type { AreaShape } from '../../domain/maps/geometry';
 import type { Geography } from '../../domain/maps/map-layers';
@@ -23,9 +23,8 @@ const SIMPLIFY_TOLERANCE_DEGREES = 0.0002;
 /** Five decimals, or about 1 m. */
 const UNITS_PER_DEGREE = 100_000;
 const MIN_RING_POSITION_COUNT = 4;
-const CHUNK_ROW_COUNT = 20;
 
-// The positions are validated afterwards, in chunks: all rows fit one page, which is validated in one task.
+// `readGeometry` validates the positions.
 export const shapeColumn = z.object({
   type: z.enum(['Polygon', 'MultiPolygon']),
   coordinates: z.array(z.unknown()),
@@ -72,7 +71,7 @@ export async function fetchBoundaries(portal: PortalClient, geography: Geography
     soql`simplify_preserve_topology(the_geom, ${SIMPLIFY_TOLERANCE_DEGREES}) AS shape`,
   ];
   const rows = await portal.fetchAllRows(dataset, { select, order: [idColumn] }, rowSchema);
-  const shapes = await mapInChunks(rows, CHUNK_ROW_COUNT, (row) => ({
+  const shapes = await mapInSlices(rows, (row) => ({
     id: row.area_id,
     geometry: readGeometry(row),
   }));

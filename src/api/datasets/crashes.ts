@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { CalendarDate } from '../../domain/calendar';
-import type { CityPoint } from '../../domain/city-points';
+import { appendCityPoint, createCityPoints, type CityPoints } from '../../domain/city-points';
 import { NEARBY_RADIUS_METERS, type Coordinates } from '../../domain/coordinates';
 import type { DateRange } from '../../domain/reporting-period';
 import type { Dataset, PortalClient } from '../portal-client';
@@ -14,7 +14,7 @@ import { optionalCountText, pointColumns, POSITION_ALIASES, readPoint } from './
 const DATASET: Dataset = { id: 'h9gi-nx95', source: 'crashes', portal: 'cityPortal' };
 const CRASH_DATE = soql`crash_date`;
 
-export const CRASH_COUNT_NAMES = ['crashCount', 'injuredCount', 'killedCount'] as const;
+const CRASH_COUNT_NAMES = ['crashCount', 'injuredCount', 'killedCount'] as const;
 export type CrashCountName = (typeof CRASH_COUNT_NAMES)[number];
 export type CrashCounts = Record<CrashCountName, number>;
 
@@ -62,22 +62,26 @@ const LATITUDE_BANDS = [
   soql`latitude >= 40.76`,
 ];
 
-const crashPointSchema = z
-  .object({ ...pointColumns, n: optionalCountText, i: optionalCountText, k: optionalCountText })
-  .transform((row): CityPoint<CrashCountName> => ({
-    ...readPoint(row),
-    counts: {
-      crashCount: Number(row.n ?? 1),
-      injuredCount: Number(row.i ?? 0),
-      killedCount: Number(row.k ?? 0),
-    },
-  }));
+const crashPointSchema = z.object({
+  ...pointColumns,
+  n: optionalCountText,
+  i: optionalCountText,
+  k: optionalCountText,
+});
+
+function readCrashPoint(row: z.infer<typeof crashPointSchema>) {
+  return readPoint(row, {
+    crashCount: Number(row.n ?? 1),
+    injuredCount: Number(row.i ?? 0),
+    killedCount: Number(row.k ?? 0),
+  });
+}
 
 /** Fetches the city's crashes of `range`, counted by position. About a third have no ZIP code. */
 export async function fetchCrashPoints(
   portal: PortalClient,
   range: DateRange,
-): Promise<CityPoint<CrashCountName>[]> {
+): Promise<CityPoints<CrashCountName>> {
   const group = ['latitude', 'longitude', 'zip_code'];
   // The portal omits null columns, so the commonest values (one crash, no one hurt) cost no bytes.
   const select = [
@@ -87,11 +91,14 @@ export async function fetchCrashPoints(
     'sum(case(number_of_persons_injured > 0, number_of_persons_injured)) AS i',
     'sum(case(number_of_persons_killed > 0, number_of_persons_killed)) AS k',
   ];
-  const pointsByBand = await Promise.all(
+  const points = createCityPoints(CRASH_COUNT_NAMES);
+  await Promise.all(
     LATITUDE_BANDS.map((band) => {
       const where = matchAll(matchDateRange(CRASH_DATE, range), band);
-      return portal.fetchAllRows(DATASET, { select, where, group, order: group }, crashPointSchema);
+      return portal.visitAllRows(DATASET, { select, where, group, order: group }, crashPointSchema, (row) =>
+        appendCityPoint(points, readCrashPoint(row)),
+      );
     }),
   );
-  return pointsByBand.flat();
+  return points;
 }

@@ -3,8 +3,7 @@ import { z } from 'zod';
 
 import { parseBin } from '../../domain/bbl';
 import type { CalendarDate } from '../../domain/calendar';
-import type { CityPoint } from '../../domain/city-points';
-import { mapInChunks } from '../../domain/collections';
+import { packCityPoints, type CityPoint, type CityPoints } from '../../domain/city-points';
 import {
   computeBoundingBox,
   NEARBY_RADIUS_METERS,
@@ -37,8 +36,6 @@ const WORK_TYPES: Record<PermitKind, string[]> = {
     'Full Demolition',
   ],
 };
-
-const DEDUPLICATION_CHUNK_ROW_COUNT = 2_000;
 
 /** An expired permit keeps the status "Permit Issued". */
 function matchActivePermits(workTypes: readonly string[], today: CalendarDate) {
@@ -98,12 +95,15 @@ export async function fetchNearbyPermitSites(
   return { sheds: listSites('sheds'), construction: listSites('construction') };
 }
 
+const permitPointSchema = z.object({ ...pointColumns, b: z.string().optional() });
+const ONE_BUILDING = { buildingCount: 1 };
+
 /** Fetches one point for each building of the city that has an active permit of `kind`. */
 export async function fetchPermitPoints(
   portal: PortalClient,
   kind: PermitKind,
   today: CalendarDate,
-): Promise<CityPoint<'buildingCount'>[]> {
+): Promise<CityPoints<'buildingCount'>> {
   const group = ['latitude', 'longitude', 'zip_code', 'bin'];
   const query = {
     select: [...POSITION_ALIASES, 'zip_code AS z', 'bin AS b'],
@@ -111,17 +111,11 @@ export async function fetchPermitPoints(
     group,
     order: group,
   };
-  const rows = await portal.fetchAllRows(
-    DATASET,
-    query,
-    z.object({ ...pointColumns, b: z.string().optional() }),
-  );
   const pointBySiteKey = new Map<string, CityPoint<'buildingCount'>>();
-  await mapInChunks(rows, DEDUPLICATION_CHUNK_ROW_COUNT, (row) => {
-    const { coordinates, zip } = readPoint(row);
-    const key = getSiteKey(parseBin(row.b), coordinates);
-    if (!pointBySiteKey.get(key)?.coordinates)
-      pointBySiteKey.set(key, { coordinates, zip, counts: { buildingCount: 1 } });
+  await portal.visitAllRows(DATASET, query, permitPointSchema, (row) => {
+    const point = readPoint(row, ONE_BUILDING);
+    const key = getSiteKey(parseBin(row.b), point.coordinates);
+    if (!pointBySiteKey.get(key)?.coordinates) pointBySiteKey.set(key, point);
   });
-  return [...pointBySiteKey.values()];
+  return packCityPoints(['buildingCount'], [...pointBySiteKey.values()]);
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { CityPoint } from '../../domain/city-points';
 import { toCityCoordinates } from '../../domain/coordinates';
 
 // Citywide downloads have up to 80,000 rows. They use the one-letter aliases y (latitude), x (longitude) and
@@ -11,6 +12,9 @@ export const optionalCountText = z.string().regex(/^\d+$/).optional();
 
 export const pointColumns = { y: z.string().optional(), x: z.string().optional(), z: z.string().optional() };
 
-export function readPoint(row: { y?: string; x?: string; z?: string }) {
-  return { coordinates: toCityCoordinates(Number(row.y), Number(row.x)), zip: row.z ?? null };
+export function readPoint<CountName extends string>(
+  row: { y?: string; x?: string; z?: string },
+  counts: Record<CountName, number>,
+): CityPoint<CountName> {
+  return { coordinates: toCityCoordinates(Number(row.y), Number(row.x)), zip: row.z ?? null, counts };
 }

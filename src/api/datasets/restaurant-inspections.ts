@@ -2,11 +2,12 @@ import { greatest, groups } from 'd3-array';
 import { z } from 'zod';
 
 import { BOROUGHS } from '../../domain/bbl';
-import type { CityPoint } from '../../domain/city-points';
+import { appendCityPoint, createCityPoints, type CityPoints } from '../../domain/city-points';
 import { toCityCoordinates, type BoundingBox } from '../../domain/coordinates';
 import {
   countGrades,
   findCurrentGrade,
+  GRADE_COUNT_NAMES,
   POSTED_GRADES,
   type GradeCountName,
   type GradedInspection,
@@ -160,15 +161,17 @@ function matchNewestGrade(grade: PostedGrade) {
 const CURRENT_GRADE = soql`case(${matchNewestGrade('A')}, 'A', ${matchNewestGrade('B')}, 'B',
   ${matchNewestGrade('C')}, 'C', ${matchNewestGrade('pending')}, 'Z')`;
 
-const restaurantPointSchema = z
-  .object({ ...pointColumns, g: z.enum(['A', 'B', 'C', 'Z']) })
-  .transform((row): CityPoint<GradeCountName> => ({
-    ...readPoint(row),
-    counts: countGrades([row.g === 'Z' ? 'pending' : row.g]),
-  }));
+const restaurantPointSchema = z.object({ ...pointColumns, g: z.enum(['A', 'B', 'C', 'Z']) });
+
+const COUNTS_BY_GRADE_CODE = {
+  A: countGrades(['A']),
+  B: countGrades(['B']),
+  C: countGrades(['C']),
+  Z: countGrades(['pending']),
+};
 
 /** Fetches one point for each restaurant of the city whose current grade is A, B, C or pending. */
-export function fetchRestaurantPoints(portal: PortalClient): Promise<CityPoint<GradeCountName>[]> {
+export async function fetchRestaurantPoints(portal: PortalClient): Promise<CityPoints<GradeCountName>> {
   const group = ['latitude', 'longitude', 'zipcode', 'camis'];
   const query = {
     select: [...POSITION_ALIASES, 'zipcode AS z', soql`${CURRENT_GRADE} AS g`],
@@ -177,5 +180,9 @@ export function fetchRestaurantPoints(portal: PortalClient): Promise<CityPoint<G
     having: soql`${CURRENT_GRADE} IS NOT NULL`,
     order: group,
   };
-  return portal.fetchAllRows(DATASET, query, restaurantPointSchema);
+  const points = createCityPoints(GRADE_COUNT_NAMES);
+  await portal.visitAllRows(DATASET, query, restaurantPointSchema, (row) =>
+    appendCityPoint(points, readPoint(row, COUNTS_BY_GRADE_CODE[row.g])),
+  );
+  return points;
 }

@@ -2,14 +2,12 @@ import { range } from 'd3-array';
 
 import { findZipArea } from '../../domain/areas';
 import { getCountColumn, getPointCoordinates, getPointZip, type CityPoints } from '../../domain/city-points';
-import { mapInChunks, yieldToEventLoop } from '../../domain/collections';
+import { mapInSlices, yieldToEventLoop } from '../../domain/collections';
 import type { AreaShape } from '../../domain/maps/geometry';
 import { locateItems } from './boundaries';
 
 /** Keyed by area id. An area without records is absent. */
 export type AreaCounts = Record<string, number>;
-
-const CHUNK_POINT_COUNT = 5_000;
 
 /** Returns the ZIP area that a postal ZIP code is merged into, or null. */
 export function toZipAreaId(postalZip: string | null): string | null {
@@ -40,9 +38,7 @@ export function sumPointsByArea<CountName extends string>(
 
 /** Returns each point's ZIP area by its postal ZIP code, which needs no boundaries. */
 export function listPointZipAreas(points: CityPoints<string>): Promise<(string | null)[]> {
-  return mapInChunks(range(points.zips.length), CHUNK_POINT_COUNT, (index) =>
-    toZipAreaId(getPointZip(points, index)),
-  );
+  return mapInSlices(range(points.zips.length), (index) => toZipAreaId(getPointZip(points, index)));
 }
 
 /** Returns each point's area: its entry of `knownAreaIds` or, without one, the area at its position. */

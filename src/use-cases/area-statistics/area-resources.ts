@@ -2,7 +2,7 @@ import { groups } from 'd3-array';
 
 import { fetchMajorFelonyCells } from '../../api/datasets/complaints';
 import { fetchRequestCountsByArea, type AreaRequestCounts } from '../../api/datasets/service-requests';
-import { mapInChunks } from '../../domain/collections';
+import { mapInSlices } from '../../domain/collections';
 import { splitCrimePeriod, type CrimePeriod } from '../../domain/crime';
 import { getPastYear } from '../../domain/housing/periods';
 import type { Geography } from '../../domain/maps/map-layers';
@@ -23,8 +23,6 @@ import {
 import { createBoundariesResource, locateItems } from './boundaries';
 
 // Each resource reduces a citywide download to a few numbers per area, so that a cached layer opens at once.
-
-const CHUNK_AREA_COUNT = 50;
 
 export type AreaRequests = Record<keyof AreaRequestCounts, AreaCounts>;
 
@@ -102,9 +100,8 @@ export function createAreaSchoolsResource(geography: Geography): Resource<AreaSc
       ]);
       const schools = directory.schools.filter((school) => school.results.length > 0);
       const areaIds = await locateItems(shapes, schools, (school) => school.coordinates);
-      const entries = await mapInChunks(
+      const entries = await mapInSlices(
         groups(schools, (_, index) => areaIds[index]),
-        CHUNK_AREA_COUNT,
         ([areaId, areaSchools]) => (areaId ? [[areaId, combineSchoolScores(areaSchools)] as const] : []),
       );
       return { schoolYear: directory.schoolYear, scoresByArea: Object.fromEntries(entries.flat()) };

@@ -1,13 +1,11 @@
 import { fetchBoundaries } from '../../api/datasets/boundaries';
 import { DAY_MS } from '../../domain/calendar';
-import { mapInChunks, yieldToEventLoop } from '../../domain/collections';
+import { mapInSlices, yieldToEventLoop } from '../../domain/collections';
 import type { Coordinates } from '../../domain/coordinates';
 import { createAreaLocator } from '../../domain/maps/area-locator';
 import type { AreaShape } from '../../domain/maps/geometry';
 import type { Geography } from '../../domain/maps/map-layers';
 import type { Resource } from '../resources/resource';
-
-const LOCATE_CHUNK_POINT_COUNT = 400;
 
 export function createBoundariesResource(geography: Geography): Resource<AreaShape[]> {
   return {
@@ -27,7 +25,7 @@ export async function locateItems<Item>(
 ): Promise<(string | null)[]> {
   await yieldToEventLoop();
   const locateArea = createAreaLocator(shapes);
-  return mapInChunks(items, LOCATE_CHUNK_POINT_COUNT, (item) => {
+  return mapInSlices(items, (item) => {
     const coordinates = getCoordinates(item);
     return coordinates && locateArea(coordinates);
   });

@@ -1,7 +1,7 @@
 import { sum } from 'd3-array';
 
 import { findPointsAround, getCountColumn, type CityPoints } from '../../domain/city-points';
-import { mapInChunks } from '../../domain/collections';
+import { mapInSlices } from '../../domain/collections';
 import { NEARBY_RADIUS_METERS, type Coordinates } from '../../domain/coordinates';
 import { sortAscending, type ComparisonGroup } from '../../domain/report/ranking';
 import { GRADE_COUNT_NAMES, MIN_RANKED_RESTAURANT_COUNT } from '../../domain/restaurant';
@@ -17,9 +17,6 @@ import { createComparisonSampleResource } from './comparison-sample';
 
 export type SurroundingsMeasure =
   'crashes' | 'sheds' | 'construction' | 'restaurantAShare' | 'subwayDistance';
-
-const SUM_CHUNK_LOT_COUNT = 100;
-const SUBWAY_CHUNK_LOT_COUNT = 25;
 
 /** Loads `resource` and the positions of the comparison sample together. */
 async function loadWithSample<Data>(
@@ -39,7 +36,7 @@ async function sumAround<CountName extends string>(
 ): Promise<number[][]> {
   const columns = countNames.map((countName) => getCountColumn(points, countName));
   const pointIndexLists = await findPointsAround(points, centers, NEARBY_RADIUS_METERS);
-  return mapInChunks(pointIndexLists, SUM_CHUNK_LOT_COUNT, (pointIndexes) =>
+  return mapInSlices(pointIndexLists, (pointIndexes) =>
     columns.map((column) => sum(pointIndexes, (index) => column[index])),
   );
 }
@@ -70,7 +67,7 @@ async function measureSample(
     }
     case 'subwayDistance': {
       const { data, centers } = await loadWithSample(context, group, STATIONS_RESOURCE);
-      return mapInChunks(centers, SUBWAY_CHUNK_LOT_COUNT, (center) => computeSubwayDistance(data, center));
+      return mapInSlices(centers, (center) => computeSubwayDistance(data, center));
     }
   }
 }

@@ -1,10 +1,10 @@
-import { CRASH_COUNT_NAMES, fetchCrashPoints, type CrashCountName } from '../../api/datasets/crashes';
+import { fetchCrashPoints, type CrashCountName } from '../../api/datasets/crashes';
 import { fetchPermitPoints } from '../../api/datasets/permits';
 import { fetchRestaurantPoints } from '../../api/datasets/restaurant-inspections';
-import { packCityPoints, type CityPoints } from '../../domain/city-points';
+import type { CityPoints } from '../../domain/city-points';
 import type { PermitKind } from '../../domain/permit';
 import type { DateRange } from '../../domain/reporting-period';
-import { GRADE_COUNT_NAMES, type GradeCountName } from '../../domain/restaurant';
+import type { GradeCountName } from '../../domain/restaurant';
 import type { Resource } from '../resources/resource';
 import { CRASH_PERIOD_RESOURCE } from './crash-period';
 
@@ -17,7 +17,7 @@ export const CRASH_POINTS_RESOURCE: Resource<CityPoints<CrashCountName> & { peri
   scope: 'baseline',
   async fetch({ portal, load }) {
     const period = await load(CRASH_PERIOD_RESOURCE);
-    return { ...(await packCityPoints(CRASH_COUNT_NAMES, await fetchCrashPoints(portal, period))), period };
+    return { ...(await fetchCrashPoints(portal, period)), period };
   },
 };
 
@@ -26,7 +26,7 @@ export const RESTAURANT_POINTS_RESOURCE: Resource<CityPoints<GradeCountName>> = 
   key: 'restaurant-points',
   version: 1,
   scope: 'baseline',
-  fetch: async ({ portal }) => packCityPoints(GRADE_COUNT_NAMES, await fetchRestaurantPoints(portal)),
+  fetch: ({ portal }) => fetchRestaurantPoints(portal),
 };
 
 /** One point per building with an active permit of `kind`. */
@@ -35,7 +35,6 @@ export function createPermitPointsResource(kind: PermitKind): Resource<CityPoint
     key: `permit-points:${kind}`,
     version: 1,
     scope: 'baseline',
-    fetch: async ({ portal, today }) =>
-      packCityPoints(['buildingCount'], await fetchPermitPoints(portal, kind, today)),
+    fetch: ({ portal, today }) => fetchPermitPoints(portal, kind, today),
   };
 }

@@ -7,7 +7,7 @@ import {
   type SchoolResultRow,
 } from '../../api/datasets/school-results';
 import type { PortalClient } from '../../api/portal-client';
-import { mapInChunks } from '../../domain/collections';
+import { mapInSlices } from '../../domain/collections';
 import {
   formatSchoolName,
   formatSchoolYear,
@@ -25,8 +25,6 @@ export interface RankedSchoolDirectory extends SchoolDirectory {
   /** The overall share of every school of each level, in ascending order. */
   sortedSharesByLevel: Record<SchoolLevel, number[]>;
 }
-
-const CHUNK_SCHOOL_COUNT = 300;
 
 async function fetchLatestResults(portal: PortalClient) {
   const startYear = await fetchLatestSchoolYear(portal);
@@ -70,7 +68,7 @@ export const SCHOOL_DIRECTORY_RESOURCE: Resource<RankedSchoolDirectory> = {
       (location) => location.dbn,
     );
     const dbns = [...new Set([...resultRowsByDbn.keys(), ...locationByDbn.keys()])].sort();
-    const schools = await mapInChunks(dbns, CHUNK_SCHOOL_COUNT, (dbn) =>
+    const schools = await mapInSlices(dbns, (dbn) =>
       createSchool(dbn, resultRowsByDbn.get(dbn) ?? [], locationByDbn.get(dbn)),
     );
     const sortLevel = (level: SchoolLevel) => sortShares(listScores(schools, level, 'overall'));

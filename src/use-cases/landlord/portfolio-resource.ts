@@ -4,7 +4,7 @@ import { fetchRegistrationsByBuilding, fetchRegistrationsById } from '../../api/
 import { fetchOpenViolationCountsByLot } from '../../api/datasets/violations';
 import type { PortalClient } from '../../api/portal-client';
 import type { Bbl } from '../../domain/bbl';
-import { deduplicateBy, mapInChunks, splitIntoChunks, yieldToEventLoop } from '../../domain/collections';
+import { deduplicateBy, mapInSlices, splitIntoChunks, yieldToEventLoop } from '../../domain/collections';
 import { formatLotLabel } from '../../domain/lot';
 import {
   createLinkMatcher,
@@ -26,7 +26,6 @@ import type { Resource } from '../resources/resource';
 /** Keeps the longest URL, that of the violation counts, near the 6 KB that the portal is known to accept. */
 const BATCH_ID_COUNT = 200;
 const BATCH_PERSON_COUNT = 20;
-const CHUNK_ROW_COUNT = 250;
 
 type LinkedRegistration = Registration & { reason: LinkReason };
 
@@ -40,14 +39,10 @@ async function fetchInBatches<Key, Row>(
 
 async function fetchLinks(portal: PortalClient, landlord: Landlord) {
   const getReason = createLinkMatcher(landlord);
-  const links = await mapInChunks(
-    await fetchSimilarContacts(portal, landlord),
-    CHUNK_ROW_COUNT,
-    (contact) => {
-      const reason = getReason(contact);
-      return reason && { contact, reason };
-    },
-  );
+  const links = await mapInSlices(await fetchSimilarContacts(portal, landlord), (contact) => {
+    const reason = getReason(contact);
+    return reason && { contact, reason };
+  });
   return links.filter((link) => link !== null);
 }
 

@@ -1,4 +1,4 @@
-import { QueryClient, QueryObserver, type FetchQueryOptions } from '@tanstack/query-core';
+import { hashKey, QueryClient, QueryObserver, type FetchQueryOptions } from '@tanstack/query-core';
 
 import type { PageSummary } from '../../api/portal-client';
 import type { DataServices } from '../../services/data-services';
@@ -65,7 +65,11 @@ export function createResourceStore(services: DataServices): ResourceStore {
     }
   }
 
-  async function runQuery<Data>(resource: Resource<Data>, signal: AbortSignal | undefined) {
+  async function runQuery<Data>(
+    resource: Resource<Data>,
+    signal: AbortSignal | undefined,
+    isDependency: boolean,
+  ) {
     const queryKey = getQueryKey(resource);
     // With a copy in memory, this run is a refresh and skips the cache.
     if (queryClient.getQueryData(queryKey) === undefined) {
@@ -77,11 +81,12 @@ export function createResourceStore(services: DataServices): ResourceStore {
       }
     }
     if (!network.isOnline()) throw new OfflineError('The device is offline');
-    if (resource.scope === 'baseline') await waitForPlaceRequests();
+    // The resource that loads a dependency has already waited.
+    if (resource.scope === 'baseline' && !isDependency) await waitForPlaceRequests();
     const dependencies: Resource<unknown>[] = [];
     function loadSnapshot<DependencyData>(dependency: Resource<DependencyData>) {
       dependencies.push(dependency);
-      return load(dependency);
+      return load(dependency, true);
     }
     try {
       const onPage = (page: PageSummary) => pageListeners.forEach((listener) => listener(page));
@@ -93,18 +98,23 @@ export function createResourceStore(services: DataServices): ResourceStore {
     }
   }
 
-  function getQueryOptions<Data>(resource: Resource<Data>): FetchQueryOptions<Snapshot<Data>> {
+  function getQueryOptions<Data>(
+    resource: Resource<Data>,
+    isDependency = false,
+  ): FetchQueryOptions<Snapshot<Data>> {
     return {
       queryKey: getQueryKey(resource),
       // TanStack Query cancels an unobserved query only if its function has read `context.signal`.
-      queryFn: (context) => runQuery(resource, resource.scope === 'place' ? context.signal : undefined),
+      queryFn: (context) =>
+        runQuery(resource, resource.scope === 'place' ? context.signal : undefined, isDependency),
       staleTime: ({ state }) => (isUsable(state.data) && isFresh(state.data) ? Infinity : 0),
       structuralSharing: false,
     };
   }
 
   function getState<Data>(resource: Resource<Data>): ResourceState<Data> {
-    const state = queryClient.getQueryState<Snapshot<Data>>(getQueryKey(resource));
+    // A report reads about 70 states on each update, and `getQueryState` merges the default options for each.
+    const state = queryClient.getQueryCache().get<Snapshot<Data>>(hashKey(getQueryKey(resource)))?.state;
     const isFetching = state?.fetchStatus === 'fetching';
     const hasFailed = state?.status === 'error' && !isFetching;
     const failure = state?.error instanceof OfflineError ? 'offline' : 'error';
@@ -118,8 +128,8 @@ export function createResourceStore(services: DataServices): ResourceStore {
     };
   }
 
-  async function load<Data>(resource: Resource<Data>): Promise<Snapshot<Data>> {
-    const options = getQueryOptions(resource);
+  async function load<Data>(resource: Resource<Data>, isDependency = false): Promise<Snapshot<Data>> {
+    const options = getQueryOptions(resource, isDependency);
     // Without an observer of its own, the query is canceled when a screen that also reads the resource closes.
     const unsubscribe = new QueryObserver(queryClient, { ...options, enabled: false }).subscribe(
       () => undefined,
@@ -158,7 +168,7 @@ export function createResourceStore(services: DataServices): ResourceStore {
     queryClient,
     getQueryOptions,
     getState,
-    load,
+    load: (resource) => load(resource),
     refresh,
     rejectStoredCopies,
     subscribeToPages(listener) {

@@ -1,10 +1,10 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
-import { sort, sum } from 'd3-array';
+import { sort } from 'd3-array';
 
 import { fetchResidentialLotsInBox } from '../../api/datasets/pluto';
 import { fetchSchoolZone } from '../../api/datasets/school-zones';
 import { splitBbl } from '../../domain/bbl';
-import { mapInChunks } from '../../domain/collections';
+import { forEachInSlices, mapInSlices } from '../../domain/collections';
 import { computeGeometryBounds } from '../../domain/maps/geometry';
 import { ZONE_LEVELS } from '../../domain/school';
 import {
@@ -24,11 +24,6 @@ export interface SchoolZones {
   /** True when the city no longer publishes a level's map, so that a zone may be missing. */
   isEditionWithdrawn: boolean;
 }
-
-/** A polygon test visits every vertex, so a chunk's size is measured in vertex visits. */
-const CHUNK_VERTEX_VISIT_COUNT = 100_000;
-const MAX_CHUNK_LOT_COUNT = 1_000;
-const CHUNK_STREET_COUNT = 40;
 
 export function createSchoolZonesResource(dbn: string): Resource<SchoolZones> {
   return {
@@ -67,10 +62,8 @@ export function createZoneStreetsResource(
     maxAgeMs: DEFAULT_MAX_AGE_MS.citywide,
     async fetch({ portal }) {
       const lots = await fetchResidentialLotsInBox(portal, computeGeometryBounds([geometry]));
-      const vertexCount = sum(geometry.coordinates.flat(), (ring) => ring.length);
-      const chunkLotCount = Math.min(MAX_CHUNK_LOT_COUNT, Math.ceil(CHUNK_VERTEX_VISIT_COUNT / vertexCount));
       const lotsByStreet = new Map<string, ZoneLot[]>();
-      await mapInChunks(lots, chunkLotCount, ({ bbl, address, unitCount, coordinates }) => {
+      await forEachInSlices(lots, ({ bbl, address, unitCount, coordinates }) => {
         if (coordinates === null || !booleanPointInPolygon([coordinates.lon, coordinates.lat], geometry))
           return;
         const { block, lot } = splitBbl(bbl);
@@ -80,7 +73,7 @@ export function createZoneStreetsResource(
         lotsByStreet.set(street, streetLots);
       });
       const sortedEntries = sort(lotsByStreet, ([street]) => createNumericSortKey(street));
-      return mapInChunks(sortedEntries, CHUNK_STREET_COUNT, createStreet);
+      return mapInSlices(sortedEntries, createStreet);
     },
   };
 }

@@ -1,10 +1,8 @@
-import { mapInChunks } from '../../domain/collections';
+import { mapInSlices } from '../../domain/collections';
 import type { IndexEntry } from '../../domain/search/name-match';
 import { createSchoolEntry, type SchoolListing } from '../../domain/search/search-schools';
 import { SCHOOL_DIRECTORY_RESOURCE } from '../citywide/school-directory';
 import type { Resource } from '../resources/resource';
-
-const CHUNK_SCHOOL_COUNT = 200;
 
 /** The school directory with its names already split into words, so that a keystroke only compares. */
 export const SCHOOL_INDEX_RESOURCE: Resource<IndexEntry<SchoolListing>[]> = {
@@ -13,6 +11,6 @@ export const SCHOOL_INDEX_RESOURCE: Resource<IndexEntry<SchoolListing>[]> = {
   scope: 'citywide',
   async fetch({ load }) {
     const { schools } = await load(SCHOOL_DIRECTORY_RESOURCE);
-    return mapInChunks(schools, CHUNK_SCHOOL_COUNT, createSchoolEntry);
+    return mapInSlices(schools, createSchoolEntry);
   },
 };
