@@ -15,6 +15,30 @@ function testExamples(examples) {
   });
 }
 
+describe('a street of several words without its type', () => {
+  testExamples([
+    ['6 Metro Tech', '6|METRO TECH'],
+    ['2289 Adam Clayton Powell Jr, Harlem', '2289|ADAM CLAYTON POWELL JR|Manhattan'],
+    ['500 De Kalb Brooklyn', '500|DE KALB|Brooklyn'],
+    ['100 Fort Washington', '100|FORT WASHINGTON'],
+    ['100 White Plains', '100|WHITE PLAINS'],
+    ['100 New Jersey', '100|NEW JERSEY'],
+    ['100 Gun Hill, Yonkers', 'outsideNyc'],
+    ['5 Napkin Burger', 'other'],
+    ['1 Hotel Brooklyn Bridge', 'other'],
+    ['530 Parkside Holdings', 'other'],
+  ]);
+});
+
+describe('words after the street', () => {
+  testExamples([
+    ['100 5th Ave E Brooklyn', '100|5 AVENUE|Brooklyn'],
+    ['100 7th Ave S', '100|7 AVENUE SOUTH'],
+    ['70 Clark St Brooklyn or maybe Jersey City', '70|CLARK STREET|Brooklyn'],
+    ['70 Clark St, Bend, OR', 'outsideNyc'],
+  ]);
+});
+
 describe('street spellings', () => {
   testExamples([
     ['410 w57th', '410|WEST 57 STREET'],

@@ -1,4 +1,5 @@
 import type { Borough } from '../bbl';
+import { isNameWord } from '../name-words';
 import { type AddressCandidate, findAddressCandidates } from './address-candidates';
 import { type Locality, hasUnknownTown, namesUnlistedTown, readLocality } from './locality';
 import { AMBIGUOUS_PLACE_NAMES, OTHER_STATE_CODES } from './outside-localities';
@@ -31,8 +32,8 @@ const QUEENS_HOUSE_NUMBER_PATTERN = /^(\d+-\d|\d{5}|[78]\d{3})/;
 const MAX_LEADING_TOKEN_COUNT = 6;
 const MAX_ENDING_TOKEN_COUNT = 12;
 
-/** A name that can stand for a street without its type: "Parkside", "North 7", "Saint Marks", "Gramercy Park". */
-const SHORT_STREET_NAME_PATTERN = /^((NORTH|SOUTH|EAST|WEST|SAINT|FORT|BEACH) )?\S+( PARK)?$/;
+/** A name that can stand for a street without its type: "Parkside", "North 7", "Adam Clayton Powell Jr". */
+const UNTYPED_STREET_PATTERN = /^([A-Z]+ ){0,2}\S+( JR)?$/;
 
 /** Reads the locality after the street or, when there is none, before the number: "Brooklyn, 393 Dean St". */
 function readCandidateLocality(
@@ -122,7 +123,10 @@ function findTypedCandidate(tokens: readonly string[]): AddressCandidate | undef
     selectCandidate(tokens, candidates) ??
     candidates.find(
       ({ startIndex, street }) =>
-        startIndex === 0 && /^\d/.test(tokens[0] ?? '') && SHORT_STREET_NAME_PATTERN.test(street),
+        startIndex === 0 &&
+        /^\d/.test(tokens[0] ?? '') &&
+        UNTYPED_STREET_PATTERN.test(street) &&
+        !street.split(' ').some(isNameWord),
     )
   );
 }

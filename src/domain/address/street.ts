@@ -90,6 +90,8 @@ function continuesStreet(words: readonly string[], index: number): boolean {
     if (words[0] === 'PLAZA') return true;
     // No other street of the city has these endings, so the word is a unit or begins a locality.
     if (previousType === 'STREET' || previousType === 'BROADWAY') return false;
+    // The only numbered avenue with a direction is Seventh Avenue South.
+    if (previousType === 'AVENUE' && isStreetNumber(words[0] ?? '') && direction !== 'SOUTH') return false;
     // "Union Square East New York" keeps its direction; "Atlantic Avenue East New York" does not.
     return !startsLocality || !/^(AVENUE|BOULEVARD|ROAD|PLACE|BOWERY)$/.test(previousType);
   }
@@ -143,8 +145,9 @@ export function matchStreet(tokens: readonly string[], startIndex: number): Stre
   if (wordCount > 0)
     return { street: formatStreet(words.slice(0, wordCount)), tokenCount: wordCount, isComplete: true };
 
-  // A street can be named after a place: "West Houston".
-  const nameIndex = DIRECTIONS.has(firstWord) ? 1 : 0;
+  // A street can be named after a place: "West Houston", "Fort Washington", "New Jersey".
+  const hasPrefix = DIRECTIONS.has(firstWord) || /^(FORT|FT|MOUNT|MT|SAINT|ST|NEW|OLD)$/.test(firstWord);
+  const nameIndex = hasPrefix ? 1 : 0;
   const localityIndex = words.findIndex(
     (_, index) => matchLocalityName(words, index) !== null && index > nameIndex,
   );

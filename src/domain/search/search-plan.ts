@@ -1,7 +1,7 @@
 import { MAX_SEARCH_TEXT_LENGTH, parseAddress } from '../address/parse-address';
 import { isCompleteStreet } from '../address/street';
 import { COMPANY_SUFFIXES } from '../address/vocabulary';
-import { createWordSet } from '../collections';
+import { COMPANY_WORDS, FOOD_WORDS, SCHOOL_WORDS } from '../name-words';
 import { splitLinks } from '../share/link';
 import { MAX_SHARED_TEXT_LENGTH } from '../share/parse-shared-content';
 import { toSearchWords } from './name-match';
@@ -29,11 +29,8 @@ export type SearchPlan =
 
 const MIN_REMOTE_LETTER_COUNT = 3;
 const SCHOOL_NUMBER_PATTERN = /^((ps|is|ms|hs|jhs) )+\d|^\d{1,2}[mxkqr]\d{3}$/;
-const SCHOOL_WORDS = createWordSet('school academy elementary charter prep');
-const COMPANY_WORDS = createWordSet('holdings management properties equities partners');
-const FOOD_WORDS = createWordSet(
-  'pizza pizzeria cafe restaurant deli grill bakery diner kitchen bar coffee sushi',
-);
+/** A name that is surely a street without its type: "Parkside", "North 7", "Saint Marks", "Gramercy Park". */
+const SHORT_STREET_NAME_PATTERN = /^((NORTH|SOUTH|EAST|WEST|SAINT|FORT|BEACH) )?\S+( PARK)?$/;
 
 function createPlan(text: string, sources: SearchSource[], fields: Partial<SourcePlan> = {}): SourcePlan {
   return { kind: 'sources', text, sources, isCompleteAddress: false, canBeName: false, ...fields };
@@ -74,8 +71,12 @@ export function planSearch(input: string): SearchPlan {
   if (address.kind === 'zip') return createPlan(text, ['zip']);
   if (address.kind === 'outsideNyc' && /\d/.test(text)) return address;
   if (address.kind === 'address') {
-    return createPlan(text, ['address'], {
-      isCompleteAddress: isCompleteStreet(address.street),
+    const isCompleteAddress = isCompleteStreet(address.street);
+    // "6 Metro Tech" and a half-typed "2 Bros Piz" have the same shape.
+    const canBeRestaurant =
+      !isCompleteAddress && address.borough === undefined && !SHORT_STREET_NAME_PATTERN.test(address.street);
+    return createPlan(text, canBeRestaurant ? ['address', 'restaurant'] : ['address'], {
+      isCompleteAddress,
       canBeName: true,
     });
   }

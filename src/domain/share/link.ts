@@ -14,7 +14,7 @@ const SCHEME_PATTERN = /https?:\/\/|\bgeo:(?=-?\d)/i;
 const SCHEMELESS_URL_PATTERN = /^(?:[a-z\d-]{1,40}\.){1,4}(?:com|org|net|gov|gl|in|google|apple|ly|co)\//i;
 /** Mail and social apps wrap a link in a redirect that holds the target in a parameter. */
 const REDIRECT_PATTERN =
-  /^(google\.[a-z.]+\/url|lm?\.(facebook|instagram|messenger)\.com\/.*|.*\.safelinks\.protection\.outlook\.com\/)$/;
+  /^(google\.[a-z.]+\/url|consent\.google\.[a-z.]+\/.*|lm?\.(facebook|instagram|messenger)\.com\/.*|.*\.safelinks\.protection\.outlook\.com\/)$/;
 
 function decodeSegment(segment: string): string {
   const text = segment.replace(/\+/g, ' ');
@@ -57,7 +57,9 @@ export function parseLink(text: string): Link | null {
   if (!url) return null;
   const link = createLink(url);
   if (!REDIRECT_PATTERN.test(link.host + link.path)) return link;
-  const [targetUrl] = ['url', 'u', 'q'].flatMap((name) => parseUrl(link.parameters.get(name) ?? '') ?? []);
+  const [targetUrl] = ['url', 'u', 'q', 'continue'].flatMap(
+    (name) => parseUrl(link.parameters.get(name) ?? '') ?? [],
+  );
   return targetUrl ? createLink(targetUrl) : link;
 }
 

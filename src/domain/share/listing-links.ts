@@ -106,6 +106,8 @@ const LISTING_SITES: Readonly<Record<string, ListingSite>> = {
   'compass.com': { listingPath: /^\/(app\/)?(listing|homedetails|building)\/./ },
   'corcoran.com': { listingPath: /\/(listing|building)\/./ },
   'elliman.com': { listingPath: /\/(listing|detail|building)\/./ },
+  'bhsusa.com': { listingPath: /\/\d{6,}$/ },
+  'rent.com': { listingPath: /-4-[a-z]*\d+$|^\/(apartment|r)\/./ },
   'renthop.com': { listingPath: /^\/(listings|building)\/./ },
   'openigloo.com': { listingPath: /^\/(building|unit|listing)\/./ },
   'homes.com': { listingPath: /^\/(property|building)\/./ },

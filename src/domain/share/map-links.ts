@@ -3,8 +3,18 @@ import { type Link, isOnDomain } from './link';
 import { type SharedLocation, createPinLocation, parsePin, selectLocation } from './shared-location';
 
 /** Parameters that hold the place itself, as text or as coordinates. The origin of a route is not among them. */
-const PLACE_PARAMETERS = ['address', 'destination', 'daddr', 'to', 'q', 'query', 'name'];
-const PIN_PARAMETERS = ['coordinate', 'll', 'latlng'];
+const PLACE_PARAMETERS = [
+  'address',
+  'destination',
+  'daddr',
+  'to',
+  'q',
+  'query',
+  'where1',
+  'endaddress',
+  'name',
+];
+const PIN_PARAMETERS = ['coordinate', 'll', 'latlng', 'viewpoint', 'endcoord'];
 const PLACE_ID_PARAMETERS = ['cid', 'ftid', 'query_place_id', 'place-id', 'auid', 'venue_id', 'place'];
 
 const GEOHASH_ALPHABET = '0123456789bcdefghjkmnpqrstuvwxyz';
@@ -97,6 +107,13 @@ export function parseMapLink(link: Link): SharedLocation | null {
   if (isOnDomain(link, 'waze.com')) return parseWazeLink(link);
   if (link.host === 'maps.apple.com' || link.host === 'maps.apple') {
     return selectLocation([...parseParameters(link), link.segments[0] === 'p' ? NEEDS_PAGE : null]);
+  }
+  if (isOnDomain(link, 'citymapper.com')) return selectLocation(parseParameters(link));
+  if (isOnDomain(link, 'bing.com') && link.segments[0] === 'maps') {
+    // `cp` is the center of the viewport, which stands for the place only when the link names none.
+    const location = selectLocation(parseParameters(link));
+    const center = parsePin(link.parameters.get('cp')?.replace('~', ',') ?? '');
+    return location.kind === 'none' ? (center ?? location) : location;
   }
   if (isOnDomain(link, 'openstreetmap.org')) {
     return selectLocation([

@@ -202,3 +202,25 @@ test('extractUrl returns the link that needs its page', () => {
 test('extractUrl returns null without a web link', () => {
   expect(extractUrl({ text: '70 Clark St', url: 'geo:40.72,-73.96' })).toBeNull();
 });
+
+describe('less common sites', () => {
+  testUrls(`
+    bhsusa.com/brooklyn/park-slope/70-clark-street-4b/condo/2212345 70|CLARK STREET
+    rent.com/new-york/brooklyn-apartments/70-clark-st-4-lv123 70|CLARK STREET
+    bing.com/maps?q=70+Clark+St+Brooklyn&cp=40.68~-73.97 70|CLARK STREET|Brooklyn
+    bing.com/maps?cp=40.68~-73.97&lvl=17 40.68|-73.97
+    citymapper.com/directions?endcoord=40.68,-73.97 40.68|-73.97
+    google.com/maps/@?api=1&map_action=pano&viewpoint=40.68,-73.97 40.68|-73.97
+    consent.google.com/m?continue=https://www.google.com/maps/place/70%2BClark%2BSt/ 70|CLARK STREET
+    propertyinformationportal.nyc.gov/parcels/parcel/3009280001 3009280001
+    a810-bisweb.nyc.gov/bisweb/PropertyProfileOverviewServlet?boro=3&houseno=70&street=CLARK+ST 70|CLARK STREET|Brooklyn
+  `);
+});
+
+test.each([`40°40'48.0"N 73°58'12.0"W`, 'Dropped pin 40.68° N, 73.97° W'])('%s is a pin', (text) => {
+  expect(parseSharedContent({ text })).toEqual({
+    kind: 'coordinates',
+    lat: expect.closeTo(40.68, 6),
+    lon: expect.closeTo(-73.97, 6),
+  });
+});

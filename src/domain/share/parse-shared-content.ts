@@ -4,7 +4,13 @@ import { type Link, parseLink, splitLinks } from './link';
 import { parseListingLink } from './listing-links';
 import { parseMapLink } from './map-links';
 import { parsePropertyRecordLink } from './property-record-links';
-import { type SharedLocation, createBblLocation, parsePin, selectLocation } from './shared-location';
+import {
+  type SharedLocation,
+  createBblLocation,
+  findDegreesPin,
+  parsePin,
+  selectLocation,
+} from './shared-location';
 
 export type { SharedLocation } from './shared-location';
 
@@ -34,7 +40,11 @@ export function parseProse(prose: string): SharedLocation {
   const pinText = /(?:^|[^\d.-])(-?\d{1,2}\.\d{3,15}, {0,2}-?\d{1,3}\.\d{3,15})/.exec(prose)?.[1];
   // A title ends with the site's name: "The Longwood - Boston, MA | Zillow".
   const address = findAddress(prose) ?? findAddress(prose.slice(0, Math.max(0, prose.lastIndexOf('|'))));
-  return selectLocation([createBblLocation(bbl), address, pinText ? parsePin(pinText) : null]);
+  return selectLocation([
+    createBblLocation(bbl),
+    address,
+    pinText ? parsePin(pinText) : findDegreesPin(prose),
+  ]);
 }
 
 function isInCity(location: SharedLocation): boolean {

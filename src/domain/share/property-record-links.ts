@@ -1,5 +1,5 @@
 import { findAddress } from '../address/parse-address';
-import { joinBbl, parseBbl } from '../bbl';
+import { BOROUGHS, joinBbl, parseBbl } from '../bbl';
 import { type Link, isOnDomain } from './link';
 import { type SharedLocation, createBblLocation, selectLocation } from './shared-location';
 
@@ -21,13 +21,20 @@ function parseLotParameters({ parameters }: Link): SharedLocation | null {
   );
 }
 
-/** Reads "/bbl/<bbl>" and "/lot/<borough>/<block>/<lot>". */
+/** Reads "/bbl/<bbl>", "/parcel/<bbl>" and "/lot/<borough>/<block>/<lot>". */
 function parseLotPath({ path }: Link): SharedLocation | null {
   const [, boroughCode, block, lot] = /\/(?:lot|bbl)\/(\d)\/(\d{1,5})\/(\d{1,4})(?:\/|$)/.exec(path) ?? [];
   return (
     parseLotParts(boroughCode, block, lot) ??
-    createBblLocation(parseBbl(/\/bbl\/(\d{10})(?:\/|$)/.exec(path)?.[1]))
+    createBblLocation(parseBbl(/\/(?:bbl|parcel)\/(\d{10})(?:\/|$)/.exec(path)?.[1]))
   );
+}
+
+/** Reads the `boro=3&houseno=12&street=ELM+STREET` of the Department of Buildings. */
+function parseAddressParameters({ parameters }: Link): SharedLocation | null {
+  const houseNumber = parameters.get('houseno');
+  const borough = BOROUGHS[Number(parameters.get('boro')) - 1] ?? '';
+  return houseNumber ? findAddress(`${houseNumber} ${parameters.get('street') ?? ''}, ${borough}`) : null;
 }
 
 function parseWhoOwnsWhatAddress({ segments }: Link): SharedLocation | null {
@@ -47,6 +54,7 @@ export function parsePropertyRecordLink(link: Link): SharedLocation | null {
     return selectLocation([
       parseLotPath(link),
       parseLotParameters(link),
+      parseAddressParameters(link),
       hasBuildingId ? { kind: 'needsPage' } : null,
     ]);
   }

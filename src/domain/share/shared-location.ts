@@ -60,6 +60,20 @@ export function parsePin(text: string): SharedLocation | null {
   return match ? createPinLocation(Number(match[1]), Number(match[2])) : null;
 }
 
+const ANGLE_SOURCE = String.raw`(\d{1,3}(?:\.\d{1,15})?)° ?(?:(\d\d?)['′’] ?(?:(\d\d?(?:\.\d{1,6})?)["″”] ?)?)?`;
+const DEGREES_PIN_PATTERN = new RegExp(`${ANGLE_SOURCE}([NS]),? {0,2}${ANGLE_SOURCE}([EW])`);
+
+function convertToDegrees([degrees, minutes = '0', seconds = '0', hemisphere]: string[]): number {
+  const magnitude = Number(degrees) + Number(minutes) / 60 + Number(seconds) / 3600;
+  return hemisphere === 'S' || hemisphere === 'W' ? -magnitude : magnitude;
+}
+
+/** Finds a position as map apps copy it: `40°40'57.4"N 73°58'31.4"W` or `40.6826° N, 73.9754° W`. */
+export function findDegreesPin(text: string): SharedLocation | null {
+  const match = DEGREES_PIN_PATTERN.exec(text);
+  return match && createPinLocation(convertToDegrees(match.slice(1, 5)), convertToDegrees(match.slice(5)));
+}
+
 export function createBblLocation(bbl: Bbl | null): SharedLocation | null {
   return bbl && { kind: 'bbl', bbl };
 }
