@@ -44,6 +44,16 @@ export async function writeCacheEntry(
     )`);
 }
 
+/** Expires the entries whose key has the segment `keySegment` and whose payload lists `source`. They stay readable. */
+export async function expireCacheEntries({ cacheOrm }: Database, keySegment: string, source: string) {
+  await cacheOrm.run(sql`
+    UPDATE cache_entries SET payload = json_set(payload, '$.expiresAt', stored_at)
+    WHERE instr(key || ':', ${`:${keySegment}:`}) > 0 AND EXISTS (
+      SELECT 1 FROM json_each(CASE WHEN json_valid(payload) THEN payload ELSE '{}' END, '$.sources') AS entry
+      WHERE json_extract(entry.value, '$.source') = ${source}
+    )`);
+}
+
 export async function deleteCacheEntries({ orm }: Database): Promise<void> {
   await orm.delete(cacheEntries);
 }

@@ -71,15 +71,19 @@ async function insertNewItems(
 /**
  * Stores the new items, the known ids and the checkpoint of one place and dataset in one transaction.
  * It compares with the state at commit time, so overlapping checks can commit in any order.
- * It does nothing when the place was deleted during the fetch.
+ * It does nothing when the place was deleted during the fetch. Returns the number of new records.
  */
-export function commitRecordFetch(database: Database, key: CheckpointKey, fetch: RecordFetch): Promise<void> {
+export function commitRecordFetch(
+  database: Database,
+  key: CheckpointKey,
+  fetch: RecordFetch,
+): Promise<number> {
   return database.runTransaction(async (transaction) => {
     const [savedPlace] = await transaction
       .select({ id: savedPlaces.id })
       .from(savedPlaces)
       .where(eq(savedPlaces.id, key.savedPlaceId));
-    if (savedPlace === undefined) return;
+    if (savedPlace === undefined) return 0;
 
     const [checkpoint = null] = await transaction
       .select()
@@ -101,5 +105,6 @@ export function commitRecordFetch(database: Database, key: CheckpointKey, fetch:
       .insert(checkpoints)
       .values({ ...key, ...nextCheckpoint })
       .onConflictDoUpdate({ target: [checkpoints.savedPlaceId, checkpoints.source], set: nextCheckpoint });
+    return newRecords.length;
   });
 }

@@ -4,11 +4,13 @@ import { useCallback, useEffect, useRef } from 'react';
 import { AppState } from 'react-native';
 
 import { SAVED_PATH } from '../../domain/links';
+import { useResourceStore } from '../../hooks/resource-store-context';
 import { FOLLOW_QUERY_KEY } from '../../hooks/use-saved-places';
 import { useServices } from '../../services/services-context';
 import { subscribeToSavedPlaces } from '../../use-cases/follow/publish-changes';
 import { synchronizeSavedPlaces } from '../../use-cases/follow/saved-places';
 import { FOREGROUND_CHECK, runUpdateCheck } from '../../use-cases/follow/update-check';
+import { registerResourceStore } from '../../use-cases/resources/expire-place-resources';
 
 const TAB_PATHS = ['/', SAVED_PATH];
 
@@ -57,6 +59,8 @@ export function AppEvents() {
     () => subscribeToSavedPlaces(() => void queryClient.invalidateQueries({ queryKey: FOLLOW_QUERY_KEY })),
     [queryClient],
   );
+  const store = useResourceStore();
+  useEffect(() => registerResourceStore(store), [store]);
   useForegroundChecks();
   const openPath = useOpenPath();
   return <SystemEvents onOpenPath={openPath} />;

@@ -10,6 +10,7 @@ import type { FollowServices } from '../../services/follow-services';
 import { commitRecordFetch, listCheckpoints } from '../../storage/checkpoint-repository';
 import { listSavedPlaces } from '../../storage/saved-place-repository';
 import { readSettings } from '../../storage/settings-repository';
+import { expirePlaceResources } from '../resources/expire-place-resources';
 import { createCheckBatches, type CheckBatch, type CheckTarget } from './check-batches';
 import { canSendNotifications, deliverPendingNotifications } from './notifications';
 import { publishNewCounts } from './publish-changes';
@@ -88,7 +89,13 @@ async function checkBatch(services: FollowServices, batch: CheckBatch, signal: A
   for (const { savedPlace, source } of batch.targets) {
     const { id, place } = savedPlace;
     const records = fetch.records.filter((record) => place.kind === 'zip' || record.bbls.includes(place.bbl));
-    await commitRecordFetch(services.database, { savedPlaceId: id, source }, { ...fetch, records });
+    const newRecordCount = await commitRecordFetch(
+      services.database,
+      { savedPlaceId: id, source },
+      { ...fetch, records },
+    );
+    // Otherwise the cached report and record lists would lack what What's New shows.
+    if (newRecordCount > 0) await expirePlaceResources(services.database, place, source);
   }
 }
 
