@@ -43,6 +43,16 @@ test('acceptance 6: an owner’s buildings are sorted by open violations, and on
   await waitFor(() => expect(app.getPathname()).toBe(`/building/${getTestBbl(2)}`));
 });
 
+test('a name with characters that URLs reserve opens its buildings from the report', async () => {
+  const contacts = [createCorporateOwner('A+B 100%25 OAK & ELM #2/3 LLC')];
+  const environment = await createEnvironment([1, 2].map((lot) => ({ lot, contacts, openClasses: 'AB' })));
+  await renderApp(environment, { initialUrl: `/building/${getTestBbl(1)}` });
+
+  fireEvent.press(await screen.findByText('See all 2 buildings'));
+
+  expect(await screen.findByLabelText('Open violations: 4')).toBeOnTheScreen();
+});
+
 test('edge case 16: one name at two business ZIP codes is two landlords with their own totals', async () => {
   await renderApp(await createEnvironment());
   await typeSearch('Example, Alex');

@@ -183,6 +183,14 @@ test('a pin selects the area around it', async () => {
   expect(screen.getByText('Plover Diner')).toBeOnTheScreen();
 });
 
+test('a pin’s label keeps the characters that URLs reserve', async () => {
+  const pinLabel = '100%25 Tea & Co #1 + A/B';
+
+  await openMap(`/maps?pin=40.65,-73.95&pinLabel=${encodeURIComponent(pinLabel)}`);
+
+  expect(screen.getByText(pinLabel)).toBeOnTheScreen();
+});
+
 test('when tiles fail, the areas stay and a retry clears the banner', async () => {
   await openMap();
 

@@ -1,13 +1,14 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useMemo } from 'react';
 
 import { parseLandlord } from '../../domain/owner/landlord';
+import { useTextParameters } from '../../hooks/use-text-parameters';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { StateView } from '../../ui/state-view';
 import { PortfolioScreen } from './portfolio-screen';
 
 export function LandlordScreen() {
-  const { company, person } = useLocalSearchParams();
+  const { company, person } = useTextParameters('company', 'person') ?? {};
   const landlord = useMemo(() => parseLandlord({ company, person }), [company, person]);
   if (landlord !== null) return <PortfolioScreen landlord={landlord} />;
   return (

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getRankedListPath } from '../../domain/links';
 import { LAYER_DEFINITIONS } from '../../domain/maps/layer-definitions';
 import { findMapArea } from '../../domain/maps/map-areas';
+import { useTextParameters } from '../../hooks/use-text-parameters';
 import { useServices } from '../../services/services-context';
 import { Banner } from '../../ui/banner';
 import { MAP_COLORS } from '../../ui/map-colors';
@@ -50,7 +51,10 @@ export function MapScreen() {
   const { AreaMap } = useServices();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
-  const { layer, geography, area, pin, pinLabel, selection } = parseMapParameters(useLocalSearchParams());
+  const { layer, geography, area, pin, pinLabel, selection } = parseMapParameters({
+    ...useLocalSearchParams(),
+    ...useTextParameters('pinLabel'),
+  });
   const choice = { layer, geography };
   const { model, ramp, retry: retryLayer } = useLayer(choice);
   const { shapes, status: shapeStatus, retry: retryShapes } = useMapShapes(geography);
