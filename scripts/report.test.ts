@@ -18,7 +18,7 @@ test('without --live, the text is labeled as sample data and no service is asked
   const { exitCode, stdout } = await runReport(troubled.address);
 
   expect(stdout).toMatch(/^Sample data\./);
-  expect(stdout).toContain('120 Alder Street\nFlatbush, Brooklyn 11226');
+  expect(stdout).toContain('120 Alder Street\nBrooklyn 11226');
   expect(stdout).toContain('  Open violations: 38\n');
   expect(getCity().requests).toEqual([]);
   expect(exitCode).toBe(0);

@@ -37,9 +37,9 @@ function formatRow(row: ReportRow): string[] {
 }
 
 function formatSection(section: Section): string[] {
-  return 'rows' in section
-    ? [`${section.title} (as of ${formatDate(section.asOf)})`, ...section.rows.flatMap(formatRow)]
-    : [section.title, ...formatEntry(UNAVAILABLE_TEXT[section.status])];
+  if (!('rows' in section)) return [section.title, ...formatEntry(UNAVAILABLE_TEXT[section.status])];
+  const dateText = section.asOf === null ? '' : ` (as of ${formatDate(section.asOf)})`;
+  return [section.title + dateText, ...section.rows.flatMap(formatRow)];
 }
 
 function formatGroup(title: string, lines: string[]): string[] {

@@ -4,6 +4,7 @@ import {
   CITY_FLOOD_SHARES,
   CITY_POPULATION,
   findPrecinct,
+  findSoleNeighborhood,
   findZipArea,
   NEIGHBORHOODS,
   PRECINCTS,
@@ -75,4 +76,13 @@ test('7.6% of lots are in the floodplain and 6.9% were flooded by Sandy', () => 
     floodplain: expect.closeTo(0.076, 3),
     sandy: expect.closeTo(0.069, 3),
   });
+});
+
+test.each([
+  ['11222', 'Greenpoint'],
+  // Carroll Gardens, Cobble Hill and Red Hook share this ZIP code.
+  ['11231', null],
+  [null, null],
+])('the sole neighborhood of ZIP code %s is %s', (zip, expected) => {
+  expect(findSoleNeighborhood(zip)).toBe(expected);
 });

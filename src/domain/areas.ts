@@ -94,6 +94,12 @@ export function findZipArea(postalZip: string): ZipArea | null {
   return zipAreaByPostalZip.get(postalZip) ?? null;
 }
 
+/** Returns null when the ZIP area spans several neighborhoods, since any one of them can be wrong for an address. */
+export function findSoleNeighborhood(postalZip: string | null): string | null {
+  const [name = null, ...otherNames] = findZipArea(postalZip ?? '')?.neighborhoods ?? [];
+  return otherNames.length === 0 ? name : null;
+}
+
 export function findPrecinct(precinct: number): Precinct | null {
   return precinctByNumber.get(precinct) ?? null;
 }

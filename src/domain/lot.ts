@@ -33,7 +33,7 @@ const COVERAGE_NOTES: Record<CoverageGap, string> = {
   publicHousing:
     'This is public housing. Repair requests go to the Housing Authority and are missing from these records, so low counts say little and housing figures are not ranked.',
   smallHouse:
-    'One- and two-family homes are rarely inspected, and owners who live in them need not register, so few records exist.',
+    'One- and two-family homes are rarely inspected, and owners who live in them need not register, so a clean record says little.',
   newBuilding: 'This building is new, so it has had little time to collect records.',
   nonResidential: 'The city lists no homes on this lot, so few housing records exist.',
   unlistedLot:

@@ -50,14 +50,16 @@ export function MetricSheet(props: MetricSheetProps) {
           <Definition term="Compared with" text={describeComparison(rank, metric.value)} />
         )}
         <Definition term="Method" text={explanation.method} />
-        <CardContent accessible>
-          <Text variant="captionStrong" color="secondary">
-            {explanation.sources.length === 1 ? 'Source' : 'Sources'}
-          </Text>
-          {explanation.sources.map((source) => (
-            <Source key={source} source={source} sourceDates={sourceDates} />
-          ))}
-        </CardContent>
+        {explanation.sources.length > 0 && (
+          <CardContent accessible>
+            <Text variant="captionStrong" color="secondary">
+              {explanation.sources.length === 1 ? 'Source' : 'Sources'}
+            </Text>
+            {explanation.sources.map((source) => (
+              <Source key={source} source={source} sourceDates={sourceDates} />
+            ))}
+          </CardContent>
+        )}
       </Card>
     </Sheet>
   );

@@ -30,6 +30,8 @@ const TYPE_LABELS = new Map([
   ['ELECTRIC', 'Electrical'],
   ['GENERAL', 'Other repairs'],
   ['SAFETY', 'Alarms, exits or window guards'],
+  ['ANIMAL-ABUSE', 'Animal abuse'],
+  ['BUILDING/USE', 'Illegal use or conversion'],
   ['RODENT', 'Rats or mice'],
   ['NOISE - RESIDENTIAL', 'Noise from neighbors'],
   ['NOISE - STREET/SIDEWALK', 'Street noise'],

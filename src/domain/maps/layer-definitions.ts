@@ -62,10 +62,10 @@ export const LAYER_DEFINITIONS: Record<MapLayer, LayerDefinition> = {
     label: 'Flood',
     title: 'Lots in a flood area',
     measure: MEASURES.lotShare,
-    sources: ['rainfallFlood', 'pluto', 'sandyInundation'],
+    sources: ['rainfallFlood', 'sandyInundation'],
     describeFigure: ({ denominator }) => `Of ${formatQuantity(denominator, 'lot')}`,
     describeMethod: () =>
-      'The share of tax lots that touch modeled flooding in moderate rain, the federal floodplain of 2015 or the area that Hurricane Sandy flooded. Lots outside these maps can flood too.',
+      'The share of tax lots that touch modeled flooding in heavy rain, the federal floodplain of 2015 or the area that Hurricane Sandy flooded. Lots outside these maps can flood too.',
   },
   crime: {
     label: 'Crime',

@@ -90,7 +90,8 @@ export type Section = { name: SectionName; title: string } & (
   | {
       /** "empty" means that the queries succeeded and found no record. */
       status: 'ok' | 'empty';
-      asOf: CalendarDate;
+      /** Null when the figures come from maps without a publication date. */
+      asOf: CalendarDate | null;
       rows: ReportRow[];
     }
 );
@@ -151,7 +152,7 @@ export interface Freshness {
 export interface Report {
   place: Place;
   title: string;
-  /** "Flatbush, Brooklyn 11226" */
+  /** "Greenpoint, Brooklyn 11222" */
   subtitle: string;
   /** "12 homes (size 6–19)", "Built 1928" */
   headerFacts: string[];

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { findZipArea } from '../areas';
+import { findSoleNeighborhood, findZipArea } from '../areas';
 import { bblSchema, binSchema, getBorough } from '../bbl';
 import { joinDetails } from '../format';
 import { getPlacePath } from '../links';
@@ -42,12 +42,12 @@ export function isPlace(result: SearchResult): result is Place {
   return result.kind === 'building' || result.kind === 'zip';
 }
 
-/** Returns "Flatbush, Brooklyn 11226" for a building and "Gowanus, Park Slope · Brooklyn" for a ZIP area. */
+/** Returns "Greenpoint, Brooklyn 11222" for a building and "Gowanus, Park Slope · Brooklyn" for a ZIP area. */
 export function describePlace(place: Place): string {
   const area = place.zip === null ? null : findZipArea(place.zip);
   if (place.kind === 'zip') return joinDetails(area?.name, area?.borough);
   const boroughAndZip = [getBorough(place.bbl), place.zip].filter(Boolean).join(' ');
-  return [area?.neighborhoods[0], boroughAndZip].filter(Boolean).join(', ');
+  return [findSoleNeighborhood(place.zip), boroughAndZip].filter(Boolean).join(', ');
 }
 
 export function getResultTitle(result: SearchResult): string {

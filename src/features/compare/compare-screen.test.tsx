@@ -50,7 +50,7 @@ function findViolationRow() {
 
 async function searchSecondBuilding(text) {
   fireEvent.changeText(await screen.findByLabelText('Second building'), text);
-  await screen.findByText('Flatbush, Brooklyn 11226');
+  await screen.findByText('Brooklyn 11226');
 }
 
 describe('figures', () => {
@@ -148,7 +148,7 @@ describe('choosing a building', () => {
     await openCompare(`/compare?first=${TEST_BBL}`);
     await searchSecondBuilding('120 Alder Street, Brooklyn');
 
-    fireEvent.press(screen.getByText('Flatbush, Brooklyn 11226'));
+    fireEvent.press(screen.getByText('Brooklyn 11226'));
 
     expect(await screen.findByText(/on the same tax lot/)).toBeVisible();
   });

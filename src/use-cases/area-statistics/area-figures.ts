@@ -50,8 +50,9 @@ export function selectPrecinctFelonies(precincts: readonly PrecinctCrime[]): Get
   };
 }
 
-export function selectPerZipHome(counts: AreaCounts): GetFigure {
-  return ({ id }) => createFigure(counts[id] ?? 0, getViolationTotals('zip', id).unitCount);
+/** `unitCounts` comes from the portal, as `counts` does and as in a building's comparison with its ZIP. */
+export function selectPerZipHome(counts: AreaCounts, unitCounts: AreaCounts): GetFigure {
+  return ({ id }) => createFigure(counts[id] ?? 0, unitCounts[id] ?? 0);
 }
 
 export function getGradeCounts(grades: AreaGrades, areaId: string): GradeCounts {

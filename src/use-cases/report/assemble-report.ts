@@ -26,7 +26,7 @@ export type SectionContent = {
   | { status: UnavailableStatus }
   | {
       status: 'ok' | 'empty';
-      asOf: CalendarDate;
+      asOf: CalendarDate | null;
       rows: ReportRow[];
       questions?: Question[];
       /** The dates of bundled figures. Those of fetched resources are collected from `read`. */

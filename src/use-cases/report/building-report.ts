@@ -1,4 +1,4 @@
-import { findZipArea } from '../../domain/areas';
+import { findSoleNeighborhood, findZipArea } from '../../domain/areas';
 import { getBorough } from '../../domain/bbl';
 import { formatQuantity } from '../../domain/format';
 import { listOfficialLinks } from '../../domain/housing/official-links';
@@ -31,7 +31,7 @@ export function buildBuildingHeader(context: BuildingContext, read: ReadResource
   return {
     place: { kind: 'building', bbl, bin, label, zip, coordinates },
     title: label,
-    subtitle: [zipArea?.neighborhoods[0], boroughAndZip].filter(Boolean).join(', '),
+    subtitle: [findSoleNeighborhood(zip), boroughAndZip].filter(Boolean).join(', '),
     headerFacts:
       lot === null ? [] : [describeUnits(lot), ...(lot.yearBuilt ? [`Built ${lot.yearBuilt}`] : [])],
     coverageNotes: lotState.status === 'ready' ? listCoverageNotes(lot, today) : [],

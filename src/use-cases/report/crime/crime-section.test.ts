@@ -90,7 +90,7 @@ describe('crime', () => {
     expect(getMetric(report, 'majorFelonies').value).toBe(1);
     expect(findRow(report, 'allComplaints')).toMatchObject({
       valueText: '8',
-      detail: '3 felonies · 4 misdemeanors · 1 lesser offense',
+      detail: expect.stringContaining('3 felonies · 4 misdemeanors · 1 lesser offense'),
     });
   });
 
@@ -107,6 +107,17 @@ describe('crime', () => {
       detail: expect.stringContaining('0.42 per 1,000 residents'),
       rank: { sentence: 'Higher than 50% of NYC precincts' },
     });
+  });
+
+  test('ranks all complaints by their own rate per resident', async () => {
+    // Precinct 14 has the higher rate of major felonies, and precinct 105 the higher rate of complaints.
+    const current = [
+      ...createComplaints(1, '2026-09-30', { addr_pct_cd: 14 }),
+      ...createComplaints(9, '2026-09-30', { addr_pct_cd: 105, ky_cd: 341, law_cat_cd: 'MISDEMEANOR' }),
+    ];
+    const report = await loadCrime({ lot: { policeprct: 105 }, current, historic: [] });
+
+    expect(findRow(report, 'allComplaints').detail).toContain('Higher than 50% of NYC precincts');
   });
 
   test('gives Central Park a count and no rate', async () => {

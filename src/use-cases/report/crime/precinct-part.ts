@@ -1,5 +1,6 @@
 import { findPrecinct } from '../../../domain/areas';
 import {
+  computePrecinctRate,
   describeCrimePeriod,
   describeMissingComplaints,
   describeVisitorEffect,
@@ -7,7 +8,13 @@ import {
   type CrimeCounts,
 } from '../../../domain/crime';
 import { formatCount, formatOrdinal, formatQuantity, formatRate, joinDetails } from '../../../domain/format';
-import { createMetricRow, NONE_RECORDED, type Metric, type Rank } from '../../../domain/report/metric';
+import {
+  createMetricRow,
+  describeRank,
+  NONE_RECORDED,
+  type Metric,
+  type Rank,
+} from '../../../domain/report/metric';
 import { computeRanking, sortAscending } from '../../../domain/report/ranking';
 import type { ReportRow, RowVisual } from '../../../domain/report/report-model';
 import { PRECINCT_CRIME_RESOURCE, type CityCrime, type PrecinctCrime } from '../../citywide/precinct-crime';
@@ -21,13 +28,19 @@ function getPrecinctName(precinct: number): string {
   return findPrecinct(precinct)?.name ?? `${formatOrdinal(precinct)} Precinct`;
 }
 
-function rankPrecinct({ majorFelonyRate }: PrecinctCrime, city: CityCrime): Rank {
-  if (majorFelonyRate === null) {
+function rankPrecinct(
+  crime: PrecinctCrime,
+  city: CityCrime,
+  countName: 'majorFelonyCount' | 'complaintCount',
+): Rank {
+  const computeRate = (counts: PrecinctCrime) => computePrecinctRate(counts.precinct, counts[countName]);
+  const rate = computeRate(crime);
+  if (rate === null) {
     return { status: 'withheld', reason: 'Not ranked: the census counts too few residents here for a rate' };
   }
   return computeRanking({
-    value: majorFelonyRate,
-    sortedValues: sortAscending(city.precincts.flatMap((precinct) => precinct.majorFelonyRate ?? [])),
+    value: rate,
+    sortedValues: sortAscending(city.precincts.flatMap((counts) => computeRate(counts) ?? [])),
     comparisonSet: 'NYC precincts',
   });
 }
@@ -45,7 +58,7 @@ function createMajorFelonyMetric(crime: PrecinctCrime, city: CityCrime): Metric 
     detail: joinDetails(name, rate !== null && `${formatRate(rate)} per 1,000 residents`, period),
     direction: 'higherWorse',
     isHazard: false,
-    rank: rankPrecinct(crime, city),
+    rank: rankPrecinct(crime, city, 'majorFelonyCount'),
     standout:
       rate === null
         ? null
@@ -71,7 +84,8 @@ export function createMajorFelonyBreakdown({ majorFelonyCounts }: CrimeCounts): 
   return { kind: 'breakdown', counts: counts.sort((first, second) => second.count - first.count) };
 }
 
-export function createAllComplaintsRow({ complaintCount, countByLevel }: CrimeCounts): ReportRow {
+function createAllComplaintsRow(crime: PrecinctCrime, city: CityCrime): ReportRow {
+  const { complaintCount, countByLevel } = crime;
   return {
     kind: 'fact',
     key: 'allComplaints',
@@ -81,6 +95,7 @@ export function createAllComplaintsRow({ complaintCount, countByLevel }: CrimeCo
       formatQuantity(countByLevel.felony, 'felony', 'felonies'),
       formatQuantity(countByLevel.misdemeanor, 'misdemeanor'),
       formatQuantity(countByLevel.violation, 'lesser offense'),
+      describeRank(rankPrecinct(crime, city, 'complaintCount')),
     ),
     valueText: formatCount(complaintCount),
     href: null,
@@ -113,7 +128,7 @@ export function buildPrecinctPart(context: BuildingContext, read: ReadResource):
     .join(' ');
   const rows = [
     createMetricRow(createMajorFelonyMetric(crime, city.data), createMajorFelonyBreakdown(crime)),
-    createAllComplaintsRow(crime),
+    createAllComplaintsRow(crime, city.data),
   ];
   if (noteText) rows.push({ kind: 'note', key: 'crimeNote', text: noteText });
   return { status: 'ready', asOf: getAsOf(city, 'currentComplaints'), rows };

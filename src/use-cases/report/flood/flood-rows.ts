@@ -89,7 +89,7 @@ export function createExtremeRainfallRow({ depth, isInFutureHighTide }: Rainfall
     kind: 'fact',
     ...FLOOD_SUBJECTS.extremeRainfall,
     icon: 'rain',
-    detail: joinDetails(...details) || null,
+    detail: joinDetails(...details, 'A projection, so not ranked'),
     valueText: details.some(Boolean) ? 'Nearby' : 'None mapped',
     href: null,
   };
@@ -133,20 +133,23 @@ export function createFloodplainRow(lot: Lot | null): ReportRow {
   });
 }
 
-export function createSandyRow(isInside: boolean): ReportRow {
+/** The mapped area leaves out raised ground, so one point of a flooded lot can lie just outside it. */
+export function createSandyRow(isInside: boolean, lot: Lot | null): ReportRow {
+  const isInFloodplain = lot !== null && describeFloodplainMaps(lot) !== null;
+  const outsideDetail = isInFloodplain ? 'At one point only. The rest of the lot may have flooded' : null;
   return createStatusRow({
     ...FLOOD_SUBJECTS.sandy,
     icon: 'hurricane',
     isAffected: isInside,
     cityShare: CITY_FLOOD_SHARES.sandy,
     valueText: isInside ? 'Inside' : 'Outside',
-    detail: isInside ? 'In the area that flooded' : null,
+    detail: isInside ? 'In the area that flooded' : outsideDetail,
     headline: 'This address is in the area that Hurricane Sandy flooded in 2012',
     badgeText: '2012',
     explanation: {
       period: 'October 2012',
       method:
-        'Whether the address lies inside the area that the city mapped as flooded by the storm’s surge.',
+        'Whether the center of the building or lot lies inside the area that the city mapped as flooded by the storm’s surge.',
       sources: ['sandyInundation'],
     },
   });

@@ -65,7 +65,7 @@ test('the extreme scenario is shown and never stands out', async () => {
 
   expect(findRow(report, 'extremeRainfallFlood')).toMatchObject({
     valueText: 'Nearby',
-    detail: '1 foot or deeper, modeled',
+    detail: '1 foot or deeper, modeled · A projection, so not ranked',
   });
   expect(report.standouts.items).toEqual([]);
 });
@@ -74,7 +74,9 @@ test('a future high tide is not described as rain depth', async () => {
   const { city, loadFlood } = await setUpLot();
   city.addRainfallFlood('extreme', 3, PUDDLE_20_METERS_AWAY);
 
-  expect(findRow(await loadFlood(), 'extremeRainfallFlood').detail).toBe('Reached by high tides');
+  expect(findRow(await loadFlood(), 'extremeRainfallFlood').detail).toBe(
+    'Reached by high tides · A projection, so not ranked',
+  );
 });
 
 test.each([
@@ -102,6 +104,15 @@ test('the floodplain is unknown without a PLUTO row', async () => {
   expect(findRow(await loadFlood({ searchedPlace }), 'floodplain')).toMatchObject({
     kind: 'fact',
     valueText: 'Unknown',
+  });
+});
+
+test('a floodplain lot outside the Sandy area says that only one point was tested', async () => {
+  const { loadFlood } = await setUpLot({ pfirm15_flag: 1 });
+
+  expect(getMetric(await loadFlood(), 'sandyFlood')).toMatchObject({
+    valueText: 'Outside',
+    detail: 'At one point only. The rest of the lot may have flooded',
   });
 });
 

@@ -46,6 +46,7 @@ export const FLOOD_SECTION: SectionDefinition<BuildingContext> = {
   name: 'flood',
   buildContent(context, read) {
     const { rainfall, extremeRainfall, sandy } = FLOOD_SUBJECTS;
+    const lot = readLot(context, read);
     const parts = [
       ...buildPartsAtPosition(context, read, rainfall, (origin) => [
         createMapPart(rainfall, read(createRainfallResource('moderate', origin)), createRainfallRow),
@@ -57,7 +58,9 @@ export const FLOOD_SECTION: SectionDefinition<BuildingContext> = {
       ]),
       buildFloodplainPart(context, read),
       ...buildPartsAtPosition(context, read, sandy, (origin) => [
-        createMapPart(sandy, read(createSandyResource(origin)), createSandyRow),
+        createMapPart(sandy, read(createSandyResource(origin)), (isInside) =>
+          createSandyRow(isInside, lot.status === 'ready' ? lot.data : null),
+        ),
       ]),
     ];
     return combineParts(parts, context.today);

@@ -107,7 +107,7 @@ export function buildBedbugFilingPart(
   const detail = joinDetails(
     infestedUnitCount === null
       ? `The count filed for ${periodText} is missing or impossible`
-      : `Homes with bedbugs in ${periodText}, by the owner’s own count`,
+      : `Homes with bedbugs in ${periodText}. Self-reported, so not ranked`,
     periodEndDate < addCalendarDays(today, -OVERDUE_FILING_AGE_DAYS) && 'Nothing filed since',
   );
   const valueText = describeInfestedUnits(infestedUnitCount);

@@ -1,4 +1,4 @@
-import { formatCount, formatQuantity } from '../../../domain/format';
+import { formatCount, formatQuantity, joinDetails } from '../../../domain/format';
 import { formatWinter, type Winter } from '../../../domain/housing/winters';
 import { createMetricRow } from '../../../domain/report/metric';
 import type { Question, RowVisual } from '../../../domain/report/report-model';
@@ -49,13 +49,18 @@ export function buildHeatPart(
 ): PartContent {
   const [lastWinter, previousWinter] = winters.filter((winter) => winter.isComplete).reverse();
   const dayCount = lastWinter?.dayCount ?? 0;
+  const currentDayCount = winters.find((winter) => !winter.isComplete)?.dayCount ?? 0;
   const daysText = formatQuantity(dayCount, 'day');
   const change = describeChange(dayCount, previousWinter?.dayCount ?? 0);
   const metric = createCountMetric(profile, {
     key: 'heatDays',
     label: HEAT_LABEL,
     value: dayCount,
-    detail: `${dayCount === 0 ? 'No reports' : `Reported on ${daysText}`} last winter${change}`,
+    detail: joinDetails(
+      `${dayCount === 0 ? 'No reports' : `Reported on ${daysText}`} last winter${change}`,
+      // Last winter's figure alone would hide a boiler that is failing now.
+      currentDayCount > dayCount && `Already ${formatQuantity(currentDayCount, 'day')} this winter`,
+    ),
     rank: readSampleRank(profile, 'heatDays', dayCount, read),
     standout: {
       topic: 'heat',
@@ -75,6 +80,6 @@ export function buildHeatPart(
   });
   return {
     rows: [createMetricRow(metric, createChart(winters, lastWinter))],
-    questions: listQuestions(dayCount, winters.find((winter) => !winter.isComplete)?.dayCount ?? 0),
+    questions: listQuestions(dayCount, currentDayCount),
   };
 }

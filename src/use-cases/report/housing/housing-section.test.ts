@@ -118,6 +118,16 @@ test('counts the distinct days with a heat request in each winter', async () => 
   ]);
 });
 
+test('names this winter’s heat days once they exceed last winter’s', async () => {
+  const serviceRequests = ['2026-12-01', '2027-01-02'].map((date) =>
+    createRequestRow({ complaint_type: 'HEAT/HOT WATER', created_date: date }),
+  );
+
+  expect(getMetric(await loadReportOfRows({ serviceRequests }), 'heatDays').detail).toBe(
+    'No reports last winter · Already 2 days this winter',
+  );
+});
+
 describe('bedbugs', () => {
   test('counts the infestations of five years, open or closed, and no paperwork', async () => {
     const violations = [
@@ -178,7 +188,7 @@ describe('rats', () => {
 
     expect(getMetric(report, 'failedRatInspections')).toMatchObject({
       value: 2,
-      detail: '4 inspections since 2023',
+      detail: 'In 2 of 4 inspections since 2023',
       rank: { status: 'ranked' },
     });
   });

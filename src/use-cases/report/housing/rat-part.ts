@@ -1,6 +1,6 @@
 import type { RatInspectionSummary } from '../../../api/datasets/rodent-inspections';
 import { formatMonth, getYear } from '../../../domain/calendar';
-import { formatQuantity } from '../../../domain/format';
+import { formatCount, formatQuantity } from '../../../domain/format';
 import { createMetricRow } from '../../../domain/report/metric';
 import type { ReportRow } from '../../../domain/report/report-model';
 import { createCountMetric, describeCount } from '../count-metric';
@@ -36,7 +36,7 @@ export function buildRatPart(summary: RatInspectionSummary, profile: LotProfile)
     key: 'failedRatInspections',
     label: 'Rats found by inspectors',
     value: failedCount,
-    detail: `${formatQuantity(inspectionCount, 'inspection')} since ${START_YEAR}`,
+    detail: `In ${formatCount(failedCount)} of ${formatQuantity(inspectionCount, 'inspection')} since ${START_YEAR}`,
     rank: rankFailedRatInspections(profile, failedCount),
     standout: { topic: 'rats', rule: 'count', headline },
     explanation: {

@@ -107,7 +107,7 @@ test('counts open lead, mold and pest violations', async () => {
   const report = await loadReportOfRows({ violations: violations.map(createViolationRow) });
 
   expect(findRow(report, 'openHealthViolations').detail).toBe(
-    'Open: 2 for lead paint, 1 for mold and 3 for pests',
+    'Open: 2 for lead paint, 1 for mold and 3 for pests · Counted in the open violations, not ranked apart',
   );
 });
 

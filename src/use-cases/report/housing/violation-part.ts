@@ -99,12 +99,16 @@ function createClassCMetric(
 function createHealthRow({ openByTopic }: ViolationSummary, context: BuildingContext): ReportRow | null {
   const topics = HEALTH_TOPICS.filter(({ topic }) => openByTopic[topic] > 0);
   if (topics.length === 0) return null;
+  const countTexts = topics.map(({ topic, name }) => `${formatCount(openByTopic[topic])} for ${name}`);
   return {
     kind: 'fact',
     key: 'openHealthViolations',
     icon: null,
     label: 'Lead paint, mold and pests',
-    detail: `Open: ${formatList(topics.map(({ topic, name }) => `${formatCount(openByTopic[topic])} for ${name}`))}`,
+    detail: joinDetails(
+      `Open: ${formatList(countTexts)}`,
+      'Counted in the open violations, not ranked apart',
+    ),
     valueText: null,
     href: getRecordsPath(context, 'violations', { topic: topics.length === 1 ? topics[0]?.topic : null }),
   };

@@ -85,7 +85,7 @@ export function createPortfolioRows(
   const violationText =
     openViolationCount > 0 ? formatQuantity(openViolationCount, 'open violation') : 'no open violations';
   const rateText = violationsPerUnit
-    ? `, or ${formatRate(violationsPerUnit)} per home. ${compareWithCityRate(violationsPerUnit)}`
+    ? `, or ${formatRate(violationsPerUnit)} per home. ${compareWithCityRate(violationsPerUnit)}. Not ranked, because owners hold buildings of mixed sizes`
     : '';
   return [
     createFactRow('linkedBuildings', `Linked to ${formatQuantity(otherLots.length, 'other building')}`, {

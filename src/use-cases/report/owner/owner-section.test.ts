@@ -126,8 +126,14 @@ test('a building that must register and has not shows the tax owner and prompts 
   });
 });
 
+test('a two-family home is not called exempt, because its owner can live elsewhere', async () => {
+  expect(await loadUnregisteredSection({ unitsres: 2, resarea: 2000 })).toMatchObject({
+    labels: [expect.any(String), 'Not registered, and may not need to be'],
+    questions: [],
+  });
+});
+
 test.each([
-  ['a two-family home', { unitsres: 2, resarea: 2000 }],
   ['public housing', { ownername: 'NYC HOUSING AUTHORITY' }],
   ['an office building', { unitsres: 0, resarea: 0, bldgclass: 'O5' }],
 ])('%s is exempt', async (_, lotRow) => {

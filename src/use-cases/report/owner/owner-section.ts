@@ -15,10 +15,20 @@ import { createOwnershipResource } from './ownership-resource';
 const MIN_QUESTION_RATIO = 2;
 const MIN_QUESTION_VIOLATION_COUNT = 20;
 
-const EXEMPTION_TEXT: Partial<Record<CoverageGap, string>> = {
-  publicHousing: 'Public housing doesn’t register with the city’s housing department',
-  smallHouse: 'A one- or two-family home need not register if the owner or their family lives in it',
-  nonResidential: 'A building with no homes need not register',
+const EXEMPTIONS: Partial<Record<CoverageGap, { label: string; detail: string }>> = {
+  publicHousing: {
+    label: 'Registration not required',
+    detail: 'Public housing doesn’t register with the city’s housing department',
+  },
+  // The city's data does not say whether the owner lives in the house.
+  smallHouse: {
+    label: 'Not registered, and may not need to be',
+    detail: 'A one- or two-family home must register only if neither the owner nor their family lives in it',
+  },
+  nonResidential: {
+    label: 'Registration not required',
+    detail: 'A building with no homes need not register',
+  },
 };
 
 interface Findings {
@@ -38,15 +48,15 @@ function createTaxOwnerRows(lot: Lot | null): ReportRow[] {
 }
 
 function describeUnregisteredLot(lot: Lot | null, today: CalendarDate): Findings {
-  const [exemptionText] = listCoverageGaps(lot, today).flatMap((gap) => EXEMPTION_TEXT[gap] ?? []);
-  const isRequired = exemptionText === undefined && Boolean(lot?.unitCount);
+  const [exemption] = listCoverageGaps(lot, today).flatMap((gap) => EXEMPTIONS[gap] ?? []);
+  const isRequired = exemption === undefined && Boolean(lot?.unitCount);
   const statusRow =
-    exemptionText === undefined
+    exemption === undefined
       ? createFactRow('ownerUnregistered', 'No registration found', {
           icon: 'info',
           detail: 'Buildings with three or more homes must register with the city every year',
         })
-      : createFactRow('ownerExempt', 'Registration not required', { icon: 'info', detail: exemptionText });
+      : createFactRow('ownerExempt', exemption.label, { icon: 'info', detail: exemption.detail });
   return {
     rows: [...createTaxOwnerRows(lot), statusRow],
     questions: isRequired

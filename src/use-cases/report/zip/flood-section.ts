@@ -1,7 +1,6 @@
 import type { DataSourceKey } from '../../../domain/data-sources';
 import { LAYER_DEFINITIONS } from '../../../domain/maps/layer-definitions';
 import { MEASURES } from '../../../domain/maps/measures';
-import { VIOLATION_BASELINES } from '../../../domain/violation-baselines';
 import { selectFloodShare } from '../../area-statistics/area-figures';
 import type { SectionDefinition } from '../assemble-report';
 import { createZipMetricRow, type ZipContext } from './zip-metric';
@@ -23,7 +22,7 @@ const FLOOD_MAPS: FloodMap[] = [
     label: LAYER_DEFINITIONS.flood.title,
     shareName: 'anyHazard',
     subject: 'of lots are in a flood area',
-    period: 'Current flood maps',
+    period: 'Modeled rain at today’s sea level, FEMA’s map of 2015, and October 2012',
     method: LAYER_DEFINITIONS.flood.describeMethod('zip'),
     sources: LAYER_DEFINITIONS.flood.sources,
   },
@@ -51,10 +50,10 @@ const FLOOD_MAPS: FloodMap[] = [
     label: 'Federal floodplain',
     shareName: 'floodplain',
     subject: 'of lots are in the federal floodplain',
-    period: 'Preliminary map of 2015',
+    period: 'FEMA’s preliminary map of 2015',
     method:
       'The share of tax lots that lie at least partly where FEMA puts the chance of a flood at 1% a year.',
-    sources: ['pluto'],
+    sources: [],
   },
   {
     key: 'sandyFlood',
@@ -70,8 +69,6 @@ const FLOOD_MAPS: FloodMap[] = [
 export const ZIP_FLOOD_SECTION: SectionDefinition<ZipContext> = {
   name: 'flood',
   buildContent(context) {
-    // The flood shares are bundled together with the violation totals.
-    const { asOf } = VIOLATION_BASELINES;
     const rows = FLOOD_MAPS.map(({ key, label, shareName, subject, ...explanation }) =>
       createZipMetricRow(context, {
         key,
@@ -85,10 +82,7 @@ export const ZIP_FLOOD_SECTION: SectionDefinition<ZipContext> = {
         explanation,
       }),
     );
-    const bundledSources = (['rainfallFlood', 'sandyInundation'] as const).map((source) => ({
-      source,
-      asOf,
-    }));
-    return { status: 'ok', asOf, rows, bundledSources };
+    // The bundled shares have no publication date. Each row's period names the edition of its map.
+    return { status: 'ok', asOf: null, rows };
   },
 };

@@ -71,18 +71,21 @@ const COURT_RECORD_KINDS: RecordKind[] = [
 
 function buildRecordPart(context: ZipContext, read: ReadResource, kind: RecordKind): SectionPart {
   const { key, label, subject, source, period } = kind;
-  return buildResourcePart(read(kind.resource), source, { key, label }, (totals) => [
+  const records = read(kind.resource);
+  const homes = read(ZIP_TOTALS.homes);
+  if (homes.status !== 'ready') return { status: homes.status, key, label };
+  return buildResourcePart(records, source, { key, label }, (totals) => [
     createZipMetricRow(context, {
       key,
       label,
       measure: MEASURES.perThousandHomes,
-      getFigure: selectPerZipHome(totals),
+      getFigure: selectPerZipHome(totals, homes.data),
       describeFigure: () => period,
       standout: { topic: key, subject, canBeFavorable: !isMostlyHouses(context.area) },
       explanation: {
         period,
         method: `${kind.method} ZIP codes are ranked per 1,000 homes.`,
-        sources: [source],
+        sources: [source, 'pluto'],
       },
     }),
   ]);

@@ -3,19 +3,46 @@ import { MEASURES } from '../../../domain/maps/measures';
 import type { ReportRow } from '../../../domain/report/report-model';
 import { selectPerResident, selectPerZipHome } from '../../area-statistics/area-figures';
 import { createAreaRequestsResource, type AreaRequests } from '../../area-statistics/area-resources';
+import { ZIP_TOTALS, type ZipTotals } from '../../baselines/zip-totals';
+import type { ResourceState } from '../../resources/resource';
 import type { SectionDefinition } from '../assemble-report';
 import { combineParts } from '../section-parts';
 import { isMostlyHouses } from './housing-sections';
 import { buildResourcePart, createZipMetricRow, type ZipContext } from './zip-metric';
 
 const SUBJECT = { key: 'serviceRequests', label: 'Requests to 311, past year' };
+const HEAT_SUBJECT = { key: 'heatRequests', label: 'Heat or hot water' };
 
-function createRequestRows(context: ZipContext, requests: AreaRequests): ReportRow[] {
-  const explain = (method: string) => ({
-    period: 'Past 365 days',
-    method,
-    sources: LAYER_DEFINITIONS.requests.sources,
+function createExplanation(method: string) {
+  return { period: 'Past 365 days', method, sources: LAYER_DEFINITIONS.requests.sources };
+}
+
+function createHeatRow(
+  context: ZipContext,
+  requests: AreaRequests,
+  homes: ResourceState<ZipTotals>,
+): ReportRow {
+  if (homes.status !== 'ready') return { kind: 'unavailable', ...HEAT_SUBJECT, status: homes.status };
+  return createZipMetricRow(context, {
+    ...HEAT_SUBJECT,
+    measure: MEASURES.perThousandHomes,
+    getFigure: selectPerZipHome(requests.heat, homes.data),
+    standout: {
+      topic: 'heat',
+      subject: 'heat or hot water requests in a year',
+      canBeFavorable: !isMostlyHouses(context.area),
+    },
+    explanation: createExplanation(
+      '311 requests about missing heat or hot water, ranked per 1,000 homes. One outage can produce many requests.',
+    ),
   });
+}
+
+function createRequestRows(
+  context: ZipContext,
+  requests: AreaRequests,
+  homes: ResourceState<ZipTotals>,
+): ReportRow[] {
   const measure = MEASURES.perThousandResidents;
   return [
     createZipMetricRow(context, {
@@ -24,29 +51,16 @@ function createRequestRows(context: ZipContext, requests: AreaRequests): ReportR
       getFigure: selectPerResident(requests.all),
       layer: 'requests',
       standout: { topic: 'requests', subject: 'service requests in a year', canBeFavorable: true },
-      explanation: explain(LAYER_DEFINITIONS.requests.describeMethod('zip')),
+      explanation: createExplanation(LAYER_DEFINITIONS.requests.describeMethod('zip')),
     }),
-    createZipMetricRow(context, {
-      key: 'heatRequests',
-      label: 'Heat or hot water',
-      measure: MEASURES.perThousandHomes,
-      getFigure: selectPerZipHome(requests.heat),
-      standout: {
-        topic: 'heat',
-        subject: 'heat or hot water requests in a year',
-        canBeFavorable: !isMostlyHouses(context.area),
-      },
-      explanation: explain(
-        '311 requests about missing heat or hot water, ranked per 1,000 homes. One outage can produce many requests.',
-      ),
-    }),
+    createHeatRow(context, requests, homes),
     createZipMetricRow(context, {
       key: 'noiseRequests',
       label: 'Noise',
       measure,
       getFigure: selectPerResident(requests.noise),
       standout: { topic: 'requests', subject: 'noise requests in a year', canBeFavorable: true },
-      explanation: explain(
+      explanation: createExplanation(
         `311 requests about noise of any kind. One person can file many. ${describeResidents('zip')}`,
       ),
     }),
@@ -56,7 +70,7 @@ function createRequestRows(context: ZipContext, requests: AreaRequests): ReportR
       measure,
       getFigure: selectPerResident(requests.rodent),
       standout: { topic: 'requests', subject: 'rat or mouse requests in a year', canBeFavorable: true },
-      explanation: explain(
+      explanation: createExplanation(
         `311 requests to the Health Department about rats or mice. ${describeResidents('zip')}`,
       ),
     }),
@@ -66,11 +80,12 @@ function createRequestRows(context: ZipContext, requests: AreaRequests): ReportR
 export const ZIP_REQUESTS_SECTION: SectionDefinition<ZipContext> = {
   name: 'serviceRequests',
   buildContent(context, read) {
+    const homes = read(ZIP_TOTALS.homes);
     const part = buildResourcePart(
       read(createAreaRequestsResource('zip')),
       'serviceRequests',
       SUBJECT,
-      (requests) => createRequestRows(context, requests),
+      (requests) => createRequestRows(context, requests, homes),
     );
     return combineParts([part], context.today);
   },

@@ -1,7 +1,7 @@
 import type { ZipArea } from '../../../domain/areas';
 import type { CalendarDate } from '../../../domain/calendar';
 import type { DataSourceKey } from '../../../domain/data-sources';
-import { formatCount, formatOrdinal, formatShare, joinDetails } from '../../../domain/format';
+import { formatCount, formatShare, joinDetails } from '../../../domain/format';
 import { getMapPath } from '../../../domain/links';
 import { rankAreas, type AreaRanking, type AreaStatistic } from '../../../domain/maps/area-ranking';
 import type { MapLayer } from '../../../domain/maps/map-layers';
@@ -50,7 +50,7 @@ function createRank({ figure, rank }: AreaStatistic, ranking: AreaRanking, optio
   if (rank.status === 'unranked') return { status: 'withheld', reason: rank.reason };
   const { measure, direction } = options;
   const { cityFigure, sortedRatios } = ranking;
-  const percentileRank = computeRanking({
+  return computeRanking({
     value: rank.ratio,
     sortedValues: sortedRatios,
     comparisonSet: 'NYC ZIP codes',
@@ -61,9 +61,6 @@ function createRank({ figure, rank }: AreaStatistic, ranking: AreaRanking, optio
       isShare(measure) ? 'the city’s share' : 'the city’s rate',
     ),
   });
-  if (rank.ratio === 0) return percentileRank;
-  const positionText = `${rank.isTied ? 'tied for ' : ''}${formatOrdinal(rank.position)} of ${sortedRatios.length}`;
-  return { ...percentileRank, sentence: `${percentileRank.sentence} (${positionText})` };
 }
 
 /** `headline` reads "56,786 open violations, 2.03 per home" or "61.0% of lots are in a flood area". */

@@ -27,11 +27,11 @@ test('all eight sections load, and every figure is ranked among the ZIP codes', 
   expect(metrics.filter(({ rank }) => rank.comparisonSet !== 'NYC ZIP codes')).toEqual([]);
 });
 
-test('open violations state the rate, the city’s rate and the position', async () => {
+test('open violations state the rate, the city’s rate and the percentile', async () => {
   const report = await loadReport('11226', { isOffline: true });
 
   const { detail, rank } = getMetric(report, 'openViolations');
-  expect(rank.sentence).toBe('Higher than 91% of NYC ZIP codes (16th of 177)');
+  expect(rank.sentence).toBe('Higher than 91% of NYC ZIP codes');
   expect(detail).toBe('1.45 per home (NYC 0.70)');
 });
 
@@ -113,4 +113,22 @@ test.each(['07030', '99999', '1121', ''])('%j has no report', async (zip) => {
   const { store } = await createTestEnvironment({ city: getCity() });
 
   expect(await loadResult(store, zip)).toEqual({ status: 'notFound' });
+});
+
+test('a rate of the portal’s records divides by the portal’s homes', async () => {
+  const [{ homes }] = await getCity().runSql(
+    `SELECT sum(unitsres)::INT AS homes FROM "64uk-42ks" WHERE zipcode = 11226`,
+  );
+
+  const { value, detail } = getMetric(await loadReport('11226'), 'courtCases');
+
+  expect(value).toBeGreaterThan(0);
+  expect(parseFloat(detail)).toBeCloseTo((value * 1000) / homes, 0);
+});
+
+test('the flood shares show no date, because they have none', async () => {
+  const report = await loadReport('11215', { isOffline: true });
+
+  expect(getSection(report, 'flood').asOf).toBeNull();
+  expect(report.sources.map(({ source }) => source)).toEqual(['violations']);
 });
