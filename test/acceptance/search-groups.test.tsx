@@ -149,6 +149,24 @@ test('text over the limit is refused at once and kept', async () => {
   expect(screen.getByRole('searchbox')).toHaveDisplayValue('a'.repeat(201));
 });
 
+test('a pasted description over the limit can be read for its address', async () => {
+  await startApp();
+  await typeSearch(`120 Alder Street, Brooklyn. ${'Sunny two-bedroom. '.repeat(12)}`);
+
+  await pressButton('Find the address in it');
+
+  expect(await screen.findByText('You shared')).toBeOnTheScreen();
+});
+
+test('offline, a search with nothing to show says that it waits for a connection', async () => {
+  const { setOffline } = await startApp();
+  act(() => setOffline(true));
+
+  await typeSearch('120 Alder Street');
+
+  expect(await screen.findByText('Waiting for a connection')).toBeOnTheScreen();
+});
+
 test('a pasted listing opens the share screen with its whole text', async () => {
   const { app } = await startApp();
   const text = `${'Sunny & quiet #2. '.repeat(20)}https://example.com/homes?id=1&ref=2`;
@@ -171,16 +189,14 @@ test('a starred place shows its count of new items', async () => {
   const environment = await createTestEnvironment();
   const { orm } = environment.services.database;
   const place = { kind: 'zip', zip: '11215' };
-  await orm
-    .insert(savedPlaces)
-    .values({
-      id: 1,
-      placeId: 'zip:11215',
-      place,
-      isNotificationEnabled: false,
-      lastSeenAt: 0,
-      isRemoved: false,
-    });
+  await orm.insert(savedPlaces).values({
+    id: 1,
+    placeId: 'zip:11215',
+    place,
+    isNotificationEnabled: false,
+    lastSeenAt: 0,
+    isRemoved: false,
+  });
   const item = {
     savedPlaceId: 1,
     source: 'serviceRequests',

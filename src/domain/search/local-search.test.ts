@@ -9,9 +9,17 @@ test.each([
   ['hells kitchen', /^Hell's Kitchen$/],
   ['parkslope', /^Park Slope$/],
   ['park slope, brooklyn', /^Park Slope$/],
+  ['flatbush brooklyn', /^Flatbush$/],
+  ['willamsburg', /^Williamsburg$/],
+  ['astoira', /^Astoria/],
+  ['crown hieghts', /^Crown Heights/],
   ['saint george', /^St\. George$/],
 ])('"%s" finds its neighborhood first', (text, expectedTitle) => {
   expect(searchNeighborhoods(text)[0].title).toMatch(expectedTitle);
+});
+
+test('a short word is not corrected to a neighborhood', () => {
+  expect(searchNeighborhoods('solo')).toEqual([]);
 });
 
 test('a neighborhood offers each of its ZIP reports once', () => {

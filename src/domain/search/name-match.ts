@@ -52,6 +52,7 @@ function computeMatchRank(
   if (!isNamePrefix) {
     if (!queryWords.some((word) => compactName.includes(word) && hasPrefix(words, word))) return null;
     if (!queryWords.every((word) => hasPrefix(words, word) || hasPrefix(contextWords, word))) return null;
+    if (queryWords.filter((word) => !contextWords.includes(word)).join('') === compactName) return 0;
   }
   const hasWholeWords = queryWords.every((word) => words.includes(word) || contextWords.includes(word));
   return (hasWholeWords ? 1 : 3) + (isNamePrefix ? 0 : 1);

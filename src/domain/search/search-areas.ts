@@ -6,10 +6,13 @@ import { joinDetails } from '../format';
 import { getZipPath } from '../links';
 import { createIndexEntry, searchIndex, toSearchWords } from './name-match';
 import type { SearchHit, SearchResult } from './search-result';
+import { correctSpelling } from './spelling';
 
 const NEIGHBORHOOD_INDEX = NEIGHBORHOODS.map((neighborhood) =>
   createIndexEntry(neighborhood, neighborhood.name, toSearchWords(neighborhood.borough)),
 );
+
+const NEIGHBORHOOD_WORDS = [...new Set(NEIGHBORHOOD_INDEX.flatMap((entry) => entry.words))];
 
 const WORDS_BY_NICKNAME = new Map(
   Object.entries(NEIGHBORHOOD_NICKNAMES).map(([nickname, name]) => [
@@ -18,12 +21,19 @@ const WORDS_BY_NICKNAME = new Map(
   ]),
 );
 
+function findNeighborhoods(words: string[]) {
+  const neighborhoods = searchIndex(NEIGHBORHOOD_INDEX, words);
+  if (neighborhoods.length > 0) return neighborhoods;
+  const correctedWords = words.map((word) => correctSpelling(word, NEIGHBORHOOD_WORDS));
+  return searchIndex(NEIGHBORHOOD_INDEX, correctedWords);
+}
+
 /** Returns one result for each ZIP report of the matching neighborhoods. */
 export function searchNeighborhoods(text: string): SearchResult[] {
   const typedWords = toSearchWords(text).map((word) => (word === 'saint' ? 'st' : word));
   const nicknameWords = WORDS_BY_NICKNAME.get(typedWords.join('')) ?? [];
   const rows = [nicknameWords, typedWords]
-    .flatMap((words) => searchIndex(NEIGHBORHOOD_INDEX, words))
+    .flatMap(findNeighborhoods)
     .flatMap((neighborhood) => neighborhood.zips.map((zip) => ({ ...neighborhood, zip })));
   return deduplicateBy(rows, (row) => row.zip).map(({ name, borough, zip }) => ({
     kind: 'neighborhood',

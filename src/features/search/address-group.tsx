@@ -1,8 +1,8 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { StyleSheet } from 'react-native';
 
 import { AddressCandidates, NEAR_MISS_TITLE, OUTSIDE_NYC_TEXT } from '../../components/address-candidates';
+import { UNAVAILABLE_TEXT } from '../../domain/report/report-text';
 import { matchVisitedBuildings } from '../../domain/search/match-visited-buildings';
 import type { SourcePlan } from '../../domain/search/search-plan';
 import { MAX_GROUP_RESULT_COUNT } from '../../domain/search/search-result';
@@ -10,6 +10,9 @@ import { useOpenResult } from '../../hooks/use-open-result';
 import { useVisitedBuildings } from '../../hooks/use-recent-searches';
 import type { RemoteSearch } from '../../hooks/use-remote-search';
 import { Banner } from '../../ui/banner';
+import { Card } from '../../ui/card';
+import { GroupLabel } from '../../ui/headings';
+import { StateRow } from '../../ui/state-view';
 import { spacing } from '../../ui/theme';
 import type { AddressSearchResult } from '../../use-cases/search/search-addresses';
 import { ResultGroup } from './result-group';
@@ -36,12 +39,15 @@ export function AddressGroup({ plan, search: { state, searchNow }, initialRowCou
   if (state.status === 'error') {
     return (
       <>
-        <Banner
-          icon={CloudOff}
-          message="The city’s address search isn’t responding. Places you’ve opened still work."
-          action={{ label: 'Retry', onPress: retry }}
-          style={styles.banner}
-        />
+        <GroupLabel title="Addresses" />
+        <Card>
+          <StateRow
+            kind="error"
+            title={UNAVAILABLE_TEXT.error}
+            message="The city’s address search isn’t responding. Places you’ve opened still work."
+            action={{ label: 'retry', onPress: retry }}
+          />
+        </Card>
         <VisitedMatches text={plan.text} />
       </>
     );

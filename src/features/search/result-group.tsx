@@ -1,3 +1,4 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -7,9 +8,9 @@ import { RESTAURANT_GRADE_LABELS } from '../../domain/restaurant';
 import { getResultId, MAX_GROUP_RESULT_COUNT, type SearchHit } from '../../domain/search/search-result';
 import { useOpenResult } from '../../hooks/use-open-result';
 import { LetterTag } from '../../ui/badge';
+import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { GroupLabel } from '../../ui/headings';
-import { LinkRow } from '../../ui/link-row';
 import { RowContainer } from '../../ui/row-container';
 import { SkeletonList } from '../../ui/skeleton';
 import { StateRow } from '../../ui/state-view';
@@ -52,7 +53,9 @@ function HitCard({ hits, initialRowCount }: HitCardProps) {
           </ResultRow>
         );
       })}
-      {isCollapsed && <LinkRow label="Show more" onPress={() => setIsExpanded(true)} />}
+      {isCollapsed && (
+        <Button variant="text" icon={ChevronDown} label="Show more" onPress={() => setIsExpanded(true)} />
+      )}
       {!isCollapsed && hits.length >= MAX_GROUP_RESULT_COUNT && (
         <RowContainer>
           <Text variant="caption">These are the closest matches. Type more to narrow them.</Text>

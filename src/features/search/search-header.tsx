@@ -39,7 +39,7 @@ export function SearchHeader(props: SearchHeaderProps) {
           ref={inputRef}
           isOnBand
           label="Search"
-          placeholder="Address, ZIP, landlord, school…"
+          placeholder="Address, ZIP, landlord…"
           value={text}
           onChangeText={onChangeText}
           onFocus={onFocus}

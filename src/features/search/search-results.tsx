@@ -1,8 +1,10 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { StyleSheet } from 'react-native';
 
-import { parseTypedBbl } from '../../domain/search/parse-typed-bbl';
+import { OutsideNycView } from '../../components/address-candidates';
+import { describeNoResults } from '../../domain/search/no-results-text';
 import type { SearchSource, SourcePlan } from '../../domain/search/search-plan';
+import { useRecentSearches } from '../../hooks/use-recent-searches';
 import { Card } from '../../ui/card';
 import { LinkRow } from '../../ui/link-row';
 import { StateRow, StateView } from '../../ui/state-view';
@@ -25,24 +27,12 @@ const GROUP_TITLES: Record<SearchSource, string> = {
 const SHARED_ROW_COUNT = 3;
 const SOLE_GROUP_ROW_COUNT = 8;
 
-function describeNoResults({ text, sources, isCompleteAddress }: SourcePlan) {
-  if (parseTypedBbl(text) !== null) {
-    const message =
-      'The city lists no tax lot with this number. For a condo unit, search for its street address.';
-    return { title: 'No such tax lot', message };
-  }
-  if (isCompleteAddress)
-    return { title: 'No exact match', message: 'Check the house number and street, or add the borough.' };
-  if (sources.includes('zip')) {
-    const message = 'Reports cover the city’s residential ZIP codes. For an address, add the street.';
-    return { title: text.length < 5 ? 'Keep typing' : 'No report for this ZIP code', message };
-  }
-  const message = 'Try an address, ZIP code, neighborhood, restaurant, school or landlord.';
-  return { title: text.length < 3 ? 'Keep typing' : 'No results', message };
-}
-
 function isEmptyGroup({ state }: SearchGroup): boolean {
   return state.status === 'ready' && state.data.length === 0;
+}
+
+function hasGroupResults({ state }: SearchGroup): boolean {
+  return state.status === 'ready' && state.data.length > 0;
 }
 
 interface SearchResultsProps extends SearchGroups {
@@ -62,6 +52,10 @@ export function SearchResults(props: SearchResultsProps) {
   const isEmpty = plan.sources.every((source) => isEmptyGroup(groups[source]));
   const areNamesEmpty = areNamesIncluded && [groups.landlord, groups.restaurant].every(isEmptyGroup);
   const hasAddressFailed = plan.sources.includes('address') && addressSearch.state.status === 'error';
+  const isOutsideNyc =
+    addressSearch.state.status === 'ready' && addressSearch.state.data.status === 'outsideNyc';
+  const hasResults = plan.sources.some((source) => hasGroupResults(groups[source]));
+  const hasRecents = useRecentSearches().data?.length !== 0;
   const isComplete = pendingSources.length === 0;
   const initialRowCount = plan.sources.length === 1 ? SOLE_GROUP_ROW_COUNT : SHARED_ROW_COUNT;
 
@@ -79,6 +73,7 @@ export function SearchResults(props: SearchResultsProps) {
     return <ResultGroup key={source} {...groupProps} />;
   }
 
+  if (isEmpty && isOutsideNyc) return <OutsideNycView />;
   return (
     <>
       {revealedSources.map((source) => renderGroup(source, false))}
@@ -93,6 +88,13 @@ export function SearchResults(props: SearchResultsProps) {
         <Card style={styles.nameSearch}>
           <StateRow kind="empty" icon={SearchX} title="No landlord or restaurant has this name" />
         </Card>
+      )}
+      {isComplete && !isOnline && !isEmpty && !hasResults && !hasRecents && (
+        <StateView
+          kind="offline"
+          title="Waiting for a connection"
+          message="This search runs when you reconnect. ZIP codes and neighborhoods work now."
+        />
       )}
       {isComplete && (hasAddressFailed || !isOnline) && <RecentSearches />}
     </>

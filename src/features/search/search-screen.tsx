@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 
 import { OutsideNycView } from '../../components/address-candidates';
 import { formatCount } from '../../domain/format';
+import { MAX_SHARED_TEXT_LENGTH } from '../../domain/share/parse-shared-content';
 import { useIsOnline } from '../../hooks/use-is-online';
 import { Banner } from '../../ui/banner';
 import { Card } from '../../ui/card';
@@ -36,6 +37,11 @@ export function SearchScreen() {
             icon={Scissors}
             title="That’s too long to search"
             message={`The limit is ${formatCount(plan.maxLength)} characters, and this has ${formatCount(text.length)}. Keep just the address, name or link.`}
+            action={
+              text.length <= MAX_SHARED_TEXT_LENGTH
+                ? { label: 'Find the address in it', onPress: searchBox.openLink }
+                : undefined
+            }
           />
         );
       case 'link':
