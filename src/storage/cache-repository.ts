@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm/sql';
+import { sql } from 'drizzle-orm/sql';
 
 import type { Database } from './database';
 import { cacheEntries } from './schema';
@@ -13,17 +13,42 @@ export interface CacheEntry {
   payload: string;
 }
 
-/** Returns null when there is no entry of that `version`. */
+type EntryRow = [key: string, version: number, payload: string];
+
+interface ReadBatch {
+  keys: string[];
+  rows: Promise<EntryRow[]>;
+}
+
+const openBatches = new WeakMap<Database, ReadBatch>();
+
+/** Opens a batch that collects keys until the next microtask, and then reads them with one statement. */
+function openReadBatch(database: Database): ReadBatch {
+  const keys: string[] = [];
+  const rows = Promise.resolve().then(() => {
+    openBatches.delete(database);
+    return database.orm.values<EntryRow>(sql`
+      SELECT key, version, payload FROM cache_entries
+      WHERE key IN (SELECT value FROM json_each(${JSON.stringify(keys)}))`);
+  });
+  const batch = { keys, rows };
+  openBatches.set(database, batch);
+  return batch;
+}
+
+/**
+ * Returns null when there is no entry of that `version`. Reads that start together also end together, so that
+ * a cached report is built a few times, not once for each of its 40 entries.
+ */
 export async function readCachePayload(
-  { orm }: Database,
+  database: Database,
   key: string,
   version: number,
 ): Promise<string | null> {
-  const [entry] = await orm
-    .select({ payload: cacheEntries.payload })
-    .from(cacheEntries)
-    .where(and(eq(cacheEntries.key, key), eq(cacheEntries.version, version)));
-  return entry?.payload ?? null;
+  const batch = openBatches.get(database) ?? openReadBatch(database);
+  batch.keys.push(key);
+  const row = (await batch.rows).find(([rowKey, rowVersion]) => rowKey === key && rowVersion === version);
+  return row?.[2] ?? null;
 }
 
 /** Stores `entry`, then deletes the oldest entries beyond `maxCacheLength`. */
@@ -32,16 +57,18 @@ export async function writeCacheEntry(
   entry: CacheEntry,
   maxCacheLength = MAX_CACHE_LENGTH,
 ) {
-  await cacheOrm.run(sql`
+  const insertion = cacheOrm.run(sql`
     INSERT OR REPLACE INTO cache_entries (key, version, stored_at, payload_length, payload)
     VALUES (${entry.key}, ${entry.version}, ${entry.storedAt}, ${entry.payload.length}, ${entry.payload})`);
-  await cacheOrm.run(sql`
+  const eviction = cacheOrm.run(sql`
     DELETE FROM cache_entries WHERE key IN (
       SELECT key FROM (
         SELECT key, sum(payload_length) OVER (ORDER BY stored_at DESC, rowid DESC) AS cumulative_length
         FROM cache_entries
       ) WHERE cumulative_length > ${maxCacheLength}
     )`);
+  // Queued together, so that the first response of a report does not wait for the insertions of all the others.
+  await Promise.all([insertion, eviction]);
 }
 
 /** Expires the entries whose key has the segment `keySegment` and whose payload lists `source`. They stay readable. */
