@@ -131,6 +131,7 @@ const config: ExpoConfig = {
     // Listed before expo-widgets, it would write the app group twice.
     ['expo-share-intent', shareExtensionOptions],
     './plugins/with-app-actions.ts',
+    './plugins/with-http-clients.ts',
   ],
 };
 

@@ -27,7 +27,11 @@ function checkSyntax(sourcePath, source) {
   return listSyntaxErrors(parse(sourcePath.endsWith('.kt') ? 'kotlin' : 'swift', source).root());
 }
 
-describe.each(sourcePaths)('%s', (sourcePath) => {
+/** The generated files that a config plugin edits. */
+const APP_DELEGATE_PATH = 'ios/CityAddressReport/AppDelegate.swift';
+const MAIN_APPLICATION_PATH = 'android/app/src/main/java/app/cityaddressreport/MainApplication.kt';
+
+describe.each([...sourcePaths, APP_DELEGATE_PATH, MAIN_APPLICATION_PATH])('%s', (sourcePath) => {
   const source = readProjectFile(sourcePath);
 
   test('has no syntax error', () => {
@@ -43,6 +47,13 @@ test('the Swift and Kotlin links use the configured scheme', () => {
   const links = sourcePaths.flatMap((sourcePath) => readProjectFile(sourcePath).match(/\w+:\/\/\w+/g) ?? []);
 
   expect(links).toEqual([`${appConfig.scheme}://lookup`, `${appConfig.scheme}://share`]);
+});
+
+test.each([
+  [APP_DELEGATE_PATH, /\.ephemeral\s+configuration.httpMaximumConnectionsPerHost = 32[^]*startReactNative/],
+  [MAIN_APPLICATION_PATH, /maxRequestsPerHost = 32[^]*createClientBuilder\(\)[^]*loadReactNative\(this\)/],
+])('%s configures the HTTP client before React Native starts', (sourcePath, expectedPattern) => {
+  expect(readProjectFile(sourcePath)).toMatch(expectedPattern);
 });
 
 test('each App Shortcut phrase names the app and has no other parameter', () => {
