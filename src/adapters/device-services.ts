@@ -9,7 +9,7 @@ import { openDeviceDatabase } from './device-database';
 import { deviceExporter } from './device-exporter';
 import { deviceHaptics } from './device-haptics';
 import { replaceSearchIndex } from './device-module';
-import { createDeviceNetworkMonitor } from './device-network';
+import { createDeviceNetworkMonitor, type DeviceNetworkMonitor } from './device-network';
 import { createDeviceNotifier } from './device-notifier';
 import { replaceQuickActions } from './device-quick-actions';
 import { DeviceSystemEvents } from './device-system-events';
@@ -17,8 +17,9 @@ import { DeviceAreaMap } from './map/device-area-map';
 import { updateWidget } from './widget';
 
 export type DeviceOptions = Pick<ClientOptions, 'endpoints' | 'appToken'>;
+export type DeviceServices = Services & { network: DeviceNetworkMonitor };
 
-export async function createDeviceServices(options: DeviceOptions): Promise<Services> {
+export async function createDeviceServices(options: DeviceOptions): Promise<DeviceServices> {
   const [database, network] = await Promise.all([openDeviceDatabase(), createDeviceNetworkMonitor()]);
   return {
     ...createClients({ fetch, ...options }),
@@ -27,7 +28,7 @@ export async function createDeviceServices(options: DeviceOptions): Promise<Serv
     clock: systemClock,
     haptics: deviceHaptics,
     exporter: deviceExporter,
-    // React Native's own fetch can neither stop at a redirect nor stream a body.
+    // The page client needs `redirect: 'manual'` and a streamed body, which only Expo's fetch implements.
     pageClient: createPageClient(expoFetch),
     notifier: createDeviceNotifier(),
     updateWidget,
