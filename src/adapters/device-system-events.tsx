@@ -1,7 +1,6 @@
 import { clearLastNotificationResponse, useLastNotificationResponse } from 'expo-notifications';
-import { useQuickActionCallback } from 'expo-quick-actions/hooks';
-import type { Action } from 'expo-quick-actions';
-import { useCallback, useEffect } from 'react';
+import { addListener, initial, type Action } from 'expo-quick-actions';
+import { useEffect } from 'react';
 
 import type { SystemEventsProps } from '../services/services';
 import { useSharedContent } from './use-shared-content';
@@ -20,15 +19,22 @@ function useNotificationTaps(onOpenPath: OpenPath): void {
   }, [response, onOpenPath]);
 }
 
+/**
+ * The library's hook repeats the action that launched the process at each mount. Android mounts the app again
+ * whenever it recreates the activity, as after a change of font size.
+ */
+let pendingLaunchAction = initial;
+
 function useQuickActions(onOpenPath: OpenPath): void {
-  // The library repeats the action that launched the app whenever the callback changes.
-  const openAction = useCallback(
-    ({ params }: Action) => {
+  useEffect(() => {
+    function openAction({ params }: Action) {
       if (typeof params?.path === 'string') onOpenPath(params.path);
-    },
-    [onOpenPath],
-  );
-  useQuickActionCallback(openAction);
+    }
+    if (pendingLaunchAction) openAction(pendingLaunchAction);
+    pendingLaunchAction = undefined;
+    const subscription = addListener(openAction);
+    return () => subscription.remove();
+  }, [onOpenPath]);
 }
 
 /** Hosts one hook for each device library that can ask the app to open a screen. */
