@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
 import { AppProviders } from './app-providers';
@@ -6,13 +7,15 @@ import { StartupFailureScreen } from './features/shell/startup-failure-screen';
 import { getSettingsQueryOptions } from './hooks/use-settings';
 import { Routes } from './routes';
 import type { Services } from './services/services';
+import { loadFonts } from './ui/load-fonts';
 import { createResourceStore, type ResourceStore } from './use-cases/resources/resource-store';
 
 type Startup =
   { status: 'loading' | 'error' } | { status: 'ready'; services: Services; store: ResourceStore };
 
 async function startApp(loadServices: () => Promise<Services>): Promise<Startup> {
-  const services = await loadServices();
+  // The root layout must render its navigator at once: a link that arrives before then is lost.
+  const [services] = await Promise.all([loadServices(), loadFonts()]);
   const store = createResourceStore(services);
   await store.queryClient.prefetchQuery(getSettingsQueryOptions(services));
   return { status: 'ready', services, store };
@@ -37,7 +40,8 @@ function App({ loadServices }: { loadServices: () => Promise<Services> }) {
   );
 }
 
-/** Registers the root component. The splash screen stays up until `loadServices` settles. */
+/** Registers the root component. The splash screen stays up until the first screen hides it. */
 export function registerApp(loadServices: () => Promise<Services>): void {
+  void preventAutoHideAsync();
   registerRootComponent(() => <App loadServices={loadServices} />);
 }
