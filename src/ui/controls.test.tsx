@@ -1,3 +1,4 @@
+import { router, Stack } from 'expo-router';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { Modal } from 'react-native';
 import { Button } from './button';
@@ -86,6 +87,21 @@ test.each([
   );
 
   closeSheet();
+
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('a sheet closes when a link opens another screen', () => {
+  const onClose = jest.fn();
+  const SheetScreen = () => (
+    <Sheet isVisible title="Export" onClose={onClose}>
+      <Text>Body</Text>
+    </Sheet>
+  );
+  renderRouter({ _layout: () => <Stack />, index: SheetScreen, detail: () => null });
+  expect(onClose).not.toHaveBeenCalled();
+
+  act(() => router.navigate('/detail'));
 
   expect(onClose).toHaveBeenCalledTimes(1);
 });

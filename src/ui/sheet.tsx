@@ -1,5 +1,6 @@
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useMemo, type ReactNode } from 'react';
 import { Modal, PanResponder, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,11 +17,23 @@ interface SheetProps {
   isVisible: boolean;
   title: string;
   onClose: () => void;
+  /**
+   * True if the system's share sheet can be on top of this one, which only the user may then close. Hiding an iOS
+   * modal in that state dismisses the share sheet instead, and leaves an empty modal that blocks every touch.
+   */
+  hostsShareSheet?: boolean;
   children: ReactNode;
 }
 
 /** A modal bottom sheet. The scrim, the close button, a drag on its header and Android's back close it. */
-export function Sheet({ isVisible, ...panelProps }: SheetProps) {
+export function Sheet({ isVisible, hostsShareSheet = false, ...panelProps }: SheetProps) {
+  // A native modal covers every screen, including one that a notification or a link opens.
+  const isFocused = useIsFocused();
+  const closeSheet = useEffectEvent(panelProps.onClose);
+  useEffect(() => {
+    if (isVisible && !isFocused && !hostsShareSheet) closeSheet();
+  }, [isVisible, isFocused, hostsShareSheet]);
+
   return (
     <Modal
       visible={isVisible}
@@ -35,7 +48,7 @@ export function Sheet({ isVisible, ...panelProps }: SheetProps) {
   );
 }
 
-function SheetPanel({ title, onClose, children }: Omit<SheetProps, 'isVisible'>) {
+function SheetPanel({ title, onClose, children }: Pick<SheetProps, 'title' | 'onClose' | 'children'>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const offsetY = useSharedValue(ENTRY_OFFSET);

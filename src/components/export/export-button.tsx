@@ -14,8 +14,8 @@ export function ExportButton({ report }: { report: Report }) {
     <>
       <IconButton icon={Share} label="Export" isOnBand onPress={() => setIsSheetVisible(true)} />
       {/* iOS cannot present the share sheet while a modal closes, so this one stays open under it. */}
-      <Sheet isVisible={isSheetVisible} title="Export this report" onClose={closeSheet}>
-        <ExportOptions report={report} onShared={closeSheet} />
+      <Sheet hostsShareSheet isVisible={isSheetVisible} title="Export this report" onClose={closeSheet}>
+        <ExportOptions report={report} />
       </Sheet>
     </>
   );

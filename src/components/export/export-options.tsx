@@ -25,16 +25,11 @@ const FORMAT_OPTIONS = [
 const FORMAT_NAMES: Record<ReportFormat, string> = { pdf: 'PDF', png: 'image' };
 
 /** The content of the export sheet. A chosen format waits for the parts that are still loading. */
-export function ExportOptions({ report, onShared }: { report: Report; onShared: () => void }) {
+export function ExportOptions({ report }: { report: Report }) {
   const [state, setState] = useState<ExportState>({ status: 'idle' });
   const gaps = listReportGaps(report);
   const gapText = describeReportGaps(gaps);
   const isLoading = gaps.some((gap) => gap.status === 'loading');
-
-  function handleSuccess() {
-    setState({ status: 'idle' });
-    onShared();
-  }
 
   if (state.status === 'waiting' && !isLoading) setState({ ...state, status: 'exporting' });
 
@@ -64,7 +59,7 @@ export function ExportOptions({ report, onShared }: { report: Report; onShared: 
         <ExportTask
           format={state.format}
           report={report}
-          onSuccess={handleSuccess}
+          onSuccess={() => setState({ status: 'idle' })}
           onFailure={() => setState({ ...state, status: 'failed' })}
         />
       </>

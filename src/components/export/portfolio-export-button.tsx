@@ -29,10 +29,7 @@ export function PortfolioExportButton({ portfolio, asOf }: { portfolio: Portfoli
     return exporter.shareFile({ format: 'csv', fileName, text: createPortfolioCsv(portfolio.lots, asOf) });
   }
 
-  const { status, mutate, reset } = useMutation({
-    mutationFn: shareCsv,
-    onSuccess: () => setIsSheetVisible(false),
-  });
+  const { status, mutate, reset } = useMutation({ mutationFn: shareCsv });
 
   function openSheet() {
     reset();
@@ -42,7 +39,12 @@ export function PortfolioExportButton({ portfolio, asOf }: { portfolio: Portfoli
   return (
     <>
       <IconButton icon={Share} label="Export" isOnBand onPress={openSheet} />
-      <Sheet isVisible={isSheetVisible} title="Export this list" onClose={() => setIsSheetVisible(false)}>
+      <Sheet
+        hostsShareSheet
+        isVisible={isSheetVisible}
+        title="Export this list"
+        onClose={() => setIsSheetVisible(false)}
+      >
         {status === 'error' && <ExportFailure formatName="spreadsheet" />}
         {status === 'pending' ? (
           <ExportProgress formatName="spreadsheet" />
