@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { RefreshControl, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAvoidingView, Platform, RefreshControl, View, type ScrollViewProps } from 'react-native';
 import { Band, BandStatusBar } from './band';
 import { NavigationBar } from './navigation-bar';
 import { Text } from './text';
@@ -67,7 +67,8 @@ export function ScreenFrame({ renderContent, ...options }: ScreenFrameProps) {
   };
 
   return (
-    <View style={styles.screen}>
+    // An edge-to-edge Android window does not shrink for the keyboard, and only iOS adjusts the scroll insets.
+    <KeyboardAvoidingView behavior="padding" enabled={Platform.OS === 'android'} style={styles.screen}>
       {isOnBand && <BandStatusBar />}
       {isOnBand && <View style={styles.overscrollBackdrop} />}
       <NavigationBar
@@ -77,7 +78,7 @@ export function ScreenFrame({ renderContent, ...options }: ScreenFrameProps) {
         actions={actions}
       />
       {renderContent({ header: <ScreenHeader {...options} />, scrollProps })}
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 

@@ -1,6 +1,6 @@
 import { router, useFocusEffect, useNavigation } from 'expo-router';
 import { useCallback, useMemo, useRef, useState } from 'react';
-import { BackHandler, Platform, type TextInput } from 'react-native';
+import type { TextInput } from 'react-native';
 
 import { createPath } from '../../domain/links';
 import { searchZipAreas } from '../../domain/search/search-areas';
@@ -8,6 +8,7 @@ import { includeNameSources, planSearch } from '../../domain/search/search-plan'
 import { useIsOnline } from '../../hooks/use-is-online';
 import { useOpenResult } from '../../hooks/use-open-result';
 import { useTextParameters } from '../../hooks/use-text-parameters';
+import { useAndroidBack } from '../../ui/use-android-back';
 import { useSearchGroups } from './use-search-groups';
 
 /** Holds the search box's text and commands. */
@@ -51,16 +52,7 @@ export function useSearchBox() {
 
   useFocusEffect(useCallback(() => () => void (revisionRef.current += 1), []));
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isSearching || Platform.OS !== 'android') return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        cancel();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isSearching, cancel]),
-  );
+  useAndroidBack(isSearching, cancel);
 
   const openLink = () => router.navigate(createPath('/share', { text: text.trim() }));
 
