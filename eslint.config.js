@@ -68,7 +68,7 @@ function restrictImports(...patterns) {
   return { 'no-restricted-imports': ['error', { patterns: [BARREL_IMPORTS, NODE_MODULES, ...patterns] }] };
 }
 
-const HERMES_MESSAGE = 'Hermes does not implement this API.';
+const HERMES_MESSAGE = 'Hermes and React Native do not implement this API.';
 const MISSING_HERMES_MEMBERS = [
   { property: 'toSorted' },
   { object: 'Object', property: 'groupBy' },
@@ -79,6 +79,9 @@ const MISSING_HERMES_MEMBERS = [
     property,
   })),
   { property: 'formatToParts' },
+  // React Native's AbortSignal polyfill lacks both.
+  { object: 'AbortSignal', property: 'abort' },
+  { property: 'throwIfAborted' },
 ].map((member) => ({ ...member, message: HERMES_MESSAGE }));
 
 const PUSH_TOKEN_MEMBERS = ['getExpoPushTokenAsync', 'getDevicePushTokenAsync'].map((property) => ({
@@ -126,6 +129,7 @@ module.exports = defineConfig([
       'no-restricted-globals': [
         'error',
         ...['Temporal', 'WebAssembly', 'Iterator'].map((name) => ({ name, message: HERMES_MESSAGE })),
+        { name: 'crypto', message: 'React Native has no Web Crypto API.' },
         ...['window', 'document', 'localStorage'].map((name) => ({ name, message: 'Browser-only API.' })),
       ],
       'no-restricted-properties': ['error', ...MISSING_HERMES_MEMBERS, ...PUSH_TOKEN_MEMBERS],
