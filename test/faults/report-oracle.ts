@@ -41,6 +41,14 @@ function isMetricCorrect(actual: Metric, expected: Metric): boolean {
   return hasSameFigure && (actual.rank.status === 'failed' || isDeepStrictEqual(actual, expected));
 }
 
+/** Without the directory, a zoned school is named by its DBN. Without the zones, a nearby one shows its results. */
+function isSchoolFallback(actual: ReportRow, expected: ReportRow): boolean {
+  if (actual.kind !== 'fact' || expected.kind !== 'fact' || actual.href !== expected.href) return false;
+  return (
+    /^School \d\d[A-Z]\d{3}$/.test(actual.label) || Boolean(expected.detail?.includes('Zoned, see above'))
+  );
+}
+
 function isRowCorrect(actual: ReportRow, expected: ReportRow | undefined): boolean {
   if (actual.kind === 'unavailable') return true;
   if (expected === undefined) return false;
@@ -48,11 +56,7 @@ function isRowCorrect(actual: ReportRow, expected: ReportRow | undefined): boole
     const hasSameVisual = isDeepStrictEqual({ ...actual, metric: null }, { ...expected, metric: null });
     return hasSameVisual && isMetricCorrect(actual.metric, expected.metric);
   }
-  // Without the school directory, a zoned school is named by its DBN.
-  if (actual.kind === 'fact' && expected.kind === 'fact' && /^School \d\d[A-Z]\d{3}$/.test(actual.label)) {
-    return actual.href === expected.href;
-  }
-  return isDeepStrictEqual(actual, expected);
+  return isDeepStrictEqual(actual, expected) || isSchoolFallback(actual, expected);
 }
 
 function listSectionErrors(actual: Section, expected: Section | undefined): string[] {
