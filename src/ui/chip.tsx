@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { Pressable, View, type ViewProps } from 'react-native';
 import type { Action } from './action';
 import { Icon } from './icon';
@@ -6,12 +7,14 @@ import { Text } from './text';
 import { MIN_TOUCH_SIZE, PRESSED_OPACITY, radii } from './theme';
 import { createThemedStyles } from './use-theme';
 
-interface ChipProps extends Action, Pick<ViewProps, 'onLayout' | 'role'> {
+interface ChipProps extends Action, Pick<ViewProps, 'onLayout' | 'role' | 'aria-label' | 'aria-expanded'> {
   icon?: LucideIcon;
+  /** Adds the trailing arrow of a chip that opens a list of options. */
+  hasMenu?: boolean;
   isSelected?: boolean;
 }
 
-export function Chip({ label, icon, isSelected, role = 'button', ...pressableProps }: ChipProps) {
+export function Chip({ label, icon, hasMenu, isSelected, role = 'button', ...pressableProps }: ChipProps) {
   const styles = useStyles();
   const color = isSelected ? 'onPrimary' : 'text';
   return (
@@ -21,11 +24,12 @@ export function Chip({ label, icon, isSelected, role = 'button', ...pressablePro
       style={({ pressed }) => [styles.target, pressed && styles.pressed]}
       {...pressableProps}
     >
-      <View style={[styles.pill, isSelected && styles.selected]}>
+      <View style={[styles.pill, hasMenu && styles.menuPill, isSelected && styles.selected]}>
         {icon && <Icon icon={icon} size={16} color={color} />}
-        <Text variant="label" color={color} maxFontSizeMultiplier={1.6}>
+        <Text variant="label" color={color} maxFontSizeMultiplier={1.6} style={styles.label}>
           {label}
         </Text>
+        {hasMenu && <Icon icon={ChevronDown} size={16} color={color} />}
       </View>
     </Pressable>
   );
@@ -43,6 +47,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.card,
   },
+  menuPill: { gap: 2, paddingLeft: 12, paddingRight: 8 },
+  label: { flexShrink: 1 },
   selected: { backgroundColor: colors.primary },
   pressed: { opacity: PRESSED_OPACITY },
 }));

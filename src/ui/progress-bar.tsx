@@ -7,9 +7,11 @@ interface ProgressBarProps {
   label: string;
   /** From 0 to 1. */
   progress: number;
+  /** For a bar that lies over the edge of other content. */
+  isThin?: boolean;
 }
 
-export function ProgressBar({ label, progress }: ProgressBarProps) {
+export function ProgressBar({ label, progress, isThin = false }: ProgressBarProps) {
   const styles = useStyles();
   const percent = Math.round(Math.min(1, Math.max(0, progress)) * 100);
   return (
@@ -20,7 +22,7 @@ export function ProgressBar({ label, progress }: ProgressBarProps) {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={styles.track}
+      style={[styles.track, isThin && styles.thinTrack]}
     >
       <View style={[styles.bar, { width: `${percent}%` }]} />
     </View>
@@ -29,5 +31,6 @@ export function ProgressBar({ label, progress }: ProgressBarProps) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   track: { height: 6, borderRadius: radii.pill, backgroundColor: colors.fill, overflow: 'hidden' },
-  bar: { height: 6, minWidth: 6, borderRadius: radii.pill, backgroundColor: colors.primary },
+  thinTrack: { height: 3 },
+  bar: { height: '100%', minWidth: 6, borderRadius: radii.pill, backgroundColor: colors.primary },
 }));

@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 
 import type { RowIcon } from '../../domain/report/report-model';
+import { DetailText } from '../../ui/detail-text';
 import { Icon, IconTile } from '../../ui/icon';
 import { RowContainer, type RowContainerProps } from '../../ui/row-container';
 import { Text } from '../../ui/text';
@@ -10,6 +11,7 @@ import { spacing, type ColorToken } from '../../ui/theme';
 import { useIsLargeText } from '../../ui/use-is-large-text';
 import { isExternalLink } from './report-commands';
 import { ROW_ICONS } from './row-icons';
+import { joinSpokenParts } from './spoken-text';
 
 /** On a narrow screen, the value moves under the label rather than squeeze it below this width. */
 const MIN_LABEL_WIDTH = 116;
@@ -31,8 +33,12 @@ export function FactRow({ icon, label, valueText, valueColor, details, href, ...
   // Words in a row without an icon, such as "Never inspected", are as quiet as "None recorded".
   const isValueStrong = icon !== null || /^\d/.test(valueText ?? '');
   return (
-    <RowContainer style={styles.row} {...rowProps}>
-      {icon && <IconTile icon={ROW_ICONS[icon]} />}
+    <RowContainer
+      aria-label={joinSpokenParts(valueText ? `${label}: ${valueText}` : label, ...details)}
+      style={styles.row}
+      {...rowProps}
+    >
+      {icon && !isLargeText && <IconTile icon={ROW_ICONS[icon]} />}
       <View style={styles.texts}>
         <View style={!isLargeText && styles.inlineSummary}>
           <Text variant="bodyStrong" style={!isLargeText && styles.inlineLabel}>
@@ -48,13 +54,7 @@ export function FactRow({ icon, label, valueText, valueColor, details, href, ...
             </Text>
           ) : null}
         </View>
-        {details.map((detail, index) =>
-          detail ? (
-            <Text key={index} variant="caption">
-              {detail}
-            </Text>
-          ) : null,
-        )}
+        {details.map((detail, index) => (detail ? <DetailText key={index} text={detail} /> : null))}
       </View>
       {href ? (
         <Icon icon={isExternalLink(href) ? ArrowUpRight : ChevronRight} size={18} color="secondary" />

@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { describeRank, NONE_RECORDED, type Metric } from '../../domain/report/metric';
+import { describeRankAfterValue, NONE_RECORDED, type Metric } from '../../domain/report/metric';
 import type { RowIcon, RowVisual } from '../../domain/report/report-model';
 import { describeVisual } from '../../domain/report/report-text';
 import { LetterTag } from '../../ui/badge';
+import { DetailText } from '../../ui/detail-text';
 import { PercentileTrack } from '../../ui/percentile-track';
 import { RowContainer } from '../../ui/row-container';
 import { Text } from '../../ui/text';
@@ -28,7 +29,7 @@ function describeMetric(metric: Metric, visual: RowVisual | null): string {
   return joinSpokenParts(
     `${metric.isHazard ? 'Class C, ' : ''}${metric.label}: ${metric.valueText}`,
     metric.detail,
-    describeRank(metric.rank),
+    describeRankAfterValue(metric.rank),
     visual && describeVisual(visual),
   );
 }
@@ -73,13 +74,13 @@ export function MetricRow({ metric, visual, tone, onPress }: MetricRowProps & { 
           </Text>
         )}
       </View>
-      {metric.detail ? <Text variant="caption">{metric.detail}</Text> : null}
+      {metric.detail ? <DetailText text={metric.detail} /> : null}
       {hasTrack && (
         <View style={styles.track}>
           <PercentileTrack percentile={rank.status === 'ranked' ? rank.percentile : null} tone={tone} />
         </View>
       )}
-      <Text variant="caption">{describeRank(rank) ?? RANK_PLACEHOLDER}</Text>
+      <DetailText text={describeRankAfterValue(rank) ?? RANK_PLACEHOLDER} />
       {visual && (
         <View style={styles.visual}>
           <RowVisualView visual={visual} highlightTone={tone} />
@@ -100,7 +101,7 @@ export function StatusRow({ metric, icon, tone, onPress }: MetricRowProps & { ic
       label={metric.label}
       valueText={metric.valueText}
       valueColor={isUnfavorable ? 'worse' : TONE_COLORS[tone].foreground}
-      details={[metric.detail, describeRank(metric.rank) ?? 'Comparing…']}
+      details={[metric.detail, describeRankAfterValue(metric.rank) ?? 'Comparing…']}
       onPress={onPress}
     />
   );

@@ -8,6 +8,7 @@ import { Card, CardContent, Hairline } from '../../ui/card';
 import { Text } from '../../ui/text';
 import type { Tone } from '../../ui/theme';
 import { AsOfHeading } from './as-of-heading';
+import { createDisplayRows } from './display-rows';
 import type { ReportCommands } from './report-commands';
 import { ReportRowView } from './report-row';
 import { SectionSkeleton } from './section-skeleton';
@@ -42,7 +43,7 @@ function SectionCard({ section, toneByMetricKey, commands, onRetry }: ReportSect
     );
   }
 
-  const { rows } = section;
+  const rows = createDisplayRows(section.rows);
   if (rows.length === 0) {
     return (
       <Card>

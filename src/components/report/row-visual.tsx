@@ -2,11 +2,12 @@ import { View } from 'react-native';
 
 import { formatCount } from '../../domain/format';
 import type { Count, RowVisual } from '../../domain/report/report-model';
-import { describeVisual } from '../../domain/report/report-text';
+import { describeVisual, listTrendCounts } from '../../domain/report/report-text';
 import { BarChart } from '../../ui/bar-chart';
 import { StackedBar } from '../../ui/stacked-bar';
 import { Text } from '../../ui/text';
 import { radii, spacing, type Tone } from '../../ui/theme';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { createThemedStyles } from '../../ui/use-theme';
 
 interface RowVisualViewProps {
@@ -18,8 +19,11 @@ interface RowVisualViewProps {
 /** A row's chart. The row's accessible name includes `describeVisual`. */
 export function RowVisualView({ visual, highlightTone = 'neutral' }: RowVisualViewProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   switch (visual.kind) {
     case 'trend':
+      // The columns of a bar chart are too narrow for large labels.
+      if (isLargeText) return <Breakdown counts={listTrendCounts(visual.bars)} />;
       return (
         <BarChart
           label={describeVisual(visual)}
@@ -51,22 +55,27 @@ export function RowVisualView({ visual, highlightTone = 'neutral' }: RowVisualVi
 
 function Breakdown({ counts }: { counts: Count[] }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const maxCount = Math.max(1, ...counts.map(({ count }) => count));
   return (
     <View style={styles.stack}>
-      {counts.map(({ label, count }) => (
-        <View key={label} style={styles.countRow}>
-          <Text variant="caption" color="text" style={styles.countLabel}>
-            {label}
-          </Text>
-          <View style={styles.barRange}>
-            {count > 0 && <View style={[styles.bar, { width: `${(count / maxCount) * 100}%` }]} />}
+      {counts.map(({ label, count }) => {
+        const bar = count > 0 && <View style={[styles.bar, { width: `${(count / maxCount) * 100}%` }]} />;
+        return (
+          <View key={label}>
+            <View style={styles.countRow}>
+              <Text variant="caption" color="text" style={isLargeText ? styles.fill : styles.countLabel}>
+                {label}
+              </Text>
+              {!isLargeText && <View style={styles.fill}>{bar}</View>}
+              <Text variant="captionStrong" isTabular style={styles.count}>
+                {formatCount(count)}
+              </Text>
+            </View>
+            {isLargeText && bar}
           </View>
-          <Text variant="captionStrong" isTabular style={styles.count}>
-            {formatCount(count)}
-          </Text>
-        </View>
-      ))}
+        );
+      })}
     </View>
   );
 }
@@ -75,7 +84,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   stack: { gap: 6 },
   countRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   countLabel: { width: '52%' },
-  barRange: { flex: 1 },
+  fill: { flex: 1 },
   bar: { height: 6, minWidth: 3, borderRadius: radii.pill, backgroundColor: colors.chartMark },
   count: { minWidth: 42, textAlign: 'right' },
 }));

@@ -1,7 +1,10 @@
+import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { omitZeroPrefix } from '../../domain/report/metric';
 import type { Standout, StandoutSummary } from '../../domain/report/report-model';
-import { Card, CardContent } from '../../ui/card';
+import { Card, CardContent, Hairline } from '../../ui/card';
+import { DetailText, preventNumberBreaks } from '../../ui/detail-text';
 import { LinkRow } from '../../ui/link-row';
 import { RowContainer } from '../../ui/row-container';
 import { Skeleton, SkeletonGroup } from '../../ui/skeleton';
@@ -10,8 +13,10 @@ import { spacing, TONE_COLORS } from '../../ui/theme';
 import { useIsLargeText } from '../../ui/use-is-large-text';
 import { useTheme } from '../../ui/use-theme';
 import { getStandoutTone } from './standout-tone';
+import { RESERVED_STANDOUT_COUNT, useStableStandouts } from './use-stable-standouts';
 
-const TYPICAL_ITEM_COUNT = 2;
+/** A row whose headline and comparison have two lines each, and its hairline. */
+const RESERVED_ROW_HEIGHT = 107;
 const BADGE_WIDTH = 64;
 const BADGE_HEIGHT = 48;
 const BADGE_RADIUS = 12;
@@ -25,18 +30,22 @@ interface StandoutsCardProps {
 }
 
 export function StandoutsCard({ summary, onSelect, onRetry }: StandoutsCardProps) {
-  const { items, isLoading, message } = summary;
-  const placeholderCount = isLoading ? Math.max(0, TYPICAL_ITEM_COUNT - items.length) : 0;
+  const { isLoading, message } = summary;
+  const items = useStableStandouts(summary);
+  const placeholderCount = isLoading ? RESERVED_STANDOUT_COUNT - items.length : 0;
   return (
     <Card>
-      {items.map((standout) => (
-        <StandoutRow
-          key={standout.metricKey}
-          standout={standout}
-          onPress={() => onSelect(standout.metricKey)}
-        />
-      ))}
-      {placeholderCount > 0 && <StandoutPlaceholders count={placeholderCount} />}
+      {(isLoading || items.length > 0) && (
+        <View key="items" style={isLoading && styles.reservedSpace}>
+          {items.map((standout, index) => (
+            <Fragment key={standout.metricKey}>
+              {index > 0 && <Hairline />}
+              <StandoutRow standout={standout} onPress={() => onSelect(standout.metricKey)} />
+            </Fragment>
+          ))}
+          {placeholderCount > 0 && <StandoutPlaceholders count={placeholderCount} />}
+        </View>
+      )}
       {message !== null && (
         <CardContent>
           <Text variant={items.length > 0 || isLoading ? 'caption' : 'body'}>{message}</Text>
@@ -55,7 +64,8 @@ function StandoutPlaceholders({ count }: { count: number }) {
           <Skeleton width={BADGE_WIDTH} height={BADGE_HEIGHT} radius={BADGE_RADIUS} />
           <View style={styles.placeholderLines}>
             <Skeleton width="90%" height={14} />
-            <Skeleton width="55%" height={10} />
+            <Skeleton width="55%" height={14} />
+            <Skeleton width="75%" height={10} />
           </View>
         </View>
       ))}
@@ -83,8 +93,8 @@ function StandoutRow({ standout, onPress }: { standout: Standout; onPress: () =>
         </Text>
       </View>
       <View style={[styles.texts, !isLargeText && styles.fill]}>
-        <Text variant="bodyStrong">{standout.headline}</Text>
-        <Text variant="caption">{standout.comparison}</Text>
+        <Text variant="bodyStrong">{preventNumberBreaks(standout.headline)}</Text>
+        <DetailText text={omitZeroPrefix(standout.comparison)} />
       </View>
     </RowContainer>
   );
@@ -97,13 +107,14 @@ const styles = StyleSheet.create({
   badge: {
     minWidth: BADGE_WIDTH,
     minHeight: BADGE_HEIGHT,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 6,
     borderRadius: BADGE_RADIUS,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  texts: { gap: spacing.xxs },
+  texts: { maxWidth: '100%', gap: spacing.xxs },
   fill: { flex: 1 },
-  placeholder: { paddingHorizontal: spacing.lg, paddingVertical: 20, gap: spacing.md },
+  reservedSpace: { minHeight: RESERVED_STANDOUT_COUNT * RESERVED_ROW_HEIGHT },
+  placeholder: { height: RESERVED_ROW_HEIGHT, paddingHorizontal: spacing.lg, gap: spacing.md },
   placeholderLines: { flex: 1, gap: spacing.sm },
 });

@@ -81,3 +81,12 @@ test.each([
 ])('%j reads "%s"', (cell, expectedText) => {
   expect(describeCells(createMetricCell(), cell).cells[1].valueText).toBe(expectedText);
 });
+
+test('a detail that two facts share is stated once', () => {
+  const cell = { kind: 'fact', text: 'None mapped', detail: 'A projection' };
+
+  expect(describeCells(cell, cell)).toMatchObject({
+    caption: 'A projection',
+    cells: [{ detail: null }, { detail: null }],
+  });
+});

@@ -1,5 +1,5 @@
 import { joinDetails } from '../format';
-import { describeRank, type Metric } from '../report/metric';
+import { describeRankAfterValue, type Metric } from '../report/metric';
 import { UNAVAILABLE_TEXT } from '../report/report-text';
 import type { ComparisonRow } from './compare-reports';
 import type { ComparisonCell } from './comparison-cell';
@@ -41,8 +41,8 @@ function listSharedDetails(first: Metric, second: Metric): string[] {
 }
 
 function describeShortRank({ rank }: Metric): string {
-  if (rank.status === 'ranked') return rank.sentence.replace(` of ${rank.comparisonSet}`, '');
-  return describeRank(rank) ?? 'Ranking…';
+  const sentence = describeRankAfterValue(rank) ?? 'Ranking…';
+  return rank.status === 'ranked' ? sentence.replace(` of ${rank.comparisonSet}`, '') : sentence;
 }
 
 function describeComparisonSets(metrics: readonly Metric[]): string | null {
@@ -78,6 +78,19 @@ function createCellText(cell: ComparisonCell, describeDetail: (metric: Metric) =
 
 /** States once what both buildings share. Reports that were fetched apart can differ in period, and then each names its own. */
 export function createRowText(row: ComparisonRow): RowText {
+  const [firstCell, secondCell] = row.cells;
+  if (firstCell.kind === 'fact' && secondCell.kind === 'fact' && firstCell.detail === secondCell.detail) {
+    return {
+      caption: firstCell.detail,
+      cells: mapPair([firstCell, secondCell], ({ text }) => ({
+        valueText: text,
+        rankText: null,
+        detail: null,
+      })),
+      comparisonSetText: null,
+    };
+  }
+
   const metrics = listRowMetrics(row);
   const [firstMetric, secondMetric] = metrics;
   const periods = new Set(metrics.map((metric) => metric.explanation.period));

@@ -1,5 +1,5 @@
 import { formatCount, formatQuantity } from '../format';
-import type { Count, RowVisual, UnavailableStatus } from './report-model';
+import type { ChartBar, Count, RowVisual, UnavailableStatus } from './report-model';
 
 export const UNAVAILABLE_TEXT: Record<UnavailableStatus, string> = {
   loading: 'Still loading',
@@ -11,11 +11,15 @@ function formatCounts(counts: readonly Count[]): string {
   return counts.map(({ label, count }) => `${label}: ${formatCount(count)}`).join(', ');
 }
 
+export function listTrendCounts(bars: readonly ChartBar[]): Count[] {
+  return bars.map(({ label, value }) => ({ label, count: value }));
+}
+
 /** Returns the text equivalent of a chart. */
 export function describeVisual(visual: RowVisual): string {
   switch (visual.kind) {
     case 'trend':
-      return formatCounts(visual.bars.map(({ label, value }) => ({ label, count: value })));
+      return formatCounts(listTrendCounts(visual.bars));
     case 'breakdown':
       return formatCounts(visual.counts);
     case 'grades':

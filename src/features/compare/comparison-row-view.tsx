@@ -12,8 +12,9 @@ import {
 } from '../../domain/compare/comparison-text';
 import { mapPair, SIDES, type Pair, type Side } from '../../domain/compare/pair';
 import { joinDetails } from '../../domain/format';
-import { describeRank, NONE_RECORDED, type Metric } from '../../domain/report/metric';
+import { describeRankAfterValue, NONE_RECORDED, type Metric } from '../../domain/report/metric';
 import { LetterTag } from '../../ui/badge';
+import { DetailText } from '../../ui/detail-text';
 import { RowContainer } from '../../ui/row-container';
 import { Text, type TextProps } from '../../ui/text';
 import { spacing } from '../../ui/theme';
@@ -33,7 +34,7 @@ function describeRow(row: ComparisonRow, text: RowText, names: Pair<string>, isH
     return joinDetails(
       `${names[side]}: ${valueText}`,
       detail,
-      cell.kind === 'metric' && describeRank(cell.metric.rank),
+      cell.kind === 'metric' && describeRankAfterValue(cell.metric.rank),
     );
   });
   return joinSpokenParts(joinDetails(isHazard && 'Class C', row.label, text.caption), ...cellSentences);
@@ -79,7 +80,7 @@ export const ComparisonRowView = memo(function ComparisonRowView({
           {row.label}
         </Text>
       </View>
-      {text.caption !== null && <Text variant="caption">{text.caption}</Text>}
+      {text.caption !== null && <DetailText text={text.caption} />}
       <View style={[styles.cells, !isLargeText && styles.inlineCells]}>
         {SIDES.map((side) => (
           <View key={side} style={!isLargeText && styles.fill}>
@@ -94,7 +95,7 @@ export const ComparisonRowView = memo(function ComparisonRowView({
       </View>
       {hasTrack && <ComparisonTrack percentiles={mapPair(row.cells, getPercentile)} />}
       {(hasTrack || text.comparisonSetText !== null) && (
-        <Text variant="caption">{text.comparisonSetText ?? 'Not ranked yet'}</Text>
+        <DetailText text={text.comparisonSetText ?? 'Not ranked yet'} />
       )}
     </RowContainer>
   );
@@ -123,7 +124,7 @@ function CellView({ cell, text, side, name }: CellViewProps) {
       {text.rankText !== null && (
         <Text variant={isRanked ? 'captionStrong' : 'caption'}>{text.rankText}</Text>
       )}
-      {text.detail !== null && <Text variant="caption">{text.detail.replaceAll(' · ', '\n')}</Text>}
+      {text.detail !== null && <DetailText text={text.detail} isStacked />}
     </>
   );
 }

@@ -1,5 +1,4 @@
 import Check from 'lucide-react-native/icons/check';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '../../ui/button';
@@ -39,7 +38,9 @@ export function FilterChip<Value extends string>(props: FilterChipProps<Value>) 
     <>
       <Chip
         label={selectedLabel ?? title}
-        icon={ChevronDown}
+        aria-label={selectedLabel === null ? title : `${title}: ${selectedLabel}`}
+        aria-expanded={isSheetVisible}
+        hasMenu
         isSelected={selectedValue !== null}
         onPress={() => setIsSheetVisible(true)}
       />

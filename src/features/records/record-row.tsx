@@ -1,5 +1,6 @@
 import { joinSpokenParts } from '../../components/report/spoken-text';
 import { Badge, LetterTag } from '../../ui/badge';
+import { DetailText } from '../../ui/detail-text';
 import { ListRow } from '../../ui/list-row';
 import type { ColorToken } from '../../ui/theme';
 import type { RecordEntry } from '../../use-cases/records/record-list';
@@ -17,11 +18,12 @@ export function RecordRow({ entry, onPress }: { entry: RecordEntry; onPress: (()
   return (
     <ListRow
       title={title}
-      subtitle={subtitle}
       aria-label={joinSpokenParts(title, tag?.name, subtitle, badge?.label)}
       leading={tag && <RecordTag tag={tag} />}
       trailing={badge && <Badge label={badge.label} tone={badge.isHazard ? 'hazard' : 'neutral'} />}
       onPress={onPress}
-    />
+    >
+      {subtitle ? <DetailText text={subtitle} /> : null}
+    </ListRow>
   );
 }

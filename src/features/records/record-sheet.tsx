@@ -18,7 +18,9 @@ export function RecordSheet({ details, ...sheetProps }: RecordSheetProps) {
       <Card>
         {details.fields.map(({ label, text }) => (
           <RowContainer key={label}>
-            <Text variant="caption">{label}</Text>
+            <Text variant="captionStrong" color="secondary">
+              {label}
+            </Text>
             <Text selectable>{text}</Text>
           </RowContainer>
         ))}

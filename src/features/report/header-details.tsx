@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { joinDetails } from '../../domain/format';
 import type { Report } from '../../domain/report/report-model';
 import { useServices } from '../../services/services-context';
+import { DetailText } from '../../ui/detail-text';
 import { IconButton } from '../../ui/icon-button';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/theme';
@@ -17,9 +18,7 @@ export function HeaderDetails({ report, onRefresh }: { report: Report; onRefresh
   return (
     <View style={styles.row}>
       <View accessible style={styles.lines}>
-        <Text variant="caption" color="onBandSecondary">
-          {joinDetails(...report.headerFacts) || NO_BREAK_SPACE}
-        </Text>
+        <DetailText text={joinDetails(...report.headerFacts) || NO_BREAK_SPACE} color="onBandSecondary" />
         <Text variant="caption" color="onBandSecondary">
           {describeUpdateTime(report.freshness, clock.getTime()) ?? NO_BREAK_SPACE}
         </Text>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Question } from '../../domain/report/report-model';
 import { Card } from '../../ui/card';
+import { DetailText } from '../../ui/detail-text';
 import { SectionHeading } from '../../ui/headings';
 import { RowContainer } from '../../ui/row-container';
 import { Text } from '../../ui/text';
@@ -20,7 +21,7 @@ export const QuestionsSection = memo(function QuestionsSection({ questions }: { 
             </Text>
             <View style={styles.texts}>
               <Text variant="bodyStrong">{text}</Text>
-              <Text variant="caption">{finding}</Text>
+              <DetailText text={finding} />
             </View>
           </RowContainer>
         ))}

@@ -5,7 +5,7 @@ import { isExternalLink } from '../../components/report/report-commands';
 import { formatDate } from '../../domain/calendar';
 import { DATA_CAVEAT, DATA_SOURCES } from '../../domain/data-sources';
 import type { Report, ReportLink } from '../../domain/report/report-model';
-import { Card } from '../../ui/card';
+import { Card, CardContent } from '../../ui/card';
 import { SectionHeading } from '../../ui/headings';
 import { LinkRow } from '../../ui/link-row';
 import { Text } from '../../ui/text';
@@ -24,22 +24,28 @@ export const ReportFooter = memo(function ReportFooter(props: ReportFooterProps)
       <LinkSection title="Official records" links={officialLinks} onOpenLink={onOpenLink} />
       <LinkSection title="Keep looking" links={relatedLinks} onOpenLink={onOpenLink} />
       <SectionHeading title="About this data" />
-      <Text color="secondary" style={styles.caveat}>
-        {DATA_CAVEAT}
-      </Text>
-      {sources.map(({ source, asOf }) => (
-        <View
-          key={source}
-          accessible
-          aria-label={`${DATA_SOURCES[source].name}, as of ${formatDate(asOf)}`}
-          style={[styles.source, !isLargeText && styles.inlineSource]}
-        >
-          <Text variant="caption" color="text" style={!isLargeText && styles.inlineName}>
-            {DATA_SOURCES[source].name}
-          </Text>
-          <Text variant="caption">{formatDate(asOf)}</Text>
-        </View>
-      ))}
+      <Card>
+        <CardContent>
+          <Text>{DATA_CAVEAT}</Text>
+        </CardContent>
+        {sources.length > 0 && (
+          <CardContent>
+            {sources.map(({ source, asOf }) => (
+              <View
+                key={source}
+                accessible
+                aria-label={`${DATA_SOURCES[source].name}, as of ${formatDate(asOf)}`}
+                style={!isLargeText && styles.inlineSource}
+              >
+                <Text variant="caption" color="text" style={!isLargeText && styles.inlineName}>
+                  {DATA_SOURCES[source].name}
+                </Text>
+                <Text variant="caption">{formatDate(asOf)}</Text>
+              </View>
+            ))}
+          </CardContent>
+        )}
+      </Card>
     </View>
   );
 });
@@ -70,8 +76,6 @@ function LinkSection({ title, links, onOpenLink }: LinkSectionProps) {
 }
 
 const styles = StyleSheet.create({
-  caveat: { marginBottom: spacing.sm },
-  source: { paddingVertical: 3 },
   inlineSource: { flexDirection: 'row', gap: spacing.md },
   inlineName: { flex: 1 },
 });

@@ -14,7 +14,7 @@ interface ReportSummaryProps extends Pick<Report, 'pinnedStatuses' | 'standouts'
   onRetry?: () => void;
 }
 
-/** What to read first: official statuses, the standouts and the limits of the records. */
+/** What to read first: official statuses, the limits of the records and the standouts. */
 export const ReportSummary = memo(function ReportSummary(props: ReportSummaryProps) {
   const { pinnedStatuses, standouts, coverageNotes, today, onSelect, onRetry } = props;
   return (
@@ -22,11 +22,11 @@ export const ReportSummary = memo(function ReportSummary(props: ReportSummaryPro
       {pinnedStatuses.map(({ key, title, detail }) => (
         <Banner key={key} tone="hazard" title={title} message={detail} style={styles.banner} />
       ))}
-      <View style={pinnedStatuses.length === 0 && styles.firstHeading}>
+      {coverageNotes.length > 0 && <Banner message={coverageNotes.join('\n\n')} style={styles.banner} />}
+      <View style={pinnedStatuses.length + coverageNotes.length === 0 && styles.firstHeading}>
         <AsOfHeading title="What stands out" asOf={standouts.asOf} today={today} />
       </View>
       <StandoutsCard summary={standouts} onSelect={onSelect} onRetry={onRetry} />
-      {coverageNotes.length > 0 && <Banner message={coverageNotes.join('\n\n')} style={styles.notes} />}
     </View>
   );
 });
@@ -34,5 +34,4 @@ export const ReportSummary = memo(function ReportSummary(props: ReportSummaryPro
 const styles = StyleSheet.create({
   banner: { marginTop: spacing.sm },
   firstHeading: { marginTop: -spacing.md },
-  notes: { marginTop: spacing.md },
 });

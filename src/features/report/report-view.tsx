@@ -1,6 +1,7 @@
 import { FreshnessBanner } from '../../components/report/freshness-banner';
 import { MetricSheet } from '../../components/report/metric-sheet';
 import { getStandoutTone } from '../../components/report/standout-tone';
+import { computeLoadProgress } from '../../domain/export/report-gaps';
 import {
   listSectionMetrics,
   listSectionRows,
@@ -123,6 +124,7 @@ export function ReportView({ model, retry, refresh }: ObservedModel<AssembledRep
         renderContent={({ header, scrollProps }) => (
           <SectionedScrollView
             {...scrollProps}
+            loadProgress={standouts.isLoading ? computeLoadProgress(report) : null}
             header={
               <>
                 {header}

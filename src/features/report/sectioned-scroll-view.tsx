@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 
 import { ChipRow } from '../../ui/chip-row';
+import { ProgressBar } from '../../ui/progress-bar';
 import { spacing } from '../../ui/theme';
 import { createThemedStyles } from '../../ui/use-theme';
 import { useBlockNavigation } from './use-block-navigation';
@@ -17,10 +18,13 @@ export interface Block {
 interface SectionedScrollViewProps extends ScrollViewProps {
   header: ReactNode;
   blocks: Block[];
+  /** From 0 to 1 while the blocks load, and null afterwards. */
+  loadProgress: number | null;
 }
 
 /** A header, sticky chips that follow the scroll position and jump, and one block per chip. */
-export function SectionedScrollView({ header, blocks, onScroll, ...scrollProps }: SectionedScrollViewProps) {
+export function SectionedScrollView(props: SectionedScrollViewProps) {
+  const { header, blocks, loadProgress, onScroll, ...scrollProps } = props;
   const styles = useStyles();
   const {
     scrollViewRef,
@@ -55,6 +59,11 @@ export function SectionedScrollView({ header, blocks, onScroll, ...scrollProps }
           selectedValue={blocks[activeIndex]?.key ?? ''}
           onSelect={jumpToBlock}
         />
+        {loadProgress !== null && (
+          <View style={styles.progress}>
+            <ProgressBar label="Report progress" progress={loadProgress} isThin />
+          </View>
+        )}
       </View>
       {blocks.map(({ key, content }) => (
         <View
@@ -71,5 +80,6 @@ export function SectionedScrollView({ header, blocks, onScroll, ...scrollProps }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   chips: { paddingVertical: spacing.xs, backgroundColor: colors.ground },
+  progress: { position: 'absolute', left: spacing.lg, right: spacing.lg, bottom: 0 },
   block: { paddingHorizontal: spacing.lg },
 }));

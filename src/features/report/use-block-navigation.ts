@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import type { NativeScrollEvent, ScrollView } from 'react-native';
 
 import { spacing } from '../../ui/theme';
@@ -22,23 +22,37 @@ export function useBlockNavigation(blockKeys: string[]) {
   const isMotionReduced = useIsMotionReduced();
   const scrollViewRef = useRef<ScrollView>(null);
   const jumpRef = useRef<Jump | null>(null);
-  const [headerHeight, setHeaderHeight] = useState(0);
-  const [heightByKey, setHeightByKey] = useState<Record<string, number>>({});
+  // Only event handlers read the heights. As state, they would render the report again after each layout.
+  const headerHeightRef = useRef(0);
+  const heightsByKeyRef = useRef(new Map<string, number>());
   const [activeKey, setActiveKey] = useState<string | undefined>();
-  const layout = { headerHeight, blockHeights: blockKeys.map((key) => heightByKey[key] ?? 0) };
+
+  function getLayout() {
+    const blockHeights = blockKeys.map((key) => heightsByKeyRef.current.get(key) ?? 0);
+    return { headerHeight: headerHeightRef.current, blockHeights };
+  }
 
   function scrollToBlock(blockKey: string, animated: boolean) {
     const blockIndex = blockKeys.indexOf(blockKey);
-    const y = blockIndex <= 0 ? 0 : getBlockOffset(layout, blockIndex) + JUMP_OVERSHOOT;
+    const y = blockIndex <= 0 ? 0 : getBlockOffset(getLayout(), blockIndex) + JUMP_OVERSHOOT;
     jumpRef.current = { blockKey, targetOffset: y, distance: Infinity, contentHeight: 0 };
     scrollViewRef.current?.scrollTo({ y, animated });
   }
 
-  // A section that loads during or after a jump moves the destination.
-  const realignJump = useEffectEvent(() => {
+  /** A section that loads during or after a jump moves the destination. */
+  function realignJump() {
     if (jumpRef.current !== null) scrollToBlock(jumpRef.current.blockKey, false);
-  });
-  useEffect(() => realignJump(), [headerHeight, heightByKey]);
+  }
+
+  function setHeaderHeight(height: number) {
+    headerHeightRef.current = height;
+    realignJump();
+  }
+
+  function setBlockHeight(key: string, height: number) {
+    heightsByKeyRef.current.set(key, height);
+    realignJump();
+  }
 
   function jumpToBlock(blockKey: string) {
     setActiveKey(blockKey);
@@ -58,7 +72,7 @@ export function useBlockNavigation(blockKeys: string[]) {
       if (distance <= jump.distance || contentSize.height !== jump.contentHeight) return;
     }
     cancelJump();
-    setActiveKey(blockKeys[findActiveBlockIndex(layout, contentOffset.y)]);
+    setActiveKey(blockKeys[findActiveBlockIndex(getLayout(), contentOffset.y)]);
   }
 
   return {
@@ -68,8 +82,7 @@ export function useBlockNavigation(blockKeys: string[]) {
       blockKeys.findIndex((key) => key === activeKey),
     ),
     setHeaderHeight,
-    setBlockHeight: (key: string, height: number) =>
-      setHeightByKey((heights) => ({ ...heights, [key]: height })),
+    setBlockHeight,
     jumpToBlock,
     cancelJump,
     trackScroll,

@@ -37,9 +37,9 @@ export function describeRankedResult(result: SchoolResult, directory: RankedScho
   return joinDetails(describeResult(result), rankResult(result, directory).sentence);
 }
 
-/** Returns "At grade level: reading 39%, math 37%" or "Within four years". */
+/** Returns "At grade level: reading 39%, math 37%" or "Graduate within four years". */
 function describeMeasure({ level, reading, math }: SchoolResult): string {
-  if (level === 'high') return 'Within four years';
+  if (level === 'high') return 'Graduate within four years';
   const subjects = [
     reading && `reading ${formatShare(reading.share)}`,
     math && `math ${formatShare(math.share)}`,
@@ -123,9 +123,11 @@ export function createZoneRows({ level, zone, directory, shownDbns }: ZoneRowsIn
   return remarks === null ? rows : [...rows, { kind: 'note', key: `${subject.key}Remarks`, text: remarks }];
 }
 
+/** `isZoned` omits the result, which the school's zone row already shows. */
 export function createNearbySchoolRow(
   school: WithDistance<School>,
   directory: RankedSchoolDirectory,
+  isZoned: boolean,
 ): ReportRow {
   const [result] = school.results;
   return {
@@ -135,7 +137,7 @@ export function createNearbySchoolRow(
     label: school.name,
     detail: joinDetails(
       formatDistance(school.distanceMeters),
-      result && describeRankedResult(result, directory),
+      isZoned ? 'Zoned, see above' : result && describeRankedResult(result, directory),
     ),
     valueText: null,
     href: getSchoolPath(school.dbn),

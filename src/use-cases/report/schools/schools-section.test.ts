@@ -162,6 +162,13 @@ test('the zones still show when the results fail', async () => {
   expect(findRow(report, 'nearbySchools').kind).toBe('unavailable');
 });
 
+test('the nearest schools do not repeat the result of a zoned school', async () => {
+  const { addZone, loadSchools } = await setUpSchools();
+  await addZone('elementaryZones', { dbn: '17K001' });
+
+  expect(findRow(await loadSchools(), 'nearbySchool:17K001').detail).toBe('330 ft · Zoned, see above');
+});
+
 test('edge case 20: lists the nearest five schools that have results and a real position', async () => {
   const { city, loadSchools } = await setUpSchools();
   await city.insertRows('schoolResults', createSchoolResultRows('17K600', 'Elementary', [0.5, 0.5]));

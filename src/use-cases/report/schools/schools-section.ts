@@ -1,5 +1,6 @@
 import { fetchZoneAt } from '../../../api/datasets/school-zones';
 import type { Coordinates } from '../../../domain/coordinates';
+import { getSchoolPath } from '../../../domain/links';
 import { selectNearest } from '../../../domain/nearest';
 import { SCHOOL_ZONE_EDITION, ZONE_LEVELS, type ZoneLevel } from '../../../domain/school';
 import { SCHOOL_DIRECTORY_RESOURCE, type RankedSchoolDirectory } from '../../citywide/school-directory';
@@ -41,9 +42,13 @@ function buildZoneParts(
 function buildNearbySchoolsPart(
   origin: Coordinates,
   directory: ResourceState<RankedSchoolDirectory>,
+  zoneParts: readonly SectionPart[],
 ): SectionPart {
   if (directory.status !== 'ready')
     return { status: directory.status, key: 'nearbySchools', label: 'School results' };
+  const resultPaths = zoneParts
+    .flatMap((part) => (part.status === 'ready' ? part.rows : []))
+    .map((row) => (row.kind === 'metric' ? row.metric.link?.href : null));
   const schoolsWithResults = directory.data.schools.filter((school) => school.results.length > 0);
   return {
     status: 'ready',
@@ -55,7 +60,7 @@ function buildNearbySchoolsPart(
         text: `Nearest schools, ${directory.data.schoolYear} results`,
       },
       ...selectNearest(schoolsWithResults, origin, NEARBY_SCHOOL_COUNT).map((school) =>
-        createNearbySchoolRow(school, directory.data),
+        createNearbySchoolRow(school, directory.data, resultPaths.includes(getSchoolPath(school.dbn))),
       ),
     ],
   };
@@ -68,8 +73,8 @@ export const SCHOOLS_SECTION: SectionDefinition<BuildingContext> = {
     const parts = buildPartsAtPosition(context, read, { key: 'schools', label: 'Schools' }, (origin) => {
       const zoneParts = buildZoneParts(read, origin, directory.status === 'ready' ? directory.data : null);
       // Zones arrive first, and would show a bare DBN for a moment in place of each name.
-      if (directory.status === 'loading') return [buildNearbySchoolsPart(origin, directory)];
-      return [...zoneParts, buildNearbySchoolsPart(origin, directory)];
+      if (directory.status === 'loading') return [buildNearbySchoolsPart(origin, directory, [])];
+      return [...zoneParts, buildNearbySchoolsPart(origin, directory, zoneParts)];
     });
     return combineParts(parts, context.today);
   },
