@@ -1,8 +1,11 @@
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { chromium, type Browser } from 'playwright-core';
 
-/** Launches the `chromium` on PATH. playwright-core downloads no browser of its own. */
+/** Launches `CHROMIUM_PATH`, or the `chromium` on PATH. playwright-core downloads no browser of its own. */
 export function launchChromium(): Promise<Browser> {
-  const executablePath = execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
+  const executablePath =
+    process.env.CHROMIUM_PATH ?? spawnSync('which', ['chromium'], { encoding: 'utf8' }).stdout?.trim();
+  if (!executablePath)
+    throw new Error('No `chromium` on PATH. Install it, or set CHROMIUM_PATH to its executable.');
   return chromium.launch({ executablePath });
 }
