@@ -4,11 +4,13 @@ import { formatCount } from '../../domain/format';
 import type { PortfolioTotals } from '../../domain/owner/portfolio';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/theme';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 
 const MISSING_VALUE_TEXT = '–';
 
 /** The row of totals on the band. Without `totals` it keeps its height. */
 export function LandlordTotals({ totals }: { totals: PortfolioTotals | null }) {
+  const isLargeText = useIsLargeText();
   const figures = [
     { label: totals?.lotCount === 1 ? 'Building' : 'Buildings', value: totals?.lotCount },
     { label: totals?.unitCount === 1 ? 'Home' : 'Homes', value: totals?.unitCount || undefined },
@@ -25,6 +27,7 @@ export function LandlordTotals({ totals }: { totals: PortfolioTotals | null }) {
           key={label}
           accessible
           aria-label={`${label}: ${value === undefined ? 'unknown' : formatCount(value)}`}
+          style={isLargeText && styles.halfWidth}
         >
           <Text variant="value" color={value === undefined ? 'onBandSecondary' : 'onBand'}>
             {value === undefined ? MISSING_VALUE_TEXT : formatCount(value)}
@@ -46,4 +49,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.sm,
   },
+  halfWidth: { width: '48%' },
 });

@@ -5,6 +5,7 @@ import { GEOGRAPHY_NAMES } from '../../domain/maps/map-areas';
 import { useToday } from '../../hooks/use-today';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/theme';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import type { ReadyLayer } from '../../use-cases/area-statistics/layer-model';
 import { describeLayerDate, getLayerTitle, summarizeRanking, type LayerChoice } from './map-texts';
 
@@ -15,6 +16,7 @@ export function LayerSummary({
   ...choice
 }: LayerChoice & { model: ReadyLayer; hasMap: boolean }) {
   const today = useToday();
+  const isLargeText = useIsLargeText();
   const entries = summarizeRanking(model.ranking, choice);
   const { singular } = GEOGRAPHY_NAMES[choice.geography];
   return (
@@ -29,18 +31,18 @@ export function LayerSummary({
       {entries.length === 0 && (
         <Text style={styles.entries}>No {singular} has enough records to be ranked.</Text>
       )}
-      <View style={styles.entries}>
+      <View style={[styles.entries, !isLargeText && styles.columns]}>
         {entries.map(({ label, areaText, valueText }) => (
           <View
             key={label}
             accessible
             aria-label={joinSpokenParts(`${label}: ${valueText}`, areaText)}
-            style={styles.entry}
+            style={!isLargeText && styles.entry}
           >
             <Text variant="heading" isTabular>
               {valueText}
             </Text>
-            <Text variant="caption">{label}</Text>
+            <Text variant="captionStrong">{label}</Text>
             {areaText && <Text variant="caption">{areaText}</Text>}
           </View>
         ))}
@@ -50,6 +52,7 @@ export function LayerSummary({
 }
 
 const styles = StyleSheet.create({
-  entries: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.sm },
+  entries: { gap: spacing.sm, marginTop: spacing.sm },
+  columns: { flexDirection: 'row' },
   entry: { flex: 1 },
 });

@@ -61,6 +61,7 @@ export function MapControls({
 const useStyles = createThemedStyles(({ colors }) => ({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,

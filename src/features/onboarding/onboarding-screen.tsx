@@ -10,6 +10,7 @@ import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/theme';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { createThemedStyles } from '../../ui/use-theme';
 import { enableNotifications } from '../../use-cases/settings/settings';
 
@@ -20,7 +21,7 @@ const POINTS = [
   {
     icon: Lock,
     title: 'Private by design',
-    text: 'No account, no ads, no tracking. Your history and starred places stay on this phone.',
+    text: 'No account, no ads, no tracking. History and starred places stay on this phone.',
   },
   {
     icon: Clock,
@@ -39,6 +40,19 @@ export function OnboardingScreen({ onComplete }: { onComplete: () => void }) {
   const insets = useSafeAreaInsets();
   const isWide = useWindowDimensions().width >= MIN_LARGE_HEADLINE_WIDTH;
   const permissionRequest = useFollowMutation(enableNotifications);
+  const isLargeText = useIsLargeText();
+
+  const actions = (
+    <View style={[styles.actions, { paddingBottom: insets.bottom + spacing.sm }]}>
+      <Button label="Get started" onPress={onComplete} />
+      <Button
+        variant="text"
+        label="Turn on notifications"
+        isBusy={permissionRequest.isPending}
+        onPress={() => permissionRequest.mutate(undefined, { onSettled: onComplete })}
+      />
+    </View>
+  );
 
   return (
     <View style={styles.screen}>
@@ -57,27 +71,23 @@ export function OnboardingScreen({ onComplete }: { onComplete: () => void }) {
           </Text>
           <Text color="onBand">One report for any New York City address, from the city’s own records.</Text>
         </Band>
-        <View style={styles.points}>
+        <View style={[styles.points, !isWide && styles.compactPoints]}>
           {POINTS.map(({ icon, title, text }) => (
             <View key={title} accessible style={styles.point}>
               <Icon icon={icon} size={24} />
               <View style={styles.pointTexts}>
                 <Text variant="bodyStrong">{title}</Text>
-                <Text color="secondary">{text}</Text>
+                <Text variant={isWide ? 'body' : 'caption'} color="secondary">
+                  {text}
+                </Text>
               </View>
             </View>
           ))}
         </View>
+        {/* Fixed buttons would cover a third of the screen at large text sizes. */}
+        {isLargeText && actions}
       </ScrollView>
-      <View style={[styles.actions, { paddingBottom: insets.bottom + spacing.sm }]}>
-        <Button label="Get started" onPress={onComplete} />
-        <Button
-          variant="text"
-          label="Turn on notifications"
-          isBusy={permissionRequest.isPending}
-          onPress={() => permissionRequest.mutate(undefined, { onSettled: onComplete })}
-        />
-      </View>
+      {!isLargeText && actions}
     </View>
   );
 }
@@ -90,6 +100,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   band: { paddingHorizontal: spacing.xl, paddingBottom: spacing.xl, gap: spacing.md },
   largeHeadline: { fontSize: 37, lineHeight: 42 },
   points: { flexGrow: 2, padding: spacing.xl, paddingBottom: spacing.lg, gap: spacing.lg },
+  compactPoints: { paddingTop: spacing.lg, paddingBottom: spacing.sm, gap: spacing.md },
   point: { flexDirection: 'row', gap: spacing.lg },
   pointTexts: { flex: 1 },
   actions: { paddingHorizontal: spacing.xl, paddingTop: spacing.sm, gap: spacing.xs },

@@ -1,12 +1,15 @@
+import X from 'lucide-react-native/icons/x';
 import type { Ref } from 'react';
 import { View, type TextInput } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Band, BandStatusBar } from '../../ui/band';
 import { Button } from '../../ui/button';
+import { IconButton } from '../../ui/icon-button';
 import { SearchField } from '../../ui/search-field';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/theme';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { createThemedStyles } from '../../ui/use-theme';
 
 interface SearchHeaderProps {
@@ -18,6 +21,12 @@ interface SearchHeaderProps {
   onFocus: () => void;
   onSubmit: () => void;
   onCancel: () => void;
+}
+
+/** At large text sizes, the word would take a third of the field's width. */
+function CancelButton({ onPress }: { onPress: () => void }) {
+  if (useIsLargeText()) return <IconButton isOnBand icon={X} label="Cancel" onPress={onPress} />;
+  return <Button variant="text" color="onBand" label="Cancel" onPress={onPress} />;
 }
 
 export function SearchHeader(props: SearchHeaderProps) {
@@ -46,7 +55,7 @@ export function SearchHeader(props: SearchHeaderProps) {
           onSubmitEditing={onSubmit}
           style={styles.field}
         />
-        {isSearching && <Button variant="text" color="onBand" label="Cancel" onPress={onCancel} />}
+        {isSearching && <CancelButton onPress={onCancel} />}
       </View>
     </View>
   );

@@ -26,6 +26,8 @@ export function TabsLayout() {
         headerShown: false,
         tabBarLabelPosition: 'below-icon',
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: spacing.xxs },
+        // The badge has a fixed height, which would clip a scaled count.
+        tabBarAllowFontScaling: false,
         // The badge grows away from the icon.
         tabBarBadgeStyle: {
           start: 18,
