@@ -206,7 +206,7 @@ test('when the boundaries fail, the list still works', async () => {
   const environment = await createEnvironment();
   environment.city.injectFault({ target: 'zipBoundaries', fault: { status: 500 } });
   await renderApp(environment, { initialUrl: '/maps' });
-  await screen.findByText('Couldn’t load the boundaries. The list still works.');
+  await screen.findByText('Couldn’t load the map. The list still works.');
 
   pressButton('List');
 

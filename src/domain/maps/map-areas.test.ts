@@ -12,6 +12,10 @@ test.each(['PARK slope', 'slope, brooklyn', 'gowan'])('the filter %j finds 11215
   expect(filterIds('zip', text)).toContain('11215');
 });
 
+test('a neighborhood’s nickname finds its areas', () => {
+  expect(filterIds('zip', 'UWS')).toContain('10024');
+});
+
 test.each(['116', '116th', 'the 116th precinct'])('the filter %j finds precinct 116', (text) => {
   expect(filterIds('precinct', text)).toContain('116');
 });

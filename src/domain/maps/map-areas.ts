@@ -1,3 +1,4 @@
+import { NEIGHBORHOOD_NICKNAMES } from '../address/city-localities';
 import { findZipArea, PRECINCTS, ZIP_AREAS } from '../areas';
 import type { Borough } from '../bbl';
 import { foldText } from '../fold-text';
@@ -77,11 +78,16 @@ function listAreaWords(area: MapArea): string[] {
   return words;
 }
 
-/** Matches an area when each word of `filterText` begins its number or a name, or is one of its ZIP codes. */
+function matchesWord(area: MapArea, typedWord: string): boolean {
+  return area.zips.includes(typedWord) || listAreaWords(area).some((word) => word.startsWith(typedWord));
+}
+
+const NAMES_BY_NICKNAME = new Map(Object.entries(NEIGHBORHOOD_NICKNAMES));
+
+/** Matches an area by a nickname, or when each word of `filterText` begins its number or a name, or is one of its ZIP codes. */
 export function createAreaFilter(filterText: string): (area: MapArea) => boolean {
   const typedWords = splitWords(filterText.replace(/(\d{5})-\d{4}/, '$1')).filter((word) => word !== 'the');
-  return (area) =>
-    typedWords.every(
-      (typed) => area.zips.includes(typed) || listAreaWords(area).some((word) => word.startsWith(typed)),
-    );
+  const fullName = NAMES_BY_NICKNAME.get(typedWords.join(' '));
+  const wordLists = fullName === undefined ? [typedWords] : [typedWords, splitWords(fullName)];
+  return (area) => wordLists.some((words) => words.every((word) => matchesWord(area, word)));
 }

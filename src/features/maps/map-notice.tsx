@@ -18,8 +18,8 @@ function selectNotice({ model, shapeStatus, renderFailure }: MapNoticeProps) {
   if (renderFailure === 'map') return { message: `Couldn’t draw the map.${listHint}`, canRetry: true };
   if (shapeStatus === 'offline')
     return { message: `The map isn’t available offline yet.${listHint}`, canRetry: true };
-  if (shapeStatus === 'error') return { message: `Couldn’t load the boundaries.${listHint}`, canRetry: true };
-  if (shapeStatus === 'loading') return { message: 'Loading the boundaries…', canRetry: false };
+  if (shapeStatus === 'error') return { message: `Couldn’t load the map.${listHint}`, canRetry: true };
+  if (shapeStatus === 'loading') return { message: 'Loading the map…', canRetry: false };
   const layerProblem = model.status === 'ready' && describeLayerProblem(model);
   if (layerProblem) return { message: layerProblem, canRetry: model.refreshFailure !== null };
   return renderFailure === 'tiles' ? { message: 'Couldn’t load the street map.', canRetry: true } : null;

@@ -70,6 +70,8 @@ export function MapScreen() {
   );
   const selectedArea = findMapArea(geography, selection ?? focus.areaId ?? NO_SELECTION);
   const isCompact = windowHeight <= MAX_COMPACT_WINDOW_HEIGHT;
+  // On a short screen, a legend under the pin's banner would cover the pin.
+  const hasLegendSpace = !isCompact || pin === null;
   const hasMap = shapeStatus === 'ready' && renderFailure !== 'map';
 
   function selectArea(areaId: string | null) {
@@ -141,7 +143,7 @@ export function MapScreen() {
               style={styles.banner}
             />
           )}
-          {hasMap && model.status === 'ready' && (
+          {hasMap && hasLegendSpace && model.status === 'ready' && (
             <MapLegend
               title={getLayerTitle(choice)}
               isCompact={isCompact}

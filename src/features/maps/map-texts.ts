@@ -44,8 +44,8 @@ export function summarizeRanking({ statistics, cityFigure }: AreaRanking, { laye
   );
   function describeExtreme(label: string, extreme: (typeof rankedAreas)[number]) {
     const tiedCount = rankedAreas.filter(({ ratio }) => ratio === extreme.ratio).length;
-    const areaText =
-      tiedCount > 1 ? formatQuantity(tiedCount, GEOGRAPHY_NAMES[geography].singular) : extreme.title;
+    const title = geography === 'zip' ? `ZIP ${extreme.title}` : extreme.title;
+    const areaText = tiedCount > 1 ? formatQuantity(tiedCount, GEOGRAPHY_NAMES[geography].singular) : title;
     return { label, areaText, valueText: formatRatio(extreme.ratio) };
   }
   const [highest] = rankedAreas;

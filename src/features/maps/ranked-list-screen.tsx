@@ -57,7 +57,7 @@ export function RankedListScreen() {
           message={
             model.status === 'offline'
               ? 'Connect once to save it on this phone. Violations and Flood always work offline.'
-              : 'The city’s data portal didn’t answer. Try again in a moment.'
+              : 'The city’s data service didn’t answer.'
           }
           action={{ label: 'Retry', onPress: retry }}
         />
