@@ -16,7 +16,7 @@ import { TEST_BBL } from '../support/lot-rows';
 import { pressButton } from '../support/search-box';
 
 const REPORT_PATH = `/building/${TEST_BBL}`;
-const ONE_REQUEST_ROW = { name: '120 Alder Street, 1 new: 1 service request' };
+const ONE_REQUEST_ROW = { name: '120 Alder Street, Brooklyn 11226, 1 new: 1 service request' };
 
 async function waitForFirstCheck({ database }) {
   await waitFor(async () =>

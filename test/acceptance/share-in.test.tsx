@@ -123,7 +123,7 @@ describe('during a geocoder outage', () => {
     await findHeading('Couldn’t look it up');
 
     city.clearFaults();
-    await pressButton('Try again');
+    await pressButton('Retry');
 
     expect(await findHeading('120 Alder Street')).toBeVisible();
   });

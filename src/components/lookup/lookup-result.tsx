@@ -45,7 +45,7 @@ export function LookupResult({ state, source, isPin = false, onRetry }: LookupRe
         <LookupFrame
           title="Couldn’t look it up"
           subtitle="The city’s address service didn’t answer."
-          action={{ label: 'Try again', onPress: onRetry }}
+          action={{ label: 'Retry', onPress: onRetry }}
           source={source}
         />
       );

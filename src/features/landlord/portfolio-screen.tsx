@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -69,8 +70,10 @@ function PortfolioStatus({ state, onRetry }: { state: ResourceState<Portfolio>; 
       {data.lots.length === 0 ? (
         <StateView
           kind="empty"
+          icon={KeyRound}
           title="No buildings found"
           message="No current registration has this name. The buildings may have been sold."
+          action={{ label: 'Go to Search', onPress: () => router.dismissTo('/') }}
         />
       ) : (
         <>
@@ -105,7 +108,8 @@ export function PortfolioScreen({ landlord }: { landlord: Landlord }) {
       variant="band"
       title={formatLandlordName(landlord)}
       caption={describeLandlordLinks(portfolio?.landlord ?? landlord)}
-      headerContent={<LandlordTotals totals={portfolio?.totals ?? null} />}
+      // Without buildings, a total of zero would read as a clean record.
+      headerContent={portfolio?.lots.length !== 0 && <LandlordTotals totals={portfolio?.totals ?? null} />}
       actions={
         model.status === 'ready' &&
         lots.length > 0 && (

@@ -9,6 +9,7 @@ import { ResultRow } from '../../components/result-row';
 import { formatNewCounts, type SavedPlace } from '../../domain/follow/saved-place';
 import { formatCount } from '../../domain/format';
 import { getPlaceLabel } from '../../domain/place';
+import { describePlace } from '../../domain/search/search-result';
 import { Badge } from '../../ui/badge';
 import { IconButton } from '../../ui/icon-button';
 import { Text } from '../../ui/text';
@@ -38,6 +39,7 @@ export function SavedPlaceRow(props: SavedPlaceRowProps) {
   const [isSwiped, setIsSwiped] = useState(false);
   const label = getPlaceLabel(place);
   const status = formatStatus(savedPlace);
+  const spokenStatus = newCount > 0 ? `${formatCount(newCount)} new: ${status}` : status;
 
   const renderDeleteAction = () => (
     <Pressable
@@ -62,17 +64,16 @@ export function SavedPlaceRow(props: SavedPlaceRowProps) {
       <View style={styles.row}>
         <ResultRow
           result={place}
-          subtitle={status}
           trailing={newCount > 0 && <Badge label={formatCount(newCount)} />}
           hasChevron={false}
           onPress={() => !isSwiped && onOpen()}
-          aria-label={
-            newCount > 0 ? `${label}, ${formatCount(newCount)} new: ${status}` : `${label}, ${status}`
-          }
+          aria-label={`${label}, ${describePlace(place)}, ${spokenStatus}`}
           accessibilityActions={[{ name: 'delete', label: 'Delete' }]}
           onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && onDelete()}
           style={styles.place}
-        />
+        >
+          <Text variant={newCount > 0 ? 'captionStrong' : 'caption'}>{status}</Text>
+        </ResultRow>
         {isEditing ? (
           <IconButton icon={Trash} label={`Delete ${label}`} color="hazard" onPress={onDelete} />
         ) : (

@@ -91,7 +91,7 @@ export function SavedScreen() {
           <StateView
             kind="error"
             title="Couldn’t read your starred places"
-            action={{ label: 'Try again', onPress: () => void query.refetch() }}
+            action={{ label: 'Retry', onPress: () => void query.refetch() }}
           />
         )}
         {query.data?.length === 0 && (

@@ -21,7 +21,7 @@ export function WhatsNewScreen() {
         <StateView
           kind="error"
           title="Couldn’t read your starred places"
-          action={{ label: 'Try again', onPress: () => void query.refetch() }}
+          action={{ label: 'Retry', onPress: () => void query.refetch() }}
         />
       )}
       {query.data !== undefined && (

@@ -117,7 +117,7 @@ export function WhatsNewView({ savedPlace }: { savedPlace: SavedPlace }) {
             <StateView
               kind="error"
               title="Couldn’t read the new items"
-              action={{ label: 'Try again', onPress: () => void query.refetch() }}
+              action={{ label: 'Retry', onPress: () => void query.refetch() }}
             />
           )}
           {query.data?.length === 0 && (
