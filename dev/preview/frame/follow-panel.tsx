@@ -94,7 +94,7 @@ function CheckControls({ controls, system, savedPlaces }: PhoneState) {
 function Notifications({ controls, system }: PhoneState) {
   return (
     <section aria-label="Notifications">
-      <h2>Notifications</h2>
+      <h2>Notification permission</h2>
       {PERMISSION_LABELS.map(([permission, label]) => (
         <label key={permission} className="choice">
           <input

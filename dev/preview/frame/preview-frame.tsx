@@ -1,5 +1,6 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 
+import { loadFonts } from '../../../src/ui/load-fonts';
 import { FAKE_CITY_URL } from '../preview-settings';
 import { FollowPanel } from './follow-panel';
 import { FRAME_STYLES } from './frame-styles';
@@ -11,22 +12,28 @@ export function PreviewFrame() {
   const phoneRef = useRef<HTMLIFrameElement>(null);
   const status = useSampleCityStatus(FAKE_CITY_URL);
   const getControls = () => phoneRef.current?.contentWindow?.previewControls;
+  useEffect(() => void loadFonts(), []);
 
   return (
     <div className="frame">
       <style>{FRAME_STYLES}</style>
-      <iframe ref={phoneRef} className="phone" title="App" src={window.location.href} />
-      <aside className="panel">
-        {FAKE_CITY_URL === null && <h1>Live city data</h1>}
+      <aside className="panel places" aria-label="Data">
+        <h1>City Address Report</h1>
+        {FAKE_CITY_URL === null && <h2>Live city data</h2>}
         {status && <SampleDataNotice status={status} />}
+        {status && <FeaturedAddresses status={status} onOpen={(path) => getControls()?.openPath(path)} />}
+      </aside>
+      <main className="phone">
+        <iframe ref={phoneRef} title="App" src={window.location.href} />
+      </main>
+      <aside className="panel controls" aria-label="Phone controls">
         <h2>Network</h2>
         <label>
           <input type="checkbox" onChange={(event) => getControls()?.setOffline(event.target.checked)} />{' '}
           Offline
         </label>
-        <FollowPanel getControls={getControls} />
         <SharePanel address={status?.featuredAddresses[0]?.address} getControls={getControls} />
-        {status && <FeaturedAddresses status={status} onOpen={(path) => getControls()?.openPath(path)} />}
+        <FollowPanel getControls={getControls} />
       </aside>
     </div>
   );

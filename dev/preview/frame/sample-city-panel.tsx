@@ -24,8 +24,11 @@ export function useSampleCityStatus(fakeCityUrl: string | null): SampleCityStatu
 export function SampleDataNotice({ status }: { status: SampleCityStatus }) {
   return (
     <>
-      <h1>Sample data</h1>
-      <p>{describeSampleSources(status.sampleTableNames)}</p>
+      <h2>Sample data</h2>
+      <p>
+        {describeSampleSources(status.sampleTableNames)}
+        {status.sampleTableNames.includes('zipBoundaries') && ' The map’s shapes are approximate.'}
+      </p>
     </>
   );
 }

@@ -37,22 +37,22 @@ export function SharePanel({ address, getControls }: SharePanelProps) {
         <input
           type="text"
           aria-label="Link or text to share"
-          placeholder="Paste a link or an address"
+          placeholder="A link or an address"
           value={text}
           onChange={(event) => setText(event.target.value)}
         />
-        <button>Share a link</button>
+        <button>Share</button>
       </form>
       {address && (
         <>
           <button onClick={() => shareText(`What about this one? ${address} ${LISTING_URL}`)}>
-            Share a message with an address
+            A message with an address
           </button>
-          <button onClick={shareListing}>Share a listing that only its page identifies</button>
+          <button onClick={shareListing}>A listing link with no address</button>
         </>
       )}
       <button onClick={() => shareText(BLOCKED_URL)}>
-        Share a listing that blocks apps
+        A listing that blocks apps
         <small>The preview reads no real page. Any other link acts like this one.</small>
       </button>
     </>
