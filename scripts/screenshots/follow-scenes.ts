@@ -1,10 +1,11 @@
-import type { FollowedSource } from '../../src/domain/follow/saved-place';
+import { MAX_SAVED_PLACE_COUNT, type FollowedSource } from '../../src/domain/follow/saved-place';
+import { ZIP_AREAS } from '../../src/domain/areas';
 import { ABOUT_PATH, DATA_SOURCES_PATH, getWhatsNewPath, SAVED_PATH } from '../../src/domain/links';
 import { getControls, starOpenPlace } from '../../test/e2e/driver/app-actions';
 import type { PreviewPage } from '../../test/e2e/driver/preview-driver';
 import { FEATURED_LOTS, type FeaturedLotName } from '../../test/fakes/sample-city/featured-lots';
 import type { Scene } from './scene';
-import { pressButtons, visitLots } from './scene-steps';
+import { getLotPath, pressButtons, visitLots } from './scene-steps';
 
 // Added records stay in the sample city, so they go to lots whose reports no other scene shows.
 const HOME_LOT: FeaturedLotName = 'ordinarySmall';
@@ -31,6 +32,61 @@ function followWithRecords(recordCount: number, ...otherLotNames: FeaturedLotNam
 async function denyNotifications({ page }: PreviewPage): Promise<void> {
   await (await getControls(page)).evaluate((controls) => controls.setNotificationPermission('denied'));
 }
+
+/** Runs `statement` in the app's database, which the screens do not notice until they next use it. */
+function runSql(statement: string) {
+  return async ({ page }: PreviewPage) => {
+    const controls = await getControls(page);
+    await controls.evaluate(({ services }, text) => services.database.orm.run(text), statement);
+  };
+}
+
+function runSteps(...steps: ((preview: PreviewPage) => Promise<unknown>)[]) {
+  return async (preview: PreviewPage) => {
+    for (const step of steps) await step(preview);
+  };
+}
+
+const FULL_LIST_ROWS = ZIP_AREAS.slice(0, MAX_SAVED_PLACE_COUNT).map(
+  ({ zip }) => `(NULL, '${zip}', '${JSON.stringify({ kind: 'zip', zip })}', 0, 0, 0)`,
+);
+const fillSavedList = runSql(`INSERT INTO saved_places VALUES ${FULL_LIST_ROWS.join(', ')}`);
+const rejectWrites = runSql('PRAGMA query_only = ON');
+
+const STORAGE_FAILURE_SCENES: Scene[] = [
+  {
+    name: 'star-limit-reached',
+    setUp: fillSavedList,
+    path: getLotPath(HOME_LOT),
+    interact: pressButtons('Star'),
+    expectedText: 'Your list is full',
+  },
+  {
+    name: 'star-write-error',
+    path: getLotPath(HOME_LOT),
+    interact: runSteps(rejectWrites, pressButtons('Star')),
+    expectedText: 'Couldn’t save that',
+  },
+  {
+    name: 'saved-write-error',
+    setUp: starLots(HOME_LOT),
+    path: SAVED_PATH,
+    interact: runSteps(rejectWrites, pressButtons('Edit', /^Delete 231/)),
+    expectedText: 'Couldn’t save that change',
+  },
+  {
+    name: 'whats-new-read-error',
+    setUp: runSteps(starLots(HOME_LOT), runSql('DROP TABLE new_items')),
+    path: HOME_PATH,
+    expectedText: 'Couldn’t read the new items',
+  },
+  {
+    name: 'data-sources-read-error',
+    setUp: runSql('DROP TABLE cache_entries'),
+    path: DATA_SOURCES_PATH,
+    expectedText: 'Couldn’t read the dates',
+  },
+];
 
 export const FOLLOW_SCENES: Scene[] = [
   { name: 'onboarding', isFirstLaunch: true, expectedText: 'Get started' },
@@ -114,4 +170,5 @@ export const FOLLOW_SCENES: Scene[] = [
     isLong: true,
   },
   { name: 'about', path: ABOUT_PATH, expectedText: 'What leaves this phone', isLong: true },
+  ...STORAGE_FAILURE_SCENES,
 ];

@@ -40,6 +40,11 @@ const SEARCH_TAB_SCENES: Scene[] = [
     interact: typeText('100 Washington St, Hoboken, NJ'),
     expectedText: 'Only New York City',
   },
+  {
+    name: 'search-too-long',
+    interact: typeText(`${troubled.address}. ${'Sunny two-bedroom. '.repeat(12)}`),
+    expectedText: 'too long to search',
+  },
   { name: 'search-link', interact: typeText(LISTING_URL), expectedText: 'listings.example.com' },
   ...createRequestScenes('search', { interact: typeText('alder') }),
 ];
