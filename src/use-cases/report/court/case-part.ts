@@ -7,7 +7,7 @@ import type { ReadResource } from '../../resources/resource';
 import type { BuildingContext } from '../building-context';
 import { createCountMetric, describeCount, describeRatePerHome } from '../count-metric';
 import { readSampleRank, type LotProfile } from '../lot-ranks';
-import type { PartContent } from '../part-content';
+import type { PartContent } from '../section-parts';
 
 export const CASES_LABEL = 'Housing court cases';
 

@@ -4,8 +4,7 @@ import type { ReadResource } from '../../resources/resource';
 import type { SectionContent, SectionDefinition } from '../assemble-report';
 import type { BuildingContext } from '../building-context';
 import { readLotProfile } from '../lot-ranks';
-import { buildPart } from '../part-content';
-import { combineParts } from '../section-parts';
+import { buildPart, combineParts } from '../section-parts';
 import { buildCasePart, CASES_LABEL } from './case-part';
 import { createCourtSummaryResource, createEvictionsResource } from './court-resources';
 import { buildEvictionPart, EVICTIONS_LABEL } from './eviction-part';
@@ -22,10 +21,10 @@ function buildContent(context: BuildingContext, read: ReadResource): SectionCont
   const evictions = read(createEvictionsResource(context.bbl));
   const profile = readLotProfile(context, read);
   const parts = [
-    buildPart(cases, { key: 'courtCases', label: CASES_LABEL, datingSource: 'litigations' }, (data) =>
+    buildPart(cases, { key: 'courtCases', label: CASES_LABEL, asOfSource: 'litigations' }, (data) =>
       buildCasePart(data, context, profile, read),
     ),
-    buildPart(evictions, { key: 'evictions', label: EVICTIONS_LABEL, datingSource: 'evictions' }, (data) =>
+    buildPart(evictions, { key: 'evictions', label: EVICTIONS_LABEL, asOfSource: 'evictions' }, (data) =>
       buildEvictionPart(data, context, profile, read),
     ),
   ];

@@ -8,7 +8,7 @@ import type { ReadResource } from '../../resources/resource';
 import type { BuildingContext } from '../building-context';
 import { createCountMetric, describeRatePerHome } from '../count-metric';
 import { readSampleRank, type LotProfile } from '../lot-ranks';
-import { NO_CONTENT, type PartContent } from '../part-content';
+import { NO_CONTENT, type PartContent } from '../section-parts';
 import { BEDBUG_FILING_YEAR_COUNT } from './housing-resources';
 
 export const BEDBUG_FILING_LABEL = 'Owner’s bedbug report';

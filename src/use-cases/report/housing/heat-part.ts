@@ -5,7 +5,7 @@ import type { Question, RowVisual } from '../../../domain/report/report-model';
 import type { ReadResource } from '../../resources/resource';
 import { createCountMetric } from '../count-metric';
 import { readSampleRank, type LotProfile } from '../lot-ranks';
-import type { PartContent } from '../part-content';
+import type { PartContent } from '../section-parts';
 
 export const HEAT_LABEL = 'No heat or hot water';
 

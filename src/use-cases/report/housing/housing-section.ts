@@ -2,8 +2,7 @@ import { getAsOf, type ReadResource } from '../../resources/resource';
 import type { SectionContent, SectionDefinition } from '../assemble-report';
 import type { BuildingContext } from '../building-context';
 import { readLotProfile } from '../lot-ranks';
-import { buildPart, createReadyPart } from '../part-content';
-import { combineParts } from '../section-parts';
+import { buildPart, combineParts, createReadyPart } from '../section-parts';
 import { BEDBUG_FILING_LABEL, buildBedbugFilingPart, buildBedbugFindingPart } from './bedbug-parts';
 import { buildHeatPart, HEAT_LABEL } from './heat-part';
 import {

@@ -6,7 +6,7 @@ import { redactBlockedWords } from '../../../domain/report/blocklist';
 import type { PinnedStatus } from '../../../domain/report/report-model';
 import { formatSentenceCase } from '../../../domain/text-case';
 import type { BuildingContext } from '../building-context';
-import { NO_CONTENT, type PartContent } from '../part-content';
+import { NO_CONTENT, type PartContent } from '../section-parts';
 
 function isOtherBuilding(recordBin: Bin | null, { bin }: BuildingContext): boolean {
   return bin !== null && recordBin !== null && recordBin !== bin;

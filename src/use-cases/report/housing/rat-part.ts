@@ -5,7 +5,7 @@ import { createMetricRow } from '../../../domain/report/metric';
 import type { ReportRow } from '../../../domain/report/report-model';
 import { createCountMetric, describeCount } from '../count-metric';
 import { rankFailedRatInspections, type LotProfile } from '../lot-ranks';
-import type { PartContent } from '../part-content';
+import type { PartContent } from '../section-parts';
 import { RAT_INSPECTION_START_DATE } from './housing-resources';
 
 export const RAT_LABEL = 'Rat inspections';

@@ -1,7 +1,7 @@
 import { formatQuantity } from '../../../domain/format';
 import { mayBeRentStabilized, RENT_HISTORY_URL } from '../../../domain/housing/rent-stabilization';
 import type { LotProfile } from '../lot-ranks';
-import { NO_CONTENT, type PartContent } from '../part-content';
+import { NO_CONTENT, type PartContent } from '../section-parts';
 
 export function buildRentStabilizationPart(profile: LotProfile): PartContent {
   const lot = profile.status === 'ready' ? profile.lot : null;

@@ -9,7 +9,7 @@ import { VIOLATION_BASELINES } from '../../../domain/violation-baselines';
 import type { BuildingContext } from '../building-context';
 import { createCountMetric, describeCount, describeRatePerHome, describeRecordsLink } from '../count-metric';
 import { rankOpenViolations, type LotProfile } from '../lot-ranks';
-import type { PartContent } from '../part-content';
+import type { PartContent } from '../section-parts';
 
 const OPEN_PERIOD = 'Open today, whenever they were found';
 const RANK_METHOD = `Ranked per home, against the city’s buildings as of ${formatMonth(VIOLATION_BASELINES.asOf)}.`;

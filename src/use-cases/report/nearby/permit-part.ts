@@ -3,9 +3,9 @@ import { formatCount, formatQuantity } from '../../../domain/format';
 import { getRecordsPath } from '../../../domain/links';
 import type { PermitKind } from '../../../domain/permit';
 import { createMetricRow, NONE_RECORDED } from '../../../domain/report/metric';
-import { getAsOf, type ReadResource } from '../../resources/resource';
+import type { ReadResource } from '../../resources/resource';
 import type { BuildingContext } from '../building-context';
-import type { SectionPart } from '../section-parts';
+import { buildPart, type SectionPart } from '../section-parts';
 import { readSurroundingsRank, SURROUNDINGS_RANK_METHOD } from '../surroundings-rank';
 import { createNearbyPermitsResource } from './nearby-resources';
 
@@ -60,15 +60,11 @@ export function buildPermitPart(
   read: ReadResource,
   origin: Coordinates,
 ): SectionPart {
-  const permits = read(createNearbyPermitsResource(origin));
-  if (permits.status !== 'ready')
-    return { status: permits.status, key: 'permits', label: 'Sheds and construction' };
-  return {
-    status: 'ready',
-    asOf: getAsOf(permits, 'permits'),
+  const subject = { key: 'permits', label: 'Sheds and construction', asOfSource: 'permits' } as const;
+  return buildPart(read(createNearbyPermitsResource(origin)), subject, ({ sheds, construction }) => ({
     rows: [
-      createPermitRow(context, read, 'sheds', permits.data.sheds.length),
-      createPermitRow(context, read, 'construction', permits.data.construction.length),
+      createPermitRow(context, read, 'sheds', sheds.length),
+      createPermitRow(context, read, 'construction', construction.length),
     ],
-  };
+  }));
 }

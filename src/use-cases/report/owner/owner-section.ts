@@ -9,6 +9,7 @@ import { createPortfolioResource } from '../../landlord/portfolio-resource';
 import { getAsOf, type ReadResource } from '../../resources/resource';
 import type { SectionContent, SectionDefinition } from '../assemble-report';
 import { readLot, type BuildingContext } from '../building-context';
+import type { PartContent } from '../section-parts';
 import { createFactRow, createOwnershipRows, createPortfolioRows } from './owner-rows';
 import { createOwnershipResource } from './ownership-resource';
 
@@ -31,11 +32,6 @@ const EXEMPTIONS: Partial<Record<CoverageGap, { label: string; detail: string }>
   },
 };
 
-interface Findings {
-  rows: ReportRow[];
-  questions: Question[];
-}
-
 function createRegistrationQuestion(finding: string): Question {
   const text = 'Who is the legal owner, and is the building’s registration with the city up to date?';
   return { key: 'ownerRegistration', text, finding, priority: 55 };
@@ -47,7 +43,7 @@ function createTaxOwnerRows(lot: Lot | null): ReportRow[] {
   return [createFactRow('taxOwnerName', formatName(lot.ownerName), fields)];
 }
 
-function describeUnregisteredLot(lot: Lot | null, today: CalendarDate): Findings {
+function buildUnregisteredContent(lot: Lot | null, today: CalendarDate): Required<PartContent> {
   const [exemption] = listCoverageGaps(lot, today).flatMap((gap) => EXEMPTIONS[gap] ?? []);
   const isRequired = exemption === undefined && Boolean(lot?.unitCount);
   const statusRow =
@@ -89,11 +85,11 @@ function listPortfolioQuestions({ totals }: Portfolio, otherLots: LinkedLot[]): 
   ];
 }
 
-function describeLinkedBuildings(
+function buildLinkedBuildingsContent(
   context: BuildingContext,
   ownership: Ownership,
   read: ReadResource,
-): Findings {
+): Required<PartContent> {
   const { landlord } = ownership;
   if (landlord === null) {
     const text = 'This registration has no name and business address that can link other buildings.';
@@ -115,9 +111,13 @@ function describeLinkedBuildings(
   };
 }
 
-function describeOwnership(context: BuildingContext, ownership: Ownership, read: ReadResource): Findings {
+function buildOwnershipContent(
+  context: BuildingContext,
+  ownership: Ownership,
+  read: ReadResource,
+): Required<PartContent> {
   const lot = ownership.ownerNames.length === 0 ? readLot(context, read) : null;
-  const linkedBuildings = describeLinkedBuildings(context, ownership, read);
+  const linkedBuildings = buildLinkedBuildingsContent(context, ownership, read);
   return {
     rows: [
       ...createOwnershipRows(ownership, 'owner', false),
@@ -138,10 +138,10 @@ function buildOwnerContent(context: BuildingContext, read: ReadResource): Sectio
   if (firstOwnership === undefined) {
     const lot = readLot(context, read);
     if (lot.status !== 'ready') return { status: lot.status };
-    return { status: 'empty', asOf, ...describeUnregisteredLot(lot.data, context.today) };
+    return { status: 'empty', asOf, ...buildUnregisteredContent(lot.data, context.today) };
   }
   if (ownerships.length === 1 && !isOfOtherBuildings)
-    return { status: 'ok', asOf, ...describeOwnership(context, firstOwnership, read) };
+    return { status: 'ok', asOf, ...buildOwnershipContent(context, firstOwnership, read) };
 
   const text = isOfOtherBuildings
     ? 'This building has no registration of its own. These are on file for the rest of its tax lot.'

@@ -11,8 +11,8 @@ import { ZIP_CRIME_RESOURCE, type AreaCrime } from '../../area-statistics/area-r
 import { ZIP_CRASHES_RESOURCE, type ZipCrashes } from '../../area-statistics/zip-resources';
 import type { SectionDefinition } from '../assemble-report';
 import { createFactRow } from '../owner/owner-rows';
-import { combineParts } from '../section-parts';
-import { buildResourcePart, createZipMetricRow, type ZipContext } from './zip-metric';
+import { buildPart, combineParts } from '../section-parts';
+import { createZipMetricRow, type ZipContext } from './zip-metric';
 
 const CRIME_SUBJECT = { key: 'majorFelonies', label: 'Major felonies (estimate)' };
 const CRASH_SUBJECT = { key: 'crashes', label: 'Traffic crashes' };
@@ -82,12 +82,14 @@ export const ZIP_CRIME_SECTION: SectionDefinition<ZipContext> = {
   buildContent: (context, read) =>
     combineParts(
       [
-        buildResourcePart(read(ZIP_CRIME_RESOURCE), 'currentComplaints', CRIME_SUBJECT, (crime) =>
-          createCrimeRows(context, crime),
+        buildPart(
+          read(ZIP_CRIME_RESOURCE),
+          { ...CRIME_SUBJECT, asOfSource: 'currentComplaints' },
+          (crime) => ({ rows: createCrimeRows(context, crime) }),
         ),
-        buildResourcePart(read(ZIP_CRASHES_RESOURCE), 'crashes', CRASH_SUBJECT, (crashes) =>
-          createCrashRows(context, crashes),
-        ),
+        buildPart(read(ZIP_CRASHES_RESOURCE), { ...CRASH_SUBJECT, asOfSource: 'crashes' }, (crashes) => ({
+          rows: createCrashRows(context, crashes),
+        })),
       ],
       context.today,
     ),

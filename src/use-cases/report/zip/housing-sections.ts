@@ -8,8 +8,8 @@ import { getViolationTotals, selectPerZipHome, selectViolations } from '../../ar
 import { ZIP_TOTALS, type ZipTotals } from '../../baselines/zip-totals';
 import type { ReadResource, Resource } from '../../resources/resource';
 import type { SectionDefinition } from '../assemble-report';
-import { combineParts, type SectionPart } from '../section-parts';
-import { buildResourcePart, createZipMetricRow, type ZipContext } from './zip-metric';
+import { buildPart, combineParts, createReadyPart, type SectionPart } from '../section-parts';
+import { createZipMetricRow, type ZipContext } from './zip-metric';
 
 const MAX_HOUSE_UNIT_COUNT = 2;
 
@@ -74,21 +74,23 @@ function buildRecordPart(context: ZipContext, read: ReadResource, kind: RecordKi
   const records = read(kind.resource);
   const homes = read(ZIP_TOTALS.homes);
   if (homes.status !== 'ready') return { status: homes.status, key, label };
-  return buildResourcePart(records, source, { key, label }, (totals) => [
-    createZipMetricRow(context, {
-      key,
-      label,
-      measure: MEASURES.perThousandHomes,
-      getFigure: selectPerZipHome(totals, homes.data),
-      describeFigure: () => period,
-      standout: { topic: key, subject, canBeFavorable: !isMostlyHouses(context.area) },
-      explanation: {
-        period,
-        method: `${kind.method} ZIP codes are ranked per 1,000 homes.`,
-        sources: [source, 'pluto'],
-      },
-    }),
-  ]);
+  return buildPart(records, { key, label, asOfSource: source }, (totals) => ({
+    rows: [
+      createZipMetricRow(context, {
+        key,
+        label,
+        measure: MEASURES.perThousandHomes,
+        getFigure: selectPerZipHome(totals, homes.data),
+        describeFigure: () => period,
+        standout: { topic: key, subject, canBeFavorable: !isMostlyHouses(context.area) },
+        explanation: {
+          period,
+          method: `${kind.method} ZIP codes are ranked per 1,000 homes.`,
+          sources: [source, 'pluto'],
+        },
+      }),
+    ],
+  }));
 }
 
 function buildViolationPart(context: ZipContext): SectionPart {
@@ -122,7 +124,7 @@ function buildViolationPart(context: ZipContext): SectionPart {
       },
     }),
   ];
-  return { status: 'ready', asOf, rows };
+  return createReadyPart({ rows }, asOf);
 }
 
 export const ZIP_HOUSING_SECTION: SectionDefinition<ZipContext> = {

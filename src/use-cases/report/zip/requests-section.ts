@@ -6,9 +6,9 @@ import { createAreaRequestsResource, type AreaRequests } from '../../area-statis
 import { ZIP_TOTALS, type ZipTotals } from '../../baselines/zip-totals';
 import type { ResourceState } from '../../resources/resource';
 import type { SectionDefinition } from '../assemble-report';
-import { combineParts } from '../section-parts';
+import { buildPart, combineParts } from '../section-parts';
 import { isMostlyHouses } from './housing-sections';
-import { buildResourcePart, createZipMetricRow, type ZipContext } from './zip-metric';
+import { createZipMetricRow, type ZipContext } from './zip-metric';
 
 const SUBJECT = { key: 'serviceRequests', label: 'Requests to 311, past year' };
 const HEAT_SUBJECT = { key: 'heatRequests', label: 'Heat or hot water' };
@@ -81,11 +81,10 @@ export const ZIP_REQUESTS_SECTION: SectionDefinition<ZipContext> = {
   name: 'serviceRequests',
   buildContent(context, read) {
     const homes = read(ZIP_TOTALS.homes);
-    const part = buildResourcePart(
+    const part = buildPart(
       read(createAreaRequestsResource('zip')),
-      'serviceRequests',
-      SUBJECT,
-      (requests) => createRequestRows(context, requests, homes),
+      { ...SUBJECT, asOfSource: 'serviceRequests' },
+      (requests) => ({ rows: createRequestRows(context, requests, homes) }),
     );
     return combineParts([part], context.today);
   },

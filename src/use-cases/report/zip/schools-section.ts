@@ -10,8 +10,8 @@ import { SCHOOL_DIRECTORY_RESOURCE, type RankedSchoolDirectory } from '../../cit
 import type { SectionDefinition } from '../assemble-report';
 import { createFactRow } from '../owner/owner-rows';
 import { describeRankedResult } from '../schools/school-rows';
-import { combineParts } from '../section-parts';
-import { buildResourcePart, createZipMetricRow, type ZipContext } from './zip-metric';
+import { buildPart, combineParts } from '../section-parts';
+import { createZipMetricRow, type ZipContext } from './zip-metric';
 
 const RESULTS_SUBJECT = { key: 'schoolResults', label: LAYER_DEFINITIONS.schools.title };
 const LIST_SUBJECT = { key: 'zipSchools', label: 'Schools in this ZIP code' };
@@ -84,13 +84,17 @@ export const ZIP_SCHOOLS_SECTION: SectionDefinition<ZipContext> = {
   buildContent(context, read) {
     const schools = read(createAreaSchoolsResource('zip'));
     const parts = [
-      buildResourcePart(schools, 'schoolResults', RESULTS_SUBJECT, (data) => createResultRows(context, data)),
+      buildPart(schools, { ...RESULTS_SUBJECT, asOfSource: 'schoolResults' }, (data) => ({
+        rows: createResultRows(context, data),
+      })),
     ];
     const dbns = schools.status === 'ready' ? schools.data.scoresByArea[context.area.zip]?.dbns : undefined;
     if (dbns !== undefined) {
       parts.push(
-        buildResourcePart(read(SCHOOL_DIRECTORY_RESOURCE), 'schoolResults', LIST_SUBJECT, (directory) =>
-          createSchoolRows(dbns, directory),
+        buildPart(
+          read(SCHOOL_DIRECTORY_RESOURCE),
+          { ...LIST_SUBJECT, asOfSource: 'schoolResults' },
+          (directory) => ({ rows: createSchoolRows(dbns, directory) }),
         ),
       );
     }

@@ -1,6 +1,5 @@
 import type { ZipArea } from '../../../domain/areas';
 import type { CalendarDate } from '../../../domain/calendar';
-import type { DataSourceKey } from '../../../domain/data-sources';
 import { formatCount, formatShare, joinDetails } from '../../../domain/format';
 import { getMapPath } from '../../../domain/links';
 import { rankAreas, type AreaRanking, type AreaStatistic } from '../../../domain/maps/area-ranking';
@@ -15,8 +14,6 @@ import {
 } from '../../../domain/report/ranking';
 import type { ReportRow, RowVisual } from '../../../domain/report/report-model';
 import type { GetFigure } from '../../area-statistics/area-figures';
-import { getAsOf, type ResourceState } from '../../resources/resource';
-import type { SectionPart } from '../section-parts';
 
 export interface ZipContext {
   area: ZipArea;
@@ -126,16 +123,4 @@ export function createZipMetricRow({ area }: ZipContext, options: ZipMetricOptio
       : null,
   };
   return createMetricRow(metric, metric.valueText === NONE_RECORDED ? null : options.visual);
-}
-
-/** Builds the rows that one resource gives. `subject` names them while the resource is missing. */
-export function buildResourcePart<Data>(
-  state: ResourceState<Data>,
-  source: DataSourceKey,
-  subject: { key: string; label: string },
-  createRows: (data: Data) => ReportRow[],
-): SectionPart {
-  return state.status === 'ready'
-    ? { status: 'ready', asOf: getAsOf(state, source), rows: createRows(state.data) }
-    : { status: state.status, ...subject };
 }
