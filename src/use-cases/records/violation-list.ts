@@ -9,7 +9,7 @@ import { isFilterNarrowed } from '../../domain/housing/violation-filter';
 import { describeWorkflowStatus } from '../../domain/housing/violation-status';
 import { getViolationTitle } from '../../domain/housing/violation-title';
 import { VIOLATION_CLASS_NAMES, type Violation, type ViolationFilter } from '../../domain/housing/violations';
-import { createLotRecordsResource } from '../report/lot-records-resource';
+import { createLotRecordsResource } from '../report/place-resources';
 import type { ReadResource } from '../resources/resource';
 import { readPagedList } from './paged-list';
 import { createDetails, type RecordEntry, type RecordListDefinition } from './record-list';

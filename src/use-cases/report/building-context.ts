@@ -5,7 +5,8 @@ import type { Coordinates } from '../../domain/coordinates';
 import type { Lot } from '../../domain/lot';
 import type { BuildingPlace } from '../../domain/place';
 import type { UnavailableStatus } from '../../domain/report/report-model';
-import type { ReadResource, Resource, ResourceState } from '../resources/resource';
+import type { ReadResource, ResourceState } from '../resources/resource';
+import { createLotRecordsResource } from './place-resources';
 
 export interface BuildingTarget {
   bbl: Bbl;
@@ -18,13 +19,9 @@ export interface BuildingContext extends BuildingTarget {
   today: CalendarDate;
 }
 
-export function createLotResource(bbl: Bbl): Resource<Lot | null> {
-  return { key: `lot:${bbl}`, version: 1, scope: 'place', fetch: ({ portal }) => fetchLot(portal, bbl) };
-}
-
 /** The data is null when PLUTO has no row for the lot. */
 export function readLot({ bbl }: BuildingTarget, read: ReadResource): ResourceState<Lot | null> {
-  return read(createLotResource(bbl));
+  return read(createLotRecordsResource('lot', bbl, ({ portal }) => fetchLot(portal, bbl)));
 }
 
 /** Prefers the geocoder's point, which lies on the searched building and needs no request. */

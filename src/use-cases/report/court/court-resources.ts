@@ -3,7 +3,7 @@ import { fetchCourtSummary } from '../../../api/datasets/litigations';
 import type { Bbl } from '../../../domain/bbl';
 import type { CalendarDate } from '../../../domain/calendar';
 import { getPastFiveYears, isInPeriod } from '../../../domain/housing/periods';
-import { createLotRecordsResource } from '../lot-records-resource';
+import { createLotRecordsResource } from '../place-resources';
 
 /** One date per eviction, newest first. */
 export interface EvictionHistory {

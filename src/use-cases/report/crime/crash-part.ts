@@ -6,14 +6,14 @@ import { describeYear } from '../../../domain/reporting-period';
 import { CRASH_PERIOD_RESOURCE } from '../../citywide/crash-period';
 import { getAsOf, type ReadResource } from '../../resources/resource';
 import type { BuildingContext } from '../building-context';
-import { createPointResource } from '../point-resource';
+import { createPointResource } from '../place-resources';
 import type { SectionPart } from '../section-parts';
 import { readSurroundingsRank, SURROUNDINGS_RANK_METHOD } from '../surroundings-rank';
 
 export const CRASH_SUBJECT = { key: 'crashes', label: 'Traffic crashes nearby' };
 
 function createNearbyCrashesResource(origin: Coordinates) {
-  return createPointResource('nearby-crashes', 1, origin, async ({ portal, load }) => {
+  return createPointResource('nearby-crashes', origin, async ({ portal, load }) => {
     const period = await load(CRASH_PERIOD_RESOURCE);
     return { ...(await fetchNearbyCrashCounts(portal, origin, period)), period };
   });

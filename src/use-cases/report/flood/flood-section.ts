@@ -3,7 +3,7 @@ import type { RainfallScenario } from '../../../api/rainfall-flood-client';
 import type { Coordinates } from '../../../domain/coordinates';
 import type { SectionDefinition } from '../assemble-report';
 import { readLot, type BuildingContext } from '../building-context';
-import { createPointResource } from '../point-resource';
+import { createPointResource } from '../place-resources';
 import { buildPart, buildPartsAtPosition, combineParts } from '../section-parts';
 import {
   createExtremeRainfallRow,
@@ -14,13 +14,13 @@ import {
 } from './flood-rows';
 
 function createRainfallResource(scenario: RainfallScenario, origin: Coordinates) {
-  return createPointResource(`rainfall-flood:${scenario}`, 1, origin, ({ rainfallFlood }) =>
+  return createPointResource(`rainfall-flood:${scenario}`, origin, ({ rainfallFlood }) =>
     rainfallFlood.fetchFlooding(scenario, origin),
   );
 }
 
 function createSandyResource(origin: Coordinates) {
-  return createPointResource('sandy-flood', 1, origin, ({ portal }) => fetchIsInSandyArea(portal, origin));
+  return createPointResource('sandy-flood', origin, ({ portal }) => fetchIsInSandyArea(portal, origin));
 }
 
 export const FLOOD_SECTION: SectionDefinition<BuildingContext> = {

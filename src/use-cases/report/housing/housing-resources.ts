@@ -9,7 +9,7 @@ import { addCalendarYears } from '../../../domain/calendar';
 import { summarizeBedbugFilings } from '../../../domain/housing/bedbug-filings';
 import { countDaysByWinter, getFiveWinterPeriod } from '../../../domain/housing/winters';
 import { VIOLATION_BASELINES } from '../../../domain/violation-baselines';
-import { createLotRecordsResource } from '../lot-records-resource';
+import { createLotRecordsResource } from '../place-resources';
 
 export const BEDBUG_FILING_YEAR_COUNT = 3;
 

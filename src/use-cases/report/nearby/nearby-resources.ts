@@ -5,11 +5,11 @@ import { selectWithinRadius, type WithDistance } from '../../../domain/nearest';
 import type { PermitKind, PermitSite } from '../../../domain/permit';
 import type { Restaurant } from '../../../domain/restaurant';
 import type { Resource } from '../../resources/resource';
-import { createPointResource } from '../point-resource';
+import { createPointResource } from '../place-resources';
 
 /** The restaurants within 250 m, nearest first, with or without a grade. */
 export function createNearbyRestaurantsResource(origin: Coordinates): Resource<WithDistance<Restaurant>[]> {
-  return createPointResource('nearby-restaurants', 1, origin, async ({ portal }) => {
+  return createPointResource('nearby-restaurants', origin, async ({ portal }) => {
     const restaurants = await fetchRestaurantsInBox(portal, computeBoundingBox(origin, NEARBY_RADIUS_METERS));
     return selectWithinRadius(restaurants, origin, NEARBY_RADIUS_METERS);
   });
@@ -19,7 +19,7 @@ export function createNearbyRestaurantsResource(origin: Coordinates): Resource<W
 export function createNearbyPermitsResource(
   origin: Coordinates,
 ): Resource<Record<PermitKind, WithDistance<PermitSite>[]>> {
-  return createPointResource('nearby-permits', 1, origin, ({ portal, today }) =>
+  return createPointResource('nearby-permits', origin, ({ portal, today }) =>
     fetchNearbyPermitSites(portal, origin, today),
   );
 }

@@ -7,7 +7,7 @@ import { SCHOOL_DIRECTORY_RESOURCE, type RankedSchoolDirectory } from '../../cit
 import { getAsOf, type ReadResource, type ResourceState } from '../../resources/resource';
 import type { SectionDefinition } from '../assemble-report';
 import type { BuildingContext } from '../building-context';
-import { createPointResource } from '../point-resource';
+import { createPointResource } from '../place-resources';
 import { buildPartsAtPosition, combineParts, createNotePart, type SectionPart } from '../section-parts';
 import { createNearbySchoolRow, createZoneRows, getZoneSubject } from './school-rows';
 
@@ -16,7 +16,7 @@ const NEARBY_SCHOOL_COUNT = 5;
 const EDITION_NOTE = `Zones are from the ${SCHOOL_ZONE_EDITION} map and can change. Confirm with the Department of Education before you sign.`;
 
 function createZoneResource(level: ZoneLevel, origin: Coordinates) {
-  return createPointResource(`school-zone:${level}`, 1, origin, ({ portal }) =>
+  return createPointResource(`school-zone:${level}`, origin, ({ portal }) =>
     fetchZoneAt(portal, level, origin),
   );
 }

@@ -5,7 +5,7 @@ import type { Bbl } from '../../../domain/bbl';
 import { getPastYear } from '../../../domain/housing/periods';
 import { countRequestsByLabel } from '../../../domain/housing/service-requests';
 import type { Count } from '../../../domain/report/report-model';
-import { createLotRecordsResource } from '../lot-records-resource';
+import { createLotRecordsResource } from '../place-resources';
 
 export interface RequestSummary {
   requestCount: number;
