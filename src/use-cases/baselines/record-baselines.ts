@@ -12,16 +12,17 @@ import { splitIntoChunks } from '../../domain/collections';
 import { getPastFiveYears, getPastYear } from '../../domain/housing/periods';
 import { getLastWinterPeriod } from '../../domain/housing/winters';
 import { sortAscending, type ComparisonGroup } from '../../domain/report/ranking';
+import type { AreaCounts } from '../area-statistics/area-counts';
 import type { Resource } from '../resources/resource';
 import { createComparisonSampleResource } from './comparison-sample';
-import { ZIP_TOTALS, type ZipTotals } from './zip-totals';
+import { ZIP_TOTALS } from './zip-totals';
 
 const BATCH_LOT_COUNT = 300;
 
 interface RecordBaseline {
   isPerHome: boolean;
   /** Null where the figure is not compared with the ZIP's rate. */
-  zipTotals: Resource<ZipTotals> | null;
+  zipTotals: Resource<AreaCounts> | null;
   fetchCounts(portal: PortalClient, bbls: readonly Bbl[], today: CalendarDate): Promise<LotCount[]>;
 }
 

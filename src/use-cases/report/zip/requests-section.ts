@@ -1,9 +1,10 @@
 import { describeResidents, LAYER_DEFINITIONS } from '../../../domain/maps/layer-definitions';
 import { MEASURES } from '../../../domain/maps/measures';
 import type { ReportRow } from '../../../domain/report/report-model';
+import type { AreaCounts } from '../../area-statistics/area-counts';
 import { selectPerResident, selectPerZipHome } from '../../area-statistics/area-figures';
 import { createAreaRequestsResource, type AreaRequests } from '../../area-statistics/area-resources';
-import { ZIP_TOTALS, type ZipTotals } from '../../baselines/zip-totals';
+import { ZIP_TOTALS } from '../../baselines/zip-totals';
 import type { ResourceState } from '../../resources/resource';
 import type { SectionDefinition } from '../assemble-report';
 import { buildPart, combineParts } from '../section-parts';
@@ -20,7 +21,7 @@ function createExplanation(method: string) {
 function createHeatRow(
   context: ZipContext,
   requests: AreaRequests,
-  homes: ResourceState<ZipTotals>,
+  homes: ResourceState<AreaCounts>,
 ): ReportRow {
   if (homes.status !== 'ready') return { kind: 'unavailable', ...HEAT_SUBJECT, status: homes.status };
   return createZipMetricRow(context, {
@@ -41,7 +42,7 @@ function createHeatRow(
 function createRequestRows(
   context: ZipContext,
   requests: AreaRequests,
-  homes: ResourceState<ZipTotals>,
+  homes: ResourceState<AreaCounts>,
 ): ReportRow[] {
   const measure = MEASURES.perThousandResidents;
   return [
