@@ -90,13 +90,13 @@ const zipAreaByPostalZip = new Map(ZIP_AREAS.flatMap((area) => area.memberZips.m
 const precinctByNumber = new Map(PRECINCTS.map((area) => [area.precinct, area]));
 
 /** Null does not mean outside the city: many single-building and post office ZIPs belong to no area. */
-export function findZipArea(postalZip: string): ZipArea | null {
-  return zipAreaByPostalZip.get(postalZip) ?? null;
+export function findZipArea(postalZip: string | null): ZipArea | null {
+  return zipAreaByPostalZip.get(postalZip ?? '') ?? null;
 }
 
 /** Returns null when the ZIP area spans several neighborhoods, since any one of them can be wrong for an address. */
 export function findSoleNeighborhood(postalZip: string | null): string | null {
-  const [name = null, ...otherNames] = findZipArea(postalZip ?? '')?.neighborhoods ?? [];
+  const [name = null, ...otherNames] = findZipArea(postalZip)?.neighborhoods ?? [];
   return otherNames.length === 0 ? name : null;
 }
 

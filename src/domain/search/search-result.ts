@@ -44,7 +44,7 @@ export function isPlace(result: SearchResult): result is Place {
 
 /** Returns "Greenpoint, Brooklyn 11222" for a building and "Gowanus, Park Slope · Brooklyn" for a ZIP area. */
 export function describePlace(place: Place): string {
-  const area = place.zip === null ? null : findZipArea(place.zip);
+  const area = findZipArea(place.zip);
   if (place.kind === 'zip') return joinDetails(area?.name, area?.borough);
   const boroughAndZip = [getBorough(place.bbl), place.zip].filter(Boolean).join(' ');
   return [findSoleNeighborhood(place.zip), boroughAndZip].filter(Boolean).join(', ');

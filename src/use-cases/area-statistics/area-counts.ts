@@ -11,7 +11,7 @@ export type AreaCounts = Record<string, number>;
 
 /** Returns the ZIP area that a postal ZIP code is merged into, or null. */
 export function toZipAreaId(postalZip: string | null): string | null {
-  return postalZip === null ? null : (findZipArea(postalZip)?.zip ?? null);
+  return findZipArea(postalZip)?.zip ?? null;
 }
 
 /** `counts` is parallel to `areaIds`. A count without an area is dropped. */

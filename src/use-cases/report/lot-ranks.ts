@@ -1,4 +1,3 @@
-import { findZipArea } from '../../domain/areas';
 import { getComparisonGroup, listCoverageGaps, type Lot } from '../../domain/lot';
 import type { AreaComparison, Rank } from '../../domain/report/metric';
 import {
@@ -11,6 +10,7 @@ import {
 } from '../../domain/report/ranking';
 import type { UnavailableStatus } from '../../domain/report/report-model';
 import { VIOLATION_BASELINES } from '../../domain/violation-baselines';
+import { toZipAreaId } from '../area-statistics/area-counts';
 import {
   createDistributionResource,
   RECORD_BASELINES,
@@ -41,7 +41,7 @@ export function readLotProfile(context: BuildingContext, read: ReadResource): Lo
     lot,
     unitCount: lot?.unitCount ?? null,
     group: getComparisonGroup(lot),
-    zipAreaId: findZipArea(getPostalZip(context, lot) ?? '')?.zip ?? null,
+    zipAreaId: toZipAreaId(getPostalZip(context, lot)),
     hasCoverageGap: listCoverageGaps(lot, context.today).length > 0,
   };
 }
