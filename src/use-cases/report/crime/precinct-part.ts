@@ -8,6 +8,7 @@ import {
   type CrimeCounts,
 } from '../../../domain/crime';
 import { formatCount, formatOrdinal, formatQuantity, formatRate, joinDetails } from '../../../domain/format';
+import { createFactRow } from '../../../domain/report/fact-row';
 import {
   createMetricRow,
   describeRank,
@@ -86,11 +87,7 @@ export function createMajorFelonyBreakdown({ majorFelonyCounts }: CrimeCounts): 
 
 function createAllComplaintsRow(crime: PrecinctCrime, city: CityCrime): ReportRow {
   const { complaintCount, countByLevel } = crime;
-  return {
-    kind: 'fact',
-    key: 'allComplaints',
-    icon: null,
-    label: 'All reported crime',
+  return createFactRow('allComplaints', 'All reported crime', {
     detail: joinDetails(
       formatQuantity(countByLevel.felony, 'felony', 'felonies'),
       formatQuantity(countByLevel.misdemeanor, 'misdemeanor'),
@@ -98,8 +95,7 @@ function createAllComplaintsRow(crime: PrecinctCrime, city: CityCrime): ReportRo
       describeRank(rankPrecinct(crime, city, 'complaintCount')),
     ),
     valueText: formatCount(complaintCount),
-    href: null,
-  };
+  });
 }
 
 export function buildPrecinctPart(context: BuildingContext, read: ReadResource): SectionPart {

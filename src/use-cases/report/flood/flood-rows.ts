@@ -2,6 +2,7 @@ import type { RainfallFlooding } from '../../../api/rainfall-flood-client';
 import { CITY_FLOOD_SHARES } from '../../../domain/areas';
 import { joinDetails } from '../../../domain/format';
 import type { Lot } from '../../../domain/lot';
+import { createFactRow } from '../../../domain/report/fact-row';
 import type { Metric, Ranking } from '../../../domain/report/metric';
 import type { ReportRow, RowIcon } from '../../../domain/report/report-model';
 
@@ -85,14 +86,12 @@ export function createRainfallRow({ depth }: RainfallFlooding): ReportRow {
 /** No share of lots is known for the 30 m test on this scenario, so the row has no rank. */
 export function createExtremeRainfallRow({ depth, isInFutureHighTide }: RainfallFlooding): ReportRow {
   const details = [depth !== 'none' && DEPTH_TEXT[depth], isInFutureHighTide && 'Reached by high tides'];
-  return {
-    kind: 'fact',
-    ...FLOOD_SUBJECTS.extremeRainfall,
+  const { key, label } = FLOOD_SUBJECTS.extremeRainfall;
+  return createFactRow(key, label, {
     icon: 'rain',
     detail: joinDetails(...details, 'A projection, so not ranked'),
     valueText: details.some(Boolean) ? 'Nearby' : 'None mapped',
-    href: null,
-  };
+  });
 }
 
 function describeFloodplainMaps({ isIn2007Floodplain, isIn2015Floodplain }: Lot): string | null {
@@ -105,14 +104,8 @@ function describeFloodplainMaps({ isIn2007Floodplain, isIn2015Floodplain }: Lot)
 export function createFloodplainRow(lot: Lot | null): ReportRow {
   if (lot === null) {
     const detail = 'The city’s tax lot table has no entry for this lot';
-    return {
-      kind: 'fact',
-      ...FLOOD_SUBJECTS.floodplain,
-      icon: 'floodplain',
-      detail,
-      valueText: 'Unknown',
-      href: null,
-    };
+    const { key, label } = FLOOD_SUBJECTS.floodplain;
+    return createFactRow(key, label, { icon: 'floodplain', detail, valueText: 'Unknown' });
   }
   const detail = describeFloodplainMaps(lot);
   return createStatusRow({

@@ -2,6 +2,7 @@ import { addCalendarDays, formatMonth, type CalendarDate } from '../../../domain
 import { formatQuantity, joinDetails } from '../../../domain/format';
 import type { BedbugFilingSummary } from '../../../domain/housing/bedbug-filings';
 import { getRecordsPath } from '../../../domain/links';
+import { createFactRow } from '../../../domain/report/fact-row';
 import { createMetricRow } from '../../../domain/report/metric';
 import type { Question, ReportRow } from '../../../domain/report/report-model';
 import type { ReadResource } from '../../resources/resource';
@@ -64,15 +65,7 @@ export function buildBedbugFindingPart(
 }
 
 function createFilingRow(valueText: string, detail: string): ReportRow {
-  return {
-    kind: 'fact',
-    key: 'bedbugFiling',
-    icon: null,
-    label: BEDBUG_FILING_LABEL,
-    detail,
-    valueText,
-    href: null,
-  };
+  return createFactRow('bedbugFiling', BEDBUG_FILING_LABEL, { detail, valueText });
 }
 
 function describeInfestedUnits(infestedUnitCount: number | null): string {

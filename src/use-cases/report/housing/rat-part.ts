@@ -1,6 +1,7 @@
 import type { RatInspectionSummary } from '../../../api/datasets/rodent-inspections';
 import { formatMonth, getYear } from '../../../domain/calendar';
 import { formatCount, formatQuantity } from '../../../domain/format';
+import { createFactRow } from '../../../domain/report/fact-row';
 import { createMetricRow } from '../../../domain/report/metric';
 import type { ReportRow } from '../../../domain/report/report-model';
 import { createCountMetric, describeCount } from '../count-metric';
@@ -13,18 +14,13 @@ export const RAT_LABEL = 'Rat inspections';
 const START_YEAR = getYear(RAT_INSPECTION_START_DATE);
 
 function createUninspectedRow({ lastInspectedOn }: RatInspectionSummary): ReportRow {
-  return {
-    kind: 'fact',
-    key: 'ratInspections',
-    icon: null,
-    label: RAT_LABEL,
+  return createFactRow('ratInspections', RAT_LABEL, {
     detail:
       lastInspectedOn === null
         ? 'That is not the same as passing'
         : `Last inspected ${formatMonth(lastInspectedOn)}`,
     valueText: lastInspectedOn === null ? 'Never inspected' : `None since ${getYear(lastInspectedOn)}`,
-    href: null,
-  };
+  });
 }
 
 export function buildRatPart(summary: RatInspectionSummary, profile: LotProfile): PartContent {

@@ -1,5 +1,6 @@
 import { formatQuantity } from '../../../domain/format';
 import { mayBeRentStabilized, RENT_HISTORY_URL } from '../../../domain/housing/rent-stabilization';
+import { createFactRow } from '../../../domain/report/fact-row';
 import type { LotProfile } from '../lot-ranks';
 import { NO_CONTENT, type PartContent } from '../section-parts';
 
@@ -9,16 +10,11 @@ export function buildRentStabilizationPart(profile: LotProfile): PartContent {
   const key = 'rentStabilization';
   return {
     rows: [
-      {
-        kind: 'fact',
-        key,
-        icon: null,
-        label: 'May be rent stabilized',
+      createFactRow(key, 'May be rent stabilized', {
         detail:
           'Rentals built before 1974 with 6 or more homes often are. To find out, a tenant can request the apartment’s rent history from the state’s housing agency.',
-        valueText: null,
         href: RENT_HISTORY_URL,
-      },
+      }),
     ],
     questions: [
       {

@@ -3,6 +3,7 @@ import { formatMonth } from '../../../domain/calendar';
 import { formatCount, formatList, formatQuantity, joinDetails } from '../../../domain/format';
 import type { ViolationSummary } from '../../../domain/housing/violations';
 import { getRecordsPath } from '../../../domain/links';
+import { createFactRow } from '../../../domain/report/fact-row';
 import { createMetricRow, type Metric } from '../../../domain/report/metric';
 import type { Question, ReportLink, ReportRow } from '../../../domain/report/report-model';
 import { VIOLATION_BASELINES } from '../../../domain/violation-baselines';
@@ -100,18 +101,13 @@ function createHealthRow({ openByTopic }: ViolationSummary, context: BuildingCon
   const topics = HEALTH_TOPICS.filter(({ topic }) => openByTopic[topic] > 0);
   if (topics.length === 0) return null;
   const countTexts = topics.map(({ topic, name }) => `${formatCount(openByTopic[topic])} for ${name}`);
-  return {
-    kind: 'fact',
-    key: 'openHealthViolations',
-    icon: null,
-    label: 'Lead paint, mold and pests',
+  return createFactRow('openHealthViolations', 'Lead paint, mold and pests', {
     detail: joinDetails(
       `Open: ${formatList(countTexts)}`,
       'Counted in the open violations, not ranked apart',
     ),
-    valueText: null,
     href: getRecordsPath(context, 'violations', { topic: topics.length === 1 ? topics[0]?.topic : null }),
-  };
+  });
 }
 
 function describeAges({ openCount, recentOpenCount }: ViolationSummary): string {

@@ -1,6 +1,7 @@
 import { NEARBY_RADIUS_TEXT, type Coordinates } from '../../../domain/coordinates';
 import { formatCount, formatQuantity, formatShare } from '../../../domain/format';
 import { getRecordsPath } from '../../../domain/links';
+import { createFactRow } from '../../../domain/report/fact-row';
 import { createMetricRow, NONE_RECORDED, type Metric, type Rank } from '../../../domain/report/metric';
 import { SHARE_WORDING } from '../../../domain/report/ranking';
 import type { ReportRow } from '../../../domain/report/report-model';
@@ -72,15 +73,10 @@ export function buildRestaurantPart(
   const rows: ReportRow[] = [
     countGraded(counts) > 0
       ? createMetricRow(createAShareMetric(context, read, counts), { kind: 'grades', ...counts })
-      : {
-          kind: 'fact',
-          key: SUBJECT.key,
-          icon: null,
-          label: 'Graded restaurants',
+      : createFactRow(SUBJECT.key, 'Graded restaurants', {
           detail: `Within ${NEARBY_RADIUS_TEXT}`,
           valueText: NONE_RECORDED,
-          href: null,
-        },
+        }),
   ];
   if (restaurantCount > 0) {
     const label =

@@ -9,16 +9,11 @@ import {
   type LinkedLot,
   type Portfolio,
 } from '../../../domain/owner/portfolio';
+import { createFactRow } from '../../../domain/report/fact-row';
 import type { ReportRow } from '../../../domain/report/report-model';
 
 const LISTED_LOT_COUNT = 3;
 const LISTED_ADDRESS_COUNT = 2;
-
-type FactRow = Extract<ReportRow, { kind: 'fact' }>;
-
-export function createFactRow(key: string, label: string, fields: Partial<FactRow>): ReportRow {
-  return { kind: 'fact', key, label, icon: null, detail: null, valueText: null, href: null, ...fields };
-}
 
 function describeAddresses(addresses: readonly string[]): string {
   const hiddenCount = addresses.length - LISTED_ADDRESS_COUNT;

@@ -3,6 +3,7 @@ import { formatCount, formatQuantity, formatRate } from '../../../domain/format'
 import { listCoverageGaps, type CoverageGap, type Lot } from '../../../domain/lot';
 import { hasLapsed, type Ownership } from '../../../domain/owner/ownership';
 import { CITY_VIOLATIONS_PER_UNIT, type LinkedLot, type Portfolio } from '../../../domain/owner/portfolio';
+import { createFactRow } from '../../../domain/report/fact-row';
 import type { Question, ReportRow } from '../../../domain/report/report-model';
 import { formatName } from '../../../domain/text-case';
 import { createPortfolioResource } from '../../landlord/portfolio-resource';
@@ -10,7 +11,7 @@ import { getAsOf, type ReadResource } from '../../resources/resource';
 import type { SectionContent, SectionDefinition } from '../assemble-report';
 import { readLot, type BuildingContext } from '../building-context';
 import type { PartContent } from '../section-parts';
-import { createFactRow, createOwnershipRows, createPortfolioRows } from './owner-rows';
+import { createOwnershipRows, createPortfolioRows } from './owner-rows';
 import { createOwnershipResource } from './ownership-resource';
 
 const MIN_QUESTION_RATIO = 2;

@@ -2,6 +2,7 @@ import type { ZoneLookup } from '../../../api/datasets/school-zones';
 import { formatDistance, formatShare, joinDetails } from '../../../domain/format';
 import { getSchoolPath } from '../../../domain/links';
 import type { WithDistance } from '../../../domain/nearest';
+import { createFactRow } from '../../../domain/report/fact-row';
 import { createMetricRow } from '../../../domain/report/metric';
 import type { ReportRow } from '../../../domain/report/report-model';
 import {
@@ -130,16 +131,11 @@ export function createNearbySchoolRow(
   isZoned: boolean,
 ): ReportRow {
   const [result] = school.results;
-  return {
-    kind: 'fact',
-    key: `nearbySchool:${school.dbn}`,
-    icon: null,
-    label: school.name,
+  return createFactRow(`nearbySchool:${school.dbn}`, school.name, {
     detail: joinDetails(
       formatDistance(school.distanceMeters),
       isZoned ? 'Zoned, see above' : result && describeRankedResult(result, directory),
     ),
-    valueText: null,
     href: getSchoolPath(school.dbn),
-  };
+  });
 }

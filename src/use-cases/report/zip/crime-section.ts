@@ -4,13 +4,13 @@ import { formatCount, formatShare } from '../../../domain/format';
 import { getMapPath } from '../../../domain/links';
 import { describeResidents, LAYER_DEFINITIONS } from '../../../domain/maps/layer-definitions';
 import { MEASURES } from '../../../domain/maps/measures';
+import { createFactRow } from '../../../domain/report/fact-row';
 import type { ReportRow } from '../../../domain/report/report-model';
 import { describeYear } from '../../../domain/reporting-period';
 import { selectPerResident } from '../../area-statistics/area-figures';
 import { ZIP_CRIME_RESOURCE, type AreaCrime } from '../../area-statistics/area-resources';
 import { ZIP_CRASHES_RESOURCE, type ZipCrashes } from '../../area-statistics/zip-resources';
 import type { SectionDefinition } from '../assemble-report';
-import { createFactRow } from '../owner/owner-rows';
 import { buildPart, combineParts } from '../section-parts';
 import { createZipMetricRow, type ZipContext } from './zip-metric';
 

@@ -6,11 +6,11 @@ import { formatCount, formatList, formatQuantity, joinDetails } from '../../../d
 import { getBuildingPath } from '../../../domain/links';
 import { formatLotLabel, type Lot } from '../../../domain/lot';
 import type { Ownership } from '../../../domain/owner/ownership';
+import { createFactRow } from '../../../domain/report/fact-row';
 import type { ReportRow } from '../../../domain/report/report-model';
 import { formatName } from '../../../domain/text-case';
 import { getAsOf, type Resource } from '../../resources/resource';
 import type { SectionDefinition } from '../assemble-report';
-import { createFactRow } from '../owner/owner-rows';
 import { createOwnershipResource } from '../owner/ownership-resource';
 import type { ZipContext } from './zip-metric';
 

@@ -1,6 +1,7 @@
 import { formatCount, formatQuantity, joinDetails } from '../../../domain/format';
 import { LAYER_DEFINITIONS } from '../../../domain/maps/layer-definitions';
 import { MEASURES } from '../../../domain/maps/measures';
+import { createFactRow } from '../../../domain/report/fact-row';
 import type { ReportRow } from '../../../domain/report/report-model';
 import { getSchoolPath } from '../../../domain/links';
 import type { School } from '../../../domain/school';
@@ -8,7 +9,6 @@ import { selectSchoolShare } from '../../area-statistics/area-figures';
 import { createAreaSchoolsResource, type AreaSchools } from '../../area-statistics/area-resources';
 import { SCHOOL_DIRECTORY_RESOURCE, type RankedSchoolDirectory } from '../../citywide/school-directory';
 import type { SectionDefinition } from '../assemble-report';
-import { createFactRow } from '../owner/owner-rows';
 import { describeRankedResult } from '../schools/school-rows';
 import { buildPart, combineParts } from '../section-parts';
 import { createZipMetricRow, type ZipContext } from './zip-metric';
