@@ -1,4 +1,5 @@
 import type { DataSourceKey } from '../data-sources';
+import { formatCount } from '../format';
 import type { ReportLink, ReportRow, RowVisual } from './report-model';
 
 /** A figure against the rate of the surrounding ZIP area, or of the city in a ZIP report. */
@@ -67,6 +68,11 @@ export interface Metric {
 }
 
 export const NONE_RECORDED = 'None recorded';
+
+/** Returns the `valueText` of a record count. */
+export function formatRecordCount(count: number): string {
+  return count === 0 ? NONE_RECORDED : formatCount(count);
+}
 
 export function createMetricRow(metric: Metric, visual: RowVisual | null = null): ReportRow {
   return { kind: 'metric', key: metric.key, metric, visual };

@@ -1,5 +1,5 @@
 import { formatCount, formatQuantity, formatRate } from '../../domain/format';
-import { NONE_RECORDED, type Metric, type StandoutTemplate } from '../../domain/report/metric';
+import { formatRecordCount, type Metric, type StandoutTemplate } from '../../domain/report/metric';
 import type { LotProfile } from './lot-ranks';
 
 interface CountMetricOptions extends Pick<
@@ -17,7 +17,7 @@ export function createCountMetric(profile: LotProfile, options: CountMetricOptio
   const { value, detail, isHazard = false, standout } = options;
   return {
     ...options,
-    valueText: value === 0 ? NONE_RECORDED : formatCount(value),
+    valueText: formatRecordCount(value),
     detail: detail || null,
     direction: 'higherWorse',
     isHazard,
@@ -41,7 +41,7 @@ export function describeCount(count: number, singular: string, plural = `${singu
   return count === 0 ? `No ${plural}` : formatQuantity(count, singular, plural);
 }
 
-/** Returns "See the 1 case" or "See all 7 cases". */
+/** Returns "See the case" or "See all 7 cases". */
 export function describeRecordsLink(count: number, singular: string): string {
   return count === 1 ? `See the ${singular}` : `See all ${formatQuantity(count, singular)}`;
 }

@@ -1,11 +1,12 @@
 import { fetchNearbyCrashCounts, type CrashCounts } from '../../../api/datasets/crashes';
 import { NEARBY_RADIUS_TEXT, type Coordinates } from '../../../domain/coordinates';
-import { formatCount, formatQuantity, joinDetails } from '../../../domain/format';
-import { createMetricRow, NONE_RECORDED } from '../../../domain/report/metric';
+import { formatCount, joinDetails } from '../../../domain/format';
+import { createMetricRow, formatRecordCount } from '../../../domain/report/metric';
 import { describeYear } from '../../../domain/reporting-period';
 import { CRASH_PERIOD_RESOURCE } from '../../citywide/crash-period';
 import { getAsOf, type ReadResource } from '../../resources/resource';
 import type { BuildingContext } from '../building-context';
+import { describeCount } from '../count-metric';
 import { createPointResource } from '../place-resources';
 import type { SectionPart } from '../section-parts';
 import { readSurroundingsRank, SURROUNDINGS_RANK_METHOD } from '../surroundings-rank';
@@ -36,12 +37,11 @@ export function buildCrashPart(
 
   const { crashCount } = crashes.data;
   const period = describeYear(crashes.data.period);
-  const countText =
-    crashCount === 0 ? 'No traffic crashes' : formatQuantity(crashCount, 'traffic crash', 'traffic crashes');
+  const countText = describeCount(crashCount, 'traffic crash', 'traffic crashes');
   const row = createMetricRow({
     ...CRASH_SUBJECT,
     value: crashCount,
-    valueText: crashCount === 0 ? NONE_RECORDED : formatCount(crashCount),
+    valueText: formatRecordCount(crashCount),
     detail: joinDetails(describeCasualties(crashes.data), `Within ${NEARBY_RADIUS_TEXT}`, period),
     direction: 'higherWorse',
     isHazard: false,

@@ -12,7 +12,7 @@ import { createFactRow } from '../../../domain/report/fact-row';
 import {
   createMetricRow,
   describeRank,
-  NONE_RECORDED,
+  formatRecordCount,
   type Metric,
   type Rank,
 } from '../../../domain/report/metric';
@@ -55,7 +55,7 @@ function createMajorFelonyMetric(crime: PrecinctCrime, city: CityCrime): Metric 
     key: SUBJECT.key,
     label: 'Major felonies in the precinct',
     value: majorFelonyCount,
-    valueText: majorFelonyCount === 0 ? NONE_RECORDED : formatCount(majorFelonyCount),
+    valueText: formatRecordCount(majorFelonyCount),
     detail: joinDetails(name, rate !== null && `${formatRate(rate)} per 1,000 residents`, period),
     direction: 'higherWorse',
     isHazard: false,

@@ -2,7 +2,7 @@ import { NEARBY_RADIUS_TEXT, type Coordinates } from '../../../domain/coordinate
 import { formatCount, formatQuantity } from '../../../domain/format';
 import { getRecordsPath } from '../../../domain/links';
 import type { PermitKind } from '../../../domain/permit';
-import { createMetricRow, NONE_RECORDED } from '../../../domain/report/metric';
+import { createMetricRow, formatRecordCount } from '../../../domain/report/metric';
 import type { ReadResource } from '../../resources/resource';
 import type { BuildingContext } from '../building-context';
 import { buildPart, type SectionPart } from '../section-parts';
@@ -34,7 +34,7 @@ function createPermitRow(
     key: kind,
     label,
     value: buildingCount,
-    valueText: buildingCount === 0 ? NONE_RECORDED : formatCount(buildingCount),
+    valueText: formatRecordCount(buildingCount),
     detail: `Buildings with a permit within ${NEARBY_RADIUS_TEXT}`,
     direction: 'higherWorse',
     isHazard: false,

@@ -1,5 +1,5 @@
 import { NEARBY_RADIUS_TEXT, type Coordinates } from '../../../domain/coordinates';
-import { formatCount, formatQuantity, formatShare } from '../../../domain/format';
+import { formatCount, formatShare } from '../../../domain/format';
 import { getRecordsPath } from '../../../domain/links';
 import { createFactRow } from '../../../domain/report/fact-row';
 import { createMetricRow, NONE_RECORDED, type Metric, type Rank } from '../../../domain/report/metric';
@@ -13,6 +13,7 @@ import {
 } from '../../../domain/restaurant';
 import { getAsOf, type ReadResource } from '../../resources/resource';
 import type { BuildingContext } from '../building-context';
+import { describeRecordsLink } from '../count-metric';
 import type { SectionPart } from '../section-parts';
 import { readSurroundingsRank, SURROUNDINGS_RANK_METHOD } from '../surroundings-rank';
 import { createNearbyRestaurantsResource } from './nearby-resources';
@@ -79,10 +80,7 @@ export function buildRestaurantPart(
         }),
   ];
   if (restaurantCount > 0) {
-    const label =
-      restaurantCount === 1
-        ? 'See the restaurant'
-        : `See all ${formatQuantity(restaurantCount, 'restaurant')}`;
+    const label = describeRecordsLink(restaurantCount, 'restaurant');
     rows.push({ kind: 'link', key: 'restaurantList', label, href: getRecordsPath(context, 'restaurants') });
   }
   return { status: 'ready', asOf: getAsOf(restaurants, 'restaurantInspections'), rows };

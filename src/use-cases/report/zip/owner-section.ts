@@ -7,6 +7,7 @@ import { getBuildingPath } from '../../../domain/links';
 import { formatLotLabel, type Lot } from '../../../domain/lot';
 import type { Ownership } from '../../../domain/owner/ownership';
 import { createFactRow } from '../../../domain/report/fact-row';
+import { NONE_RECORDED } from '../../../domain/report/metric';
 import type { ReportRow } from '../../../domain/report/report-model';
 import { formatName } from '../../../domain/text-case';
 import { getAsOf, type Resource } from '../../resources/resource';
@@ -88,7 +89,7 @@ export const ZIP_OWNER_SECTION: SectionDefinition<ZipContext> = {
       return {
         status: 'empty',
         asOf,
-        rows: [createFactRow('citedLots', label, { valueText: 'None recorded' })],
+        rows: [createFactRow('citedLots', label, { valueText: NONE_RECORDED })],
       };
     }
     const rows: ReportRow[] = [
