@@ -51,3 +51,8 @@ export async function mapInSlices<Item, Result>(
 export function createWordSet(words: string): ReadonlySet<string> {
   return new Set(words.split(' '));
 }
+
+/** Returns text that sorts in numeric order: "9" before "10", and "9-12" before "10-01". */
+export function createNumericSortKey(text: string): string {
+  return text.replace(/\d+/g, (digits) => digits.padStart(6, '0'));
+}

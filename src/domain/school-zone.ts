@@ -40,11 +40,6 @@ export function splitHouseNumber(address: string): { houseNumber: string; street
   return { houseNumber, street };
 }
 
-/** Returns text that sorts in numeric order: "9" before "10", and "9-12" before "10-01". */
-export function createNumericSortKey(text: string): string {
-  return text.replace(/\d+/g, (digits) => digits.padStart(6, '0'));
-}
-
 function removeOrdinalSuffix(word: string): string {
   return word.replace(/^(\d+)(st|nd|rd|th)$/, '$1');
 }

@@ -8,11 +8,11 @@ import { fetchBedbugFindingsByLot } from '../../api/datasets/violations';
 import type { PortalClient } from '../../api/portal-client';
 import type { Bbl } from '../../domain/bbl';
 import type { CalendarDate } from '../../domain/calendar';
-import { splitIntoChunks } from '../../domain/collections';
 import { getPastFiveYears, getPastYear } from '../../domain/housing/periods';
 import { getLastWinterPeriod } from '../../domain/housing/winters';
 import { sortAscending, type ComparisonGroup } from '../../domain/report/ranking';
 import type { AreaCounts } from '../area-statistics/area-counts';
+import { fetchInBatches } from '../fetch-in-batches';
 import type { Resource } from '../resources/resource';
 import { createComparisonSampleResource } from './comparison-sample';
 import { ZIP_TOTALS } from './zip-totals';
@@ -71,13 +71,12 @@ export function createDistributionResource(
     scope: 'baseline',
     async fetch({ portal, today, load }) {
       const lots = await load(createComparisonSampleResource(group));
-      const batches = splitIntoChunks(
-        lots.map((lot) => lot.bbl),
-        BATCH_LOT_COUNT,
+      const bbls = lots.map((lot) => lot.bbl);
+      const counts = await fetchInBatches(bbls, BATCH_LOT_COUNT, (batch) =>
+        fetchCounts(portal, batch, today),
       );
-      const counts = await Promise.all(batches.map((bbls) => fetchCounts(portal, bbls, today)));
       const countByBbl = rollup(
-        counts.flat(),
+        counts,
         (entries) => sum(entries, (entry) => entry.count),
         (entry) => entry.bbl,
       );

@@ -4,7 +4,7 @@ import { fetchRegistrationsByBuilding, fetchRegistrationsById } from '../../api/
 import { fetchOpenViolationCountsByLot } from '../../api/datasets/violations';
 import type { PortalClient } from '../../api/portal-client';
 import type { Bbl } from '../../domain/bbl';
-import { deduplicateBy, mapInSlices, splitIntoChunks, yieldToEventLoop } from '../../domain/collections';
+import { deduplicateBy, mapInSlices, yieldToEventLoop } from '../../domain/collections';
 import { formatLotLabel } from '../../domain/lot';
 import {
   createLinkMatcher,
@@ -21,6 +21,7 @@ import {
   type Portfolio,
 } from '../../domain/owner/portfolio';
 import { selectLatestRegistrations, type Contact, type Registration } from '../../domain/owner/registration';
+import { fetchInBatches } from '../fetch-in-batches';
 import type { Resource } from '../resources/resource';
 
 /** Keeps the longest URL, that of the violation counts, near the 6 KB that the portal is known to accept. */
@@ -28,14 +29,6 @@ const BATCH_ID_COUNT = 200;
 const BATCH_PERSON_COUNT = 20;
 
 type LinkedRegistration = Registration & { reason: LinkReason };
-
-async function fetchInBatches<Key, Row>(
-  keys: readonly Key[],
-  fetchBatch: (batchKeys: Key[]) => Promise<Row[]>,
-  batchSize = BATCH_ID_COUNT,
-): Promise<Row[]> {
-  return (await Promise.all(splitIntoChunks([...new Set(keys)], batchSize).map(fetchBatch))).flat();
-}
 
 async function fetchLinks(portal: PortalClient, landlord: Landlord) {
   const getReason = createLinkMatcher(landlord);
@@ -53,7 +46,7 @@ async function fetchHeadOfficers(
   const registrationIds = corporateOwners.flatMap((owner) =>
     owner.isCondoOrCoop ? [] : owner.registrationId,
   );
-  const officersByBatch = await fetchInBatches(registrationIds, async (ids) => {
+  const officersByBatch = await fetchInBatches(registrationIds, BATCH_ID_COUNT, async (ids) => {
     const officers = await fetchRegistrationContacts(portal, ids, ['headOfficer']);
     // One contact for each person keeps the final merge small.
     return deduplicateBy(officers, (officer) => JSON.stringify({ ...officer, registrationId: 0 }));
@@ -71,10 +64,8 @@ async function fetchLinkReasons(portal: PortalClient, givenLandlord: Landlord) {
           portal,
           links.map((link) => link.contact),
         );
-  const addedLinks = await fetchInBatches(
-    addedPeople,
-    (people) => fetchLinks(portal, { corporationNames: [], people }),
-    BATCH_PERSON_COUNT,
+  const addedLinks = await fetchInBatches(addedPeople, BATCH_PERSON_COUNT, (people) =>
+    fetchLinks(portal, { corporationNames: [], people }),
   );
 
   const reasonsByRegistration = new Map<number, LinkReason>();
@@ -103,7 +94,7 @@ async function fetchLinkedLots(portal: PortalClient, buildings: LinkedRegistrati
 
   return (
     buildings
-      // A later registration means that the building has changed hands.
+      // A later registration means that the building has a new owner.
       .filter((building) => latestIdsByBuilding.get(building.buildingId) === building.registrationId)
       .map(({ bbl, bin, address, reason }) => ({
         bbl,
@@ -120,12 +111,13 @@ async function fetchLinkedLots(portal: PortalClient, buildings: LinkedRegistrati
 
 async function fetchPortfolio(portal: PortalClient, givenLandlord: Landlord): Promise<Portfolio> {
   const { landlord, reasonsByRegistration } = await fetchLinkReasons(portal, givenLandlord);
-  const linkedLots = await fetchInBatches([...reasonsByRegistration.keys()], async (registrationIds) => {
+  const linkedIds = [...reasonsByRegistration.keys()];
+  const linkedLots = await fetchInBatches(linkedIds, BATCH_ID_COUNT, async (registrationIds) => {
     const buildings = (await fetchRegistrationsById(portal, registrationIds)).flatMap((registration) => {
       const reason = reasonsByRegistration.get(registration.registrationId);
       return reason ? [{ ...registration, reason }] : [];
     });
-    return fetchInBatches(buildings, (batch) => fetchLinkedLots(portal, batch));
+    return fetchInBatches(buildings, BATCH_ID_COUNT, (batch) => fetchLinkedLots(portal, batch));
   });
 
   await yieldToEventLoop();

@@ -3,6 +3,7 @@ import { ascending, rollups, sum } from 'd3-array';
 import { fetchViolationCountsByApartment, fetchViolations } from '../../api/datasets/violation-records';
 import type { Bbl } from '../../domain/bbl';
 import { formatDate, type CalendarDate } from '../../domain/calendar';
+import { createNumericSortKey } from '../../domain/collections';
 import { formatQuantity, joinDetails } from '../../domain/format';
 import { getHpdLotUrl, getHpdViolationsUrl } from '../../domain/housing/official-links';
 import { isFilterNarrowed } from '../../domain/housing/violation-filter';
@@ -21,11 +22,6 @@ function serializeFilter({ status, violationClass, topic, apartment }: Violation
   return JSON.stringify([status, violationClass, topic, apartment]);
 }
 
-/** Sorts "2A" before "10A". */
-function getApartmentSortKey(apartment: string | null): string {
-  return (apartment ?? '').replace(/\d+/g, (digits) => digits.padStart(6, '0'));
-}
-
 /** The count in each apartment under the rest of `filter`. The apartment null holds the building's other parts. */
 export function createApartmentCountsResource(bbl: Bbl, filter: ViolationFilter) {
   const buildingFilter = { ...filter, apartment: null };
@@ -40,7 +36,10 @@ export function createApartmentCountsResource(bbl: Bbl, filter: ViolationFilter)
       )
         .map(([apartment, count]) => ({ apartment, count }))
         .sort((first, second) =>
-          ascending(getApartmentSortKey(first.apartment), getApartmentSortKey(second.apartment)),
+          ascending(
+            createNumericSortKey(first.apartment ?? ''),
+            createNumericSortKey(second.apartment ?? ''),
+          ),
         ),
   );
 }

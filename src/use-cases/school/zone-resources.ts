@@ -4,16 +4,10 @@ import { sort } from 'd3-array';
 import { fetchResidentialLotsInBox } from '../../api/datasets/pluto';
 import { fetchSchoolZone } from '../../api/datasets/school-zones';
 import { splitBbl } from '../../domain/bbl';
-import { forEachInSlices, mapInSlices } from '../../domain/collections';
+import { createNumericSortKey, forEachInSlices, mapInSlices } from '../../domain/collections';
 import { computeGeometryBounds } from '../../domain/maps/geometry';
 import { ZONE_LEVELS } from '../../domain/school';
-import {
-  createNumericSortKey,
-  splitHouseNumber,
-  type SchoolZone,
-  type ZoneLot,
-  type ZoneStreet,
-} from '../../domain/school-zone';
+import { splitHouseNumber, type SchoolZone, type ZoneLot, type ZoneStreet } from '../../domain/school-zone';
 import { toSearchWords } from '../../domain/search/name-match';
 import { formatStreetAddress } from '../../domain/text-case';
 import { DEFAULT_MAX_AGE_MS, type Resource } from '../resources/resource';
