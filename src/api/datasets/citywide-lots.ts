@@ -2,14 +2,12 @@
 import { z } from 'zod';
 
 import { BOROUGHS, joinBbl } from '../../domain/bbl';
-import type { Dataset, PortalClient } from '../portal-client';
+import { COUNTED_CLASSES } from '../../domain/housing/violations';
+import type { PortalClient } from '../portal-client';
 import { soql } from '../soql';
 import { bblColumn, numberColumn, optionalNumberColumn } from './column-schemas';
-
-const PLUTO_DATASET: Dataset = { id: '64uk-42ks', source: 'pluto', portal: 'cityPortal' };
-const VIOLATIONS_DATASET: Dataset = { id: 'wvxf-dwi5', source: 'violations', portal: 'cityPortal' };
-
-const COUNTED_CLASSES = ['A', 'B', 'C'] as const;
+import { PLUTO_DATASET } from './pluto';
+import { VIOLATIONS_DATASET } from './violations';
 
 const lotRowSchema = z
   .object({

@@ -10,7 +10,7 @@ import { matchAll, matchBoundingBox, soql, type SoqlExpression } from '../soql';
 import { bblColumn, numberColumn, optionalNumberColumn, optionalTextColumn } from './column-schemas';
 import { fetchCountsByZip, type ZipCount } from './record-counts';
 
-const DATASET: Dataset = { id: '64uk-42ks', source: 'pluto', portal: 'cityPortal' };
+export const PLUTO_DATASET: Dataset = { id: '64uk-42ks', source: 'pluto', portal: 'cityPortal' };
 
 /** Building classes of houses, apartment buildings and mixed residences. */
 const RESIDENTIAL_CLASS_PATTERN = /^[ABCDS]/;
@@ -53,7 +53,7 @@ const lotRowSchema = lotColumns.transform((row): Lot => ({
 /** Returns null when PLUTO has no row for the lot. */
 export async function fetchLot(portal: PortalClient, bbl: Bbl): Promise<Lot | null> {
   const query = { select: Object.keys(lotColumns.shape), where: soql`bbl = ${Number(bbl)}`, limit: 1 };
-  const [lot] = await portal.fetchRows(DATASET, query, lotRowSchema);
+  const [lot] = await portal.fetchRows(PLUTO_DATASET, query, lotRowSchema);
   return lot ?? null;
 }
 
@@ -70,7 +70,7 @@ const lotSummaryRowSchema = lotSummaryColumns.transform((row): LotSummary => ({
 /** A lot that PLUTO does not list is absent from the result. */
 export function fetchLotSummaries(portal: PortalClient, bbls: readonly Bbl[]): Promise<LotSummary[]> {
   const query = { select: Object.keys(lotSummaryColumns.shape), where: soql`bbl IN ${bbls.map(Number)}` };
-  return portal.fetchRows(DATASET, { ...query, limit: bbls.length }, lotSummaryRowSchema);
+  return portal.fetchRows(PLUTO_DATASET, { ...query, limit: bbls.length }, lotSummaryRowSchema);
 }
 
 function matchComparisonGroup(group: ComparisonGroup): SoqlExpression {
@@ -83,7 +83,7 @@ function matchComparisonGroup(group: ComparisonGroup): SoqlExpression {
 
 export async function fetchLotCount(portal: PortalClient, group: ComparisonGroup): Promise<number> {
   const [row] = await portal.fetchRows(
-    DATASET,
+    PLUTO_DATASET,
     { select: ['count(*) AS lot_count'], where: matchComparisonGroup(group), limit: 1 },
     z.object({ lot_count: numberColumn }),
   );
@@ -111,7 +111,7 @@ export async function fetchSampleLots(
 ): Promise<SampleLot[]> {
   const where = matchAll(matchComparisonGroup(group), modulus > 1 ? soql`bbl % ${modulus} = 0` : null);
   const query = { select: Object.keys(sampleLotColumns.shape), where, order: ['bbl'] };
-  const rows = await portal.fetchAllRows(DATASET, query, sampleLotColumns);
+  const rows = await portal.fetchAllRows(PLUTO_DATASET, query, sampleLotColumns);
   return rows.map((row) => ({
     bbl: row.bbl,
     unitCount: row.unitsres,
@@ -121,7 +121,7 @@ export async function fetchSampleLots(
 
 /** Sums the homes of each postal ZIP code. */
 export function fetchUnitCountsByZip(portal: PortalClient): Promise<ZipCount[]> {
-  return fetchCountsByZip(portal, DATASET, 'zipcode', soql`unitsres >= 1`, soql`sum(unitsres)`);
+  return fetchCountsByZip(portal, PLUTO_DATASET, 'zipcode', soql`unitsres >= 1`, soql`sum(unitsres)`);
 }
 
 export type LocatedLot = LotSummary & Pick<Lot, 'coordinates'>;
@@ -139,5 +139,5 @@ const locatedLotRowSchema = locatedLotColumns.transform((row): LocatedLot => ({
 export function fetchResidentialLotsInBox(portal: PortalClient, box: BoundingBox): Promise<LocatedLot[]> {
   const where = matchAll(matchComparisonGroup('all'), matchBoundingBox(box));
   const query = { select: Object.keys(locatedLotColumns.shape), where, order: ['bbl'] };
-  return portal.fetchAllRows(DATASET, query, locatedLotRowSchema);
+  return portal.fetchAllRows(PLUTO_DATASET, query, locatedLotRowSchema);
 }

@@ -8,7 +8,7 @@ import type { PortalClient } from '../portal-client';
 import { matchAll, matchAny, soql } from '../soql';
 import { dateColumn, optionalBblColumn, optionalNumberColumn, optionalTextColumn } from './column-schemas';
 import { apartmentColumn, descriptionColumn } from './violation-records';
-import { DATASET, listRowBbls, matchLot } from './violations';
+import { VIOLATIONS_DATASET, listRowBbls, matchLot } from './violations';
 
 // Only the id and the date are required: a row that fails the schema would never be reported.
 const columns = z.object({
@@ -53,5 +53,5 @@ export function fetchRecentViolations(
     where: matchAll(isInArea, soql`approveddate >= ${startDate}`),
     order: ['approveddate', 'violationid'],
   };
-  return portal.fetchAllRows(DATASET, query, rowSchema);
+  return portal.fetchAllRows(VIOLATIONS_DATASET, query, rowSchema);
 }

@@ -2,12 +2,17 @@
 import { z } from 'zod';
 
 import type { Bbl } from '../../domain/bbl';
-import { VIOLATION_CLASSES, type Violation, type ViolationFilter } from '../../domain/housing/violations';
+import {
+  COUNTED_CLASSES,
+  VIOLATION_CLASSES,
+  type Violation,
+  type ViolationFilter,
+} from '../../domain/housing/violations';
 import type { PortalClient } from '../portal-client';
 import { matchAll, soql, type SoqlExpression } from '../soql';
 import { numberColumn, optionalDateColumn, optionalTextColumn } from './column-schemas';
 import type { PageRange } from './record-counts';
-import { DATASET, matchLot, matchTopic, statusColumn } from './violations';
+import { VIOLATIONS_DATASET, matchLot, matchTopic, statusColumn } from './violations';
 
 function matchFilter(
   bbl: Bbl,
@@ -16,7 +21,7 @@ function matchFilter(
   return matchAll(
     matchLot(bbl),
     status === 'all' ? null : soql`violationstatus = ${status === 'open' ? 'Open' : 'Close'}`,
-    soql`class in ${violationClass === null ? ['A', 'B', 'C'] : [violationClass]}`,
+    soql`class in ${violationClass === null ? COUNTED_CLASSES : [violationClass]}`,
     topic === null ? null : matchTopic(topic),
     apartment === null ? null : soql`apartment in ${listApartmentSpellings(apartment)}`,
   );
@@ -72,7 +77,7 @@ export function fetchViolations(
   const select = Object.keys(violationColumns.shape);
   const order = ['inspectiondate DESC', 'violationid DESC'];
   return portal.fetchRows(
-    DATASET,
+    VIOLATIONS_DATASET,
     { select, where: matchFilter(bbl, filter), order, ...page },
     violationRowSchema,
   );
@@ -86,7 +91,7 @@ export function fetchViolationCountsByApartment(
 ): Promise<{ apartment: string | null; count: number }[]> {
   const group = ['apartment'];
   return portal.fetchAllRows(
-    DATASET,
+    VIOLATIONS_DATASET,
     {
       select: ['apartment', 'count(*) AS record_count'],
       where: matchFilter(bbl, filter),

@@ -6,6 +6,7 @@ import { getYear, type CalendarDate } from '../../domain/calendar';
 import { getPastFiveYears, getPastYear, listTrendYears, TREND_LENGTH } from '../../domain/housing/periods';
 import { VIOLATION_TOPICS, type ViolationTopic } from '../../domain/housing/violation-topics';
 import {
+  COUNTED_CLASSES,
   VIOLATION_CLASSES,
   type ViolationClass,
   type ViolationSummary,
@@ -23,7 +24,7 @@ import {
 import type { DateRange } from '../../domain/reporting-period';
 import { matchDateRange } from './date-range-queries';
 
-export const DATASET: Dataset = { id: 'wvxf-dwi5', source: 'violations', portal: 'cityPortal' };
+export const VIOLATIONS_DATASET: Dataset = { id: 'wvxf-dwi5', source: 'violations', portal: 'cityPortal' };
 const INSPECTION_DATE = soql`inspectiondate`;
 
 export const statusColumn = z.enum(['Open', 'Close']);
@@ -116,7 +117,7 @@ export async function fetchViolationSummary(
     soql`${countMatches(matchBedbugFindings(getPastFiveYears(today)))} AS bedbug_count`,
   ];
   const rows = await portal.fetchAllRows(
-    DATASET,
+    VIOLATIONS_DATASET,
     { select, where: matchLot(bbl), group, order: group },
     groupRowSchema,
   );
@@ -128,11 +129,11 @@ export function fetchBedbugFindingsByLot(
   bbls: readonly Bbl[],
   period: DateRange,
 ): Promise<LotCount[]> {
-  return fetchCountsByLot(portal, DATASET, bbls, matchBedbugFindings(period));
+  return fetchCountsByLot(portal, VIOLATIONS_DATASET, bbls, matchBedbugFindings(period));
 }
 
 export function fetchBedbugFindingsByZip(portal: PortalClient, period: DateRange): Promise<ZipCount[]> {
-  return fetchCountsByZip(portal, DATASET, 'zip', matchBedbugFindings(period));
+  return fetchCountsByZip(portal, VIOLATIONS_DATASET, 'zip', matchBedbugFindings(period));
 }
 
 /** Matches a superset of `matchLot` for each of `bbls`, in a URL of bounded length. */
@@ -158,8 +159,12 @@ export async function fetchOpenViolationCountsByLot(portal: PortalClient, bbls: 
     'count(*) AS record_count',
     soql`${countMatches(soql`class = 'C'`)} AS class_c_count`,
   ];
-  const where = matchAll(matchLots(bbls), soql`violationstatus = 'Open' AND class in ('A', 'B', 'C')`);
-  const rows = await portal.fetchAllRows(DATASET, { select, where, group, order: group }, lotGroupRowSchema);
+  const where = matchAll(matchLots(bbls), soql`violationstatus = 'Open' AND class in ${COUNTED_CLASSES}`);
+  const rows = await portal.fetchAllRows(
+    VIOLATIONS_DATASET,
+    { select, where, group, order: group },
+    lotGroupRowSchema,
+  );
   const countsByBbl = new Map(bbls.map((bbl) => [bbl, { openCount: 0, openClassCCount: 0 }]));
   for (const row of rows) {
     for (const counts of [...new Set(listRowBbls(row))].flatMap((bbl) => countsByBbl.get(bbl) ?? [])) {
@@ -178,10 +183,10 @@ export async function fetchMostCitedLots(
 ): Promise<Bbl[]> {
   const group = ['boroid', 'block', 'lot'];
   const rows = await portal.fetchRows(
-    DATASET,
+    VIOLATIONS_DATASET,
     {
       select: [...group, 'count(*) AS record_count'],
-      where: soql`zip in ${zips} AND violationstatus = 'Open' AND class in ('A', 'B', 'C') AND block > 0 AND lot > 0`,
+      where: soql`zip in ${zips} AND violationstatus = 'Open' AND class in ${COUNTED_CLASSES} AND block > 0 AND lot > 0`,
       group,
       order: ['record_count DESC', ...group],
       limit,

@@ -5,6 +5,9 @@ import type { ViolationTopic } from './violation-topics';
 export const VIOLATION_CLASSES = ['C', 'B', 'A', 'I'] as const;
 export type ViolationClass = (typeof VIOLATION_CLASSES)[number];
 
+/** Class I is listed, but is part of no count or rank. */
+export const COUNTED_CLASSES = ['A', 'B', 'C'] as const;
+
 export const VIOLATION_CLASS_NAMES: Record<ViolationClass, string> = {
   C: 'Immediately hazardous',
   B: 'Hazardous',

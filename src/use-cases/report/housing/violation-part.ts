@@ -1,7 +1,7 @@
 import { splitBbl } from '../../../domain/bbl';
 import { formatMonth } from '../../../domain/calendar';
 import { formatCount, formatList, formatQuantity, joinDetails } from '../../../domain/format';
-import type { ViolationSummary } from '../../../domain/housing/violations';
+import { COUNTED_CLASSES, type ViolationSummary } from '../../../domain/housing/violations';
 import { getRecordsPath } from '../../../domain/links';
 import { createFactRow } from '../../../domain/report/fact-row';
 import { createMetricRow, type Metric } from '../../../domain/report/metric';
@@ -32,9 +32,9 @@ function createListLink(summary: ViolationSummary, context: BuildingContext): Re
 }
 
 function describeClasses({ openByClass }: ViolationSummary): string {
-  return (['A', 'B', 'C'] as const)
-    .flatMap((name) => (openByClass[name] > 0 ? [`${formatCount(openByClass[name])} class ${name}`] : []))
-    .join(', ');
+  return COUNTED_CLASSES.flatMap((name) =>
+    openByClass[name] > 0 ? [`${formatCount(openByClass[name])} class ${name}`] : [],
+  ).join(', ');
 }
 
 function createOpenMetric(summary: ViolationSummary, context: BuildingContext, profile: LotProfile): Metric {
