@@ -52,7 +52,9 @@ export function formatList(items: readonly string[]): string {
   return items.length <= 1 ? items.join('') : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
 }
 
-/** Joins the parts that are present with a middle dot. */
+export const DETAIL_SEPARATOR = ' · ';
+
+/** Joins the parts that are present with `DETAIL_SEPARATOR`. */
 export function joinDetails(...parts: (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  return parts.filter(Boolean).join(DETAIL_SEPARATOR);
 }

@@ -85,3 +85,7 @@ export function formatSentenceCase(text: string): string {
       (_, prefix: string, letter: string) => prefix + letter.toUpperCase(),
     );
 }
+
+export function capitalizeFirstLetter(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

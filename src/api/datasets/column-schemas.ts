@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { bblSchema, parseBbl, parseBin } from '../../domain/bbl';
+import { formatStreetAddress } from '../../domain/text-case';
 
 // The portal sends every number as a string and omits null columns.
 
@@ -40,3 +41,8 @@ export const optionalBblColumn = z
 
 /** A missing or placeholder BIN is null. */
 export const optionalBinColumn = z.string().optional().transform(parseBin);
+
+/** Joins a row's house number and street columns in title case. Returns null without a street. */
+export function formatAddressColumns(houseNumber: string | null, street: string | null): string | null {
+  return street === null ? null : formatStreetAddress(`${houseNumber ?? ''} ${street}`);
+}

@@ -12,10 +12,10 @@ import {
 } from '../../domain/coordinates';
 import { selectWithinRadius, type WithDistance } from '../../domain/nearest';
 import { getSiteKey, type PermitKind, type PermitSite } from '../../domain/permit';
-import { formatStreetAddress } from '../../domain/text-case';
 import type { Dataset, PortalClient } from '../portal-client';
 import { matchAll, matchBoundingBox, soql } from '../soql';
 import {
+  formatAddressColumns,
   optionalBinColumn,
   optionalDateColumn,
   optionalNumberColumn,
@@ -62,7 +62,7 @@ function createSites(rows: readonly PermitRow[]): WithDistance<PermitSite>[] {
   return groups(rows, (row) => getSiteKey(row.bin, row.coordinates)).flatMap(([key, siteRows]) =>
     siteRows.slice(0, 1).map(({ house_no, street_name, coordinates, distanceMeters }) => ({
       key,
-      address: street_name === null ? null : formatStreetAddress(`${house_no ?? ''} ${street_name}`),
+      address: formatAddressColumns(house_no, street_name),
       coordinates,
       distanceMeters,
       workTypes: [...new Set(siteRows.map((row) => row.work_type))].sort(),

@@ -3,10 +3,15 @@ import { z } from 'zod';
 import type { FollowedRecord, RecordSelection } from '../../domain/follow/new-item';
 import { getViolationTitle } from '../../domain/housing/violation-title';
 import { VIOLATION_CLASSES } from '../../domain/housing/violations';
-import { formatStreetAddress } from '../../domain/text-case';
 import type { PortalClient } from '../portal-client';
 import { matchAll, matchAny, soql } from '../soql';
-import { dateColumn, optionalBblColumn, optionalNumberColumn, optionalTextColumn } from './column-schemas';
+import {
+  dateColumn,
+  formatAddressColumns,
+  optionalBblColumn,
+  optionalNumberColumn,
+  optionalTextColumn,
+} from './column-schemas';
 import { apartmentColumn, descriptionColumn } from './violation-records';
 import { VIOLATIONS_DATASET, listRowBbls, matchLot } from './violations';
 
@@ -36,7 +41,7 @@ const rowSchema = columns.transform((row): FollowedRecord => {
       title: getViolationTitle({ orderNumber: row.ordernumber, description: row.novdescription }),
       detail: row.apartment && `Apt ${row.apartment}`,
       violationClass: row.class,
-      address: row.streetname && formatStreetAddress(`${row.housenumber ?? ''} ${row.streetname}`),
+      address: formatAddressColumns(row.housenumber, row.streetname),
       bbl: bbls[0] ?? null,
     },
   };

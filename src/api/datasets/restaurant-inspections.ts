@@ -19,10 +19,16 @@ import {
   type InspectionOutcome,
   type RestaurantDetails,
 } from '../../domain/restaurant-inspection';
-import { formatName, formatStreetAddress } from '../../domain/text-case';
+import { formatName } from '../../domain/text-case';
 import type { Dataset, PortalClient } from '../portal-client';
 import { matchBoundingBox, soql } from '../soql';
-import { dateColumn, optionalBblColumn, optionalNumberColumn, optionalTextColumn } from './column-schemas';
+import {
+  dateColumn,
+  formatAddressColumns,
+  optionalBblColumn,
+  optionalNumberColumn,
+  optionalTextColumn,
+} from './column-schemas';
 import { matchNameWords, type NameQuery } from './name-conditions';
 import { pointColumns, POSITION_ALIASES, readPoint } from './point-columns';
 
@@ -63,7 +69,7 @@ function createRestaurant(
   return {
     id: row.camis,
     name: row.dba === null ? 'Unnamed restaurant' : formatName(row.dba),
-    address: row.street === null ? null : formatStreetAddress(`${row.building ?? ''} ${row.street}`),
+    address: formatAddressColumns(row.building, row.street),
     cuisine: row.cuisine_description,
     coordinates: toCityCoordinates(row.latitude, row.longitude),
     ...findCurrentGrade(inspections),

@@ -4,12 +4,13 @@ import type { Bbl } from '../../domain/bbl';
 import type { CalendarDate } from '../../domain/calendar';
 import type { FollowedRecord, RecordSelection } from '../../domain/follow/new-item';
 import {
+  formatRequestDescriptor,
   formatRequestType,
   type RequestTypeCount,
   type ServiceRequest,
 } from '../../domain/housing/service-requests';
 import type { Geography } from '../../domain/maps/map-layers';
-import { formatSentenceCase, formatStreetAddress } from '../../domain/text-case';
+import { formatStreetAddress } from '../../domain/text-case';
 import type { Dataset, PortalClient } from '../portal-client';
 import { matchAll, soql, type SoqlExpression } from '../soql';
 import { dateColumn, numberColumn, optionalBblColumn, optionalTextColumn } from './column-schemas';
@@ -174,7 +175,7 @@ const recentRequestRowSchema = recentRequestColumns.transform((row): FollowedRec
   bbls: row.bbl === null ? [] : [row.bbl],
   summary: {
     title: formatRequestType(row.complaint_type),
-    detail: row.descriptor === null || row.descriptor === 'N/A' ? null : formatSentenceCase(row.descriptor),
+    detail: formatRequestDescriptor(row.descriptor),
     violationClass: null,
     address: row.incident_address && formatStreetAddress(row.incident_address),
     bbl: row.bbl,

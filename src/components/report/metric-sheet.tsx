@@ -5,6 +5,7 @@ import { DATA_SOURCES, type DataSourceKey } from '../../domain/data-sources';
 import { formatRate, joinDetails } from '../../domain/format';
 import type { Ranking } from '../../domain/report/metric';
 import type { ReportRow, SourceDate } from '../../domain/report/report-model';
+import { capitalizeFirstLetter } from '../../domain/text-case';
 import { Button } from '../../ui/button';
 import { Card, CardContent } from '../../ui/card';
 import { Sheet } from '../../ui/sheet';
@@ -23,7 +24,7 @@ interface MetricSheetProps {
 }
 
 function describeComparison({ comparisonSet, areaComparison }: Ranking, value: number): string {
-  const setSentence = `${comparisonSet.charAt(0).toUpperCase()}${comparisonSet.slice(1)}.`;
+  const setSentence = `${capitalizeFirstLetter(comparisonSet)}.`;
   if (areaComparison === null || value === 0) return setSentence;
   return `${setSentence} It is also ${formatRate(areaComparison.ratio)}× ${areaComparison.rateName}.`;
 }

@@ -1,6 +1,8 @@
+import { DETAIL_SEPARATOR } from '../../domain/format';
+
 /** Joins the parts that are present into the one utterance that a screen reader gives for a row. */
 export function joinSpokenParts(...parts: (string | null | undefined | false)[]): string {
   return parts
-    .flatMap((part) => (part ? [`${part.replace(/\.$/, '').replaceAll(' · ', ', ')}.`] : []))
+    .flatMap((part) => (part ? [`${part.replace(/\.$/, '').replaceAll(DETAIL_SEPARATOR, ', ')}.`] : []))
     .join(' ');
 }

@@ -1,4 +1,4 @@
-import { joinDetails } from '../format';
+import { DETAIL_SEPARATOR, joinDetails } from '../format';
 import { describeRankAfterValue, type Metric } from '../report/metric';
 import { UNAVAILABLE_TEXT } from '../report/report-text';
 import type { ComparisonRow } from './compare-reports';
@@ -7,7 +7,6 @@ import { mapPair, type Pair } from './pair';
 
 const NO_FIGURE_TEXT = 'No figure';
 
-const DETAIL_SEPARATOR = ' · ';
 const SIZE_CLASS_PATTERN = /^NYC buildings with (\S+) homes$/;
 
 export interface CellText {

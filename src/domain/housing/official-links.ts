@@ -11,6 +11,10 @@ export function getHpdLotUrl(bbl: Bbl): string {
   return `${HPD_ONLINE_URL}/search-results?boroId=${boroughCode}&block=${block}&lot=${lot}`;
 }
 
+export function createHpdLotLink({ bbl }: { bbl: Bbl }): ReportLink {
+  return { label: 'See this lot on HPD Online', href: getHpdLotUrl(bbl) };
+}
+
 /** `buildingId` is HPD's own id, not a BIN. */
 export function getHpdViolationsUrl(buildingId: string): string {
   return `${HPD_ONLINE_URL}/${encodeURIComponent(buildingId)}/violations`;

@@ -51,6 +51,11 @@ export function formatRequestType(type: string | null): string {
   );
 }
 
+/** Returns null for a missing descriptor and for the city's "N/A". */
+export function formatRequestDescriptor(descriptor: string | null): string | null {
+  return descriptor === null || descriptor === 'N/A' ? null : formatSentenceCase(descriptor);
+}
+
 /** Merges the types that share a label. The largest count is first. */
 export function countRequestsByLabel(typeCounts: readonly RequestTypeCount[]): Count[] {
   return rollups(

@@ -2,6 +2,7 @@ import { bisectLeft, bisectRight, quantileSorted, range, sum } from 'd3-array';
 
 import { formatOrdinal } from '../format';
 import { sortAscending } from '../report/ranking';
+import { capitalizeFirstLetter } from '../text-case';
 import { MAP_AREAS, type MapArea } from './map-areas';
 import type { Geography } from './map-layers';
 import { createFigure, findUnrankedReason, type AreaFigure, type Measure } from './measures';
@@ -97,7 +98,7 @@ export function describePosition(rank: AreaRank, { sortedRatios }: AreaRanking):
   const isLowest = rank.ratio === sortedRatios[0];
   const ordinalText = rank.position === 1 ? 'highest' : `${formatOrdinal(rank.position)} highest`;
   const text = `${rank.isTied ? 'tied for ' : ''}${isLowest ? 'lowest' : ordinalText} of ${sortedRatios.length}`;
-  return text.charAt(0).toUpperCase() + text.slice(1);
+  return capitalizeFirstLetter(text);
 }
 
 export const SORT_ORDERS = ['highest', 'lowest', 'number'] as const;

@@ -1,4 +1,4 @@
-import { formatCount, formatQuantity } from '../format';
+import { DETAIL_SEPARATOR, formatCount, formatQuantity } from '../format';
 import type { ChartBar, Count, RowVisual, UnavailableStatus } from './report-model';
 
 export const UNAVAILABLE_TEXT: Record<UnavailableStatus, string> = {
@@ -30,7 +30,7 @@ export function describeVisual(visual: RowVisual): string {
         { label: 'pending', count: visual.pendingCount },
       ]
         .flatMap(({ label, count }) => (count > 0 ? [`${formatCount(count)} ${label}`] : []))
-        .join(' · ');
+        .join(DETAIL_SEPARATOR);
   }
 }
 

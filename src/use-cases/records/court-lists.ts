@@ -2,7 +2,7 @@ import { fetchCourtCases } from '../../api/datasets/litigations';
 import { formatDate, type CalendarDate } from '../../domain/calendar';
 import { formatCount, joinDetails } from '../../domain/format';
 import { formatCaseType, type CourtCase } from '../../domain/housing/court-cases';
-import { getHpdLotUrl } from '../../domain/housing/official-links';
+import { createHpdLotLink } from '../../domain/housing/official-links';
 import { getPastFiveYears, isInPeriod } from '../../domain/housing/periods';
 import { formatSentenceCase } from '../../domain/text-case';
 import { describeCount } from '../report/count-metric';
@@ -47,7 +47,7 @@ export const COURT_CASE_LIST: RecordListDefinition = {
   emptyMessage: 'The city lists no housing court case against an owner of this tax lot.',
   footnote:
     'Cases that tenants or the city brought against an owner, who may have changed since. A case is not a ruling. Cases against tenants are not in the city’s data.',
-  getOfficialLink: ({ bbl }) => ({ label: 'See this lot on HPD Online', href: getHpdLotUrl(bbl) }),
+  getOfficialLink: createHpdLotLink,
   readList({ bbl }, read, pageCount) {
     const summary = read(createCourtSummaryResource(bbl));
     return readPagedList(read, {

@@ -3,7 +3,11 @@ import { formatDate, formatMonth } from '../../domain/calendar';
 import { formatQuantity, joinDetails } from '../../domain/format';
 import { SERVICE_REQUEST_STATUS_URL } from '../../domain/housing/official-links';
 import { getPastYear } from '../../domain/housing/periods';
-import { formatRequestType, type ServiceRequest } from '../../domain/housing/service-requests';
+import {
+  formatRequestDescriptor,
+  formatRequestType,
+  type ServiceRequest,
+} from '../../domain/housing/service-requests';
 import { formatSentenceCase } from '../../domain/text-case';
 import { createRequestSummaryResource } from '../report/service-requests/request-summary-resource';
 import { readPagedList } from './paged-list';
@@ -29,7 +33,7 @@ function createEntry({
   agency,
   resolution,
 }: ServiceRequest): RecordEntry {
-  const descriptorText = descriptor === null || descriptor === 'N/A' ? null : formatSentenceCase(descriptor);
+  const descriptorText = formatRequestDescriptor(descriptor);
   const statusText = status === null ? null : formatSentenceCase(status);
   const isActive = statusText !== null && statusText !== 'Closed' && statusText !== 'Unspecified';
   return {

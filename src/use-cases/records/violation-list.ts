@@ -5,7 +5,7 @@ import type { Bbl } from '../../domain/bbl';
 import { formatDate, type CalendarDate } from '../../domain/calendar';
 import { createNumericSortKey } from '../../domain/collections';
 import { formatQuantity, joinDetails } from '../../domain/format';
-import { getHpdLotUrl, getHpdViolationsUrl } from '../../domain/housing/official-links';
+import { createHpdLotLink, getHpdLotUrl, getHpdViolationsUrl } from '../../domain/housing/official-links';
 import { isFilterNarrowed } from '../../domain/housing/violation-filter';
 import { describeWorkflowStatus } from '../../domain/housing/violation-status';
 import { getViolationTitle } from '../../domain/housing/violation-title';
@@ -95,7 +95,7 @@ export function defineViolationList(filter: ViolationFilter): RecordListDefiniti
       : `The city lists no ${SUMMARY_NOUNS[filter.status]}s of class A, B or C at this tax lot.`,
     footnote:
       'Dated by the inspection. A violation stays open until the city closes it, so an old one may have been repaired. Information orders (class I) appear only under their own class.',
-    getOfficialLink: ({ bbl }) => ({ label: 'See this lot on HPD Online', href: getHpdLotUrl(bbl) }),
+    getOfficialLink: createHpdLotLink,
     readList: ({ bbl }, read, pageCount) =>
       readPagedList(read, {
         key: `violations:${bbl}:${serializeFilter(filter)}`,
