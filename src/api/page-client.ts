@@ -1,7 +1,7 @@
 import { isPublicHttpsUrl } from '../domain/share/public-url';
 
-export const MAX_PAGE_BYTE_COUNT = 1_000_000;
-export const PAGE_TIMEOUT_MS = 5_000;
+const MAX_PAGE_BYTE_COUNT = 1_000_000;
+const PAGE_TIMEOUT_MS = 5_000;
 const MAX_REDIRECT_COUNT = 5;
 const BLOCKING_STATUSES = [401, 403, 405, 429, 451];
 

@@ -60,7 +60,7 @@ export interface PortalClientOptions {
   appToken?: string;
 }
 
-export const PAGE_ROW_COUNT = 10_000;
+const PAGE_ROW_COUNT = 10_000;
 /** From this page size on, compiling the row schema takes less time than it saves. */
 const MIN_COMPILED_ROW_COUNT = 100;
 const INTERACTIVE_CONCURRENCY = 16;

@@ -2,7 +2,6 @@ import { sum } from 'd3-array';
 
 import {
   CITY_FLOOD_SHARES,
-  CITY_POPULATION,
   findPrecinct,
   findSoleNeighborhood,
   findZipArea,
@@ -16,7 +15,9 @@ test('the city has 177 ZIP areas and 78 precincts', () => {
 });
 
 test('the populations sum to their survey totals', () => {
-  expect([CITY_POPULATION, sum(PRECINCTS, (area) => area.population)]).toEqual([8_443_636, 8_483_843]);
+  expect([sum(ZIP_AREAS, (area) => area.population), sum(PRECINCTS, (area) => area.population)]).toEqual([
+    8_443_636, 8_483_843,
+  ]);
 });
 
 test.each([

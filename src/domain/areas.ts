@@ -1,4 +1,3 @@
-import { sum } from 'd3-array';
 import { z } from 'zod';
 
 import areas from '../../assets/data/areas.json';
@@ -81,8 +80,6 @@ export const NEIGHBORHOODS: Neighborhood[] = areas.neighborhoods.map((neighborho
   borough: boroughSchema.parse(neighborhood.borough),
 }));
 
-/** The sum over the ZIP areas, so its vintage is `POPULATION_VINTAGE.zip`. */
-export const CITY_POPULATION = sum(ZIP_AREAS, (area) => area.population);
 export const POPULATION_VINTAGE: { zip: string; precinct: string } = population.vintage;
 export const CITY_FLOOD_SHARES: FloodShares = areas.cityFlood;
 

@@ -4,7 +4,7 @@ import { getResultId, searchResultSchema, type SearchResult } from '../domain/se
 import type { Database } from './database';
 import { recentSearches } from './schema';
 
-export const MAX_RECENT_SEARCH_COUNT = 20;
+const MAX_RECENT_SEARCH_COUNT = 20;
 
 /** Puts `result` first, and drops its earlier entry and the entries beyond the limit. */
 export function saveRecentSearch(database: Database, result: SearchResult): Promise<void> {

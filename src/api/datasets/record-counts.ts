@@ -23,7 +23,7 @@ export interface PageRange {
   limit: number;
 }
 
-export const ROW_COUNT = soql`count(*)`;
+const ROW_COUNT = soql`count(*)`;
 
 /** Counts the rows of a group that match `condition`. */
 export function countMatches(condition: SoqlExpression): SoqlExpression {

@@ -9,7 +9,7 @@ export interface Winter {
   dayCount: number;
 }
 
-export function getWinterPeriod(startYear: number): DateRange {
+function getWinterPeriod(startYear: number): DateRange {
   return { startDate: `${startYear}-10-01`, endDate: `${startYear + 1}-05-31` };
 }
 

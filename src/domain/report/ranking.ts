@@ -7,7 +7,7 @@ import type { UnavailableStatus } from './report-model';
 /** A size class, or all residential lots for a building whose unit count is unknown. */
 export type ComparisonGroup = SizeClass | 'all';
 
-export const MIN_SAMPLE_LOT_COUNT = 100;
+const MIN_SAMPLE_LOT_COUNT = 100;
 
 export interface RankOptions {
   /** The value to rank, in the unit of `sortedValues`. */

@@ -38,7 +38,7 @@ export type SearchResult = Place | z.infer<typeof listedResultSchema>;
 /** A result with details that hold only for this search, which the recent searches leave out. */
 export type SearchHit = SearchResult & { grade?: RestaurantGrade; note?: string };
 
-export function isPlace(result: SearchResult): result is Place {
+function isPlace(result: SearchResult): result is Place {
   return result.kind === 'building' || result.kind === 'zip';
 }
 

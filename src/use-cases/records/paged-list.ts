@@ -6,7 +6,7 @@ import type { DataSourceKey } from '../../domain/data-sources';
 import type { FetchContext, ReadResource, ReadyState } from '../resources/resource';
 import { createCompleteList, type LoadedRecordList, type RecordEntry, type RecordList } from './record-list';
 
-export const PAGE_ENTRY_COUNT = 100;
+const PAGE_ENTRY_COUNT = 100;
 
 interface PagedListOptions {
   /** Identifies the lot and the filter. */

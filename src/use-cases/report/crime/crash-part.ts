@@ -20,7 +20,7 @@ function createNearbyCrashesResource(origin: Coordinates) {
   });
 }
 
-export function describeCasualties({ crashCount, injuredCount, killedCount }: CrashCounts): string | null {
+function describeCasualties({ crashCount, injuredCount, killedCount }: CrashCounts): string | null {
   if (crashCount === 0) return null;
   if (injuredCount + killedCount === 0) return 'No one injured or killed';
   const formatPeople = (count: number) => (count === 0 ? 'no one' : formatCount(count));

@@ -80,7 +80,7 @@ function createMajorFelonyMetric(crime: PrecinctCrime, city: CityCrime): Metric 
   };
 }
 
-export function createMajorFelonyBreakdown({ majorFelonyCounts }: CrimeCounts): RowVisual {
+function createMajorFelonyBreakdown({ majorFelonyCounts }: CrimeCounts): RowVisual {
   const counts = MAJOR_FELONIES.map(({ label }, index) => ({ label, count: majorFelonyCounts[index] ?? 0 }));
   return { kind: 'breakdown', counts: counts.sort((first, second) => second.count - first.count) };
 }

@@ -21,7 +21,7 @@ function describeCloseness(rank: Rank): Rank {
   return { ...rank, sentence: `Closer than ${fartherPercent}% of ${rank.comparisonSet}` };
 }
 
-export function createStationRow({ complexId, distanceMeters, ...station }: StationComplex): ReportRow {
+function createStationRow({ complexId, distanceMeters, ...station }: StationComplex): ReportRow {
   return {
     kind: 'station',
     key: `station:${complexId}`,
