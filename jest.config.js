@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const { transform, transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const ESM_PACKAGES = [
@@ -38,4 +40,11 @@ const screenProjects = ['ios', 'android'].map((platform) => ({
   setupFilesAfterEnv: ['<rootDir>/test/support/set-up-screen-tests.ts'],
 }));
 
-module.exports = { projects: [nodeProject, ...screenProjects], testTimeout: 60_000 };
+module.exports = {
+  projects: [nodeProject, ...screenProjects],
+  // The timeout detects a deadlock. No test measures speed.
+  testTimeout: 300_000,
+  // These bound memory: a worker retains the modules of each file that it ran, and the full-scale city takes 4 GB.
+  maxWorkers: Math.min(availableParallelism(), 3),
+  workerIdleMemoryLimit: '1GB',
+};

@@ -3,8 +3,6 @@ import { runScript } from '../test/support/run-script';
 import { serveSampleCity } from '../test/support/serve-sample-city';
 import { TEST_TIME } from '../test/support/test-environment';
 
-jest.setTimeout(180_000);
-
 const SECTION_NAMES = ['housing', 'owner', 'court', 'serviceRequests', 'crime', 'flood', 'schools', 'nearby'];
 const { troubled } = FEATURED_LOTS;
 

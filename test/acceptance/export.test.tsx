@@ -28,7 +28,7 @@ async function openExportSheet(initialUrl = `/building/${FEATURED_LOTS.troubled.
 }
 
 async function waitForSharedFile({ sharedFiles }) {
-  await waitFor(() => expect(sharedFiles).toHaveLength(1), { timeout: 45_000 });
+  await waitFor(() => expect(sharedFiles).toHaveLength(1));
   return sharedFiles[0];
 }
 
@@ -90,7 +90,7 @@ test('the image shows the standouts and every section', async () => {
 
   await pressButton(/^Image/);
 
-  const image = await screen.findByTestId('summary-image', INCLUDE_HIDDEN, { timeout: 45_000 });
+  const image = await screen.findByTestId('summary-image', INCLUDE_HIDDEN);
   for (const text of ['120 Alder Street', /^14 open class C violations/, ...SECTION_TITLES]) {
     expect(within(image).getAllByText(text, INCLUDE_HIDDEN)).not.toEqual([]);
   }
@@ -105,7 +105,7 @@ test('a failed export is shown, and can be repeated', async () => {
   const exporter = await openExportSheet();
   exporter.setFailing(true);
   await pressButton(/^PDF/);
-  expect(await screen.findByText('Couldn’t export the PDF', {}, { timeout: 45_000 })).toBeVisible();
+  expect(await screen.findByText('Couldn’t export the PDF')).toBeVisible();
 
   exporter.setFailing(false);
   await pressButton(/^PDF/);

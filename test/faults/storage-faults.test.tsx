@@ -11,8 +11,6 @@ import { openReport, withinSection } from '../support/report-screen';
 import { pressButton } from '../support/search-box';
 import { TEST_TIME } from '../support/test-environment';
 
-jest.setTimeout(180_000);
-
 const REPORT_PATH = `/building/${TEST_BBL}`;
 const STARRED_ZIP = { kind: 'zip', zip: '10463' };
 

@@ -5,8 +5,6 @@ import { buildHousingReport, loadHousingReport } from '../support/housing-rows';
 import { getMetric } from '../support/load-report';
 import { createTestEnvironment, shareSampleCity } from '../support/test-environment';
 
-jest.setTimeout(300_000);
-
 /** Three standard errors of a share that is estimated from 900 lots. */
 const MAX_ERROR_POINTS = 5;
 

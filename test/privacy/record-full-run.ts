@@ -26,7 +26,7 @@ export interface RecordedRequest extends LoggedRequest {
   text: string;
 }
 
-const POLLING = { timeout: 120_000, interval: 250 };
+const POLLING = { interval: 250 };
 
 async function findRecordIds(city: FakeCity) {
   const [restaurant] = await city.runSql('SELECT min(camis) AS id FROM "43nn-pn8j"');

@@ -1,9 +1,7 @@
-import { act, renderRouter } from 'expo-router/testing-library';
-
-import { AppProviders } from '../../src/app-providers';
 import { getSettingsQueryOptions } from '../../src/hooks/use-settings';
 import { writeSettings } from '../../src/storage/settings-repository';
 import { createFakeDevice, type FakeDevice } from '../fakes/fake-device';
+import { renderRoutes } from './render-routes';
 import type { TestEnvironment } from './test-environment';
 
 interface RenderOptions {
@@ -20,17 +18,6 @@ export async function renderApp(environment: TestEnvironment, options: RenderOpt
   const store = environment.createStore();
   if (!isFirstLaunch) await writeSettings(services.database, { isOnboardingComplete: true });
   await store.queryClient.prefetchQuery(getSettingsQueryOptions(services));
-  const view = renderRouter('./src/app', {
-    initialUrl,
-    wrapper: ({ children }) => (
-      <AppProviders services={services} store={store}>
-        {children}
-      </AppProviders>
-    ),
-  });
-  // renderRouter enables fake timers, under which real I/O never completes. Leaving them drops pending timers.
-  // One second covers a debounce, without firing the timeout of a request that the first render started.
-  act(() => jest.advanceTimersByTime(1_000));
-  jest.useRealTimers();
+  const view = renderRoutes('./src/app', { services, store, initialUrl });
   return { ...view, device, services, store };
 }

@@ -5,6 +5,9 @@ import type { SectionName } from '../../src/domain/report/report-model';
 import { renderApp } from './render-app';
 import type { TestEnvironment } from './test-environment';
 
+/** Each poll walks the whole report, on the thread that also loads it. */
+const POLL_INTERVAL_MS = 250;
+
 /** Returns the queries for one section of the report on screen. */
 export function withinSection(name: SectionName | 'standouts') {
   return within(screen.getByTestId(`section-${name}`));
@@ -13,12 +16,12 @@ export function withinSection(name: SectionName | 'standouts') {
 export async function waitForReport(): Promise<void> {
   await waitFor(
     () => {
-      screen.getByText('What stands out');
-      // A failed assertion on elements would serialize the whole tree on every poll.
+      // A failed `getBy` query or assertion on elements would serialize the whole tree on every poll.
+      expect(screen.queryAllByText('What stands out').length).toBe(1);
       expect(screen.queryAllByText(/^Updating…|Still comparing|^Comparing/).length).toBe(0);
       expect(screen.queryAllByLabelText(/^Loading |: loading$/).length).toBe(0);
     },
-    { timeout: 45_000, interval: 250 },
+    { interval: POLL_INTERVAL_MS },
   );
 }
 

@@ -1,4 +1,4 @@
 import { configure } from '@testing-library/react-native';
 
-// Screen tests wait for real SQL engines, which are slow on a loaded machine.
-configure({ asyncUtilTimeout: 15_000 });
+// A query waits for real SQL engines and, on a cold cache, for Babel. Only a failing test reaches the timeout.
+configure({ asyncUtilTimeout: 90_000 });

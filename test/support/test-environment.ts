@@ -1,5 +1,6 @@
 import { createClients } from '../../src/api/create-clients';
 import type { RequestPolicy } from '../../src/api/http-client';
+import { HOUR_MS } from '../../src/domain/calendar';
 import { createNetworkSwitch } from '../../src/services/network-switch';
 import { createResourceStore, type ResourceStore } from '../../src/use-cases/resources/resource-store';
 import { createFakeCity, type FakeCity } from '../fakes/fake-city';
@@ -8,7 +9,8 @@ import { openMemoryDatabase } from '../fakes/memory-database';
 
 export const TEST_TIME = Date.parse('2027-01-11T12:00:00-05:00');
 
-const TEST_POLICY: RequestPolicy = { timeoutMs: 15_000, bulkTimeoutMs: 30_000, retryDelaysMs: [1, 1, 1] };
+// The timeouts exceed Jest's `testTimeout`, so that no request fails because the machine is slow.
+const TEST_POLICY: RequestPolicy = { timeoutMs: HOUR_MS, bulkTimeoutMs: HOUR_MS, retryDelaysMs: [1, 1, 1] };
 
 const cleanupCallbacks: (() => unknown)[] = [];
 
@@ -31,6 +33,16 @@ export function shareSampleCity(options: Partial<Parameters<typeof createFakeCit
   return () => city;
 }
 
+/** Aborts every request when the test ends, so that none reaches a shared city or keeps a timer running afterwards. */
+function createTestScopedFetch(city: FakeCity): typeof fetch {
+  const controller = new AbortController();
+  cleanupCallbacks.push(() => controller.abort());
+  return (input, init) => {
+    const signal = AbortSignal.any([controller.signal, ...(init?.signal ? [init.signal] : [])]);
+    return city.fetch(input, { ...init, signal });
+  };
+}
+
 export interface TestOptions {
   /** Defaults to an empty city of this test's own, to fill with `city.insertRows`. */
   city?: FakeCity;
@@ -46,7 +58,10 @@ export async function createTestEnvironment(options: TestOptions = {}) {
 
   const clock = createFakeClock(now);
   const network = createNetworkSwitch();
-  const clients = createClients({ fetch: city.fetch, policy: { ...TEST_POLICY, ...options.policy } });
+  const clients = createClients({
+    fetch: createTestScopedFetch(city),
+    policy: { ...TEST_POLICY, ...options.policy },
+  });
   const services = { ...clients, database: await openMemoryDatabase(), clock, network };
 
   /** Each store starts with empty memory over the same database, as after a restart of the app. */

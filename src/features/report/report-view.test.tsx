@@ -1,11 +1,11 @@
-import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
 
 import { createFakeDevice } from '../../../test/fakes/fake-device';
 import { createMetric } from '../../../test/support/create-metric';
+import { renderRoutes } from '../../../test/support/render-routes';
 import { createTestEnvironment, TEST_TIME } from '../../../test/support/test-environment';
-import { AppProviders } from '../../app-providers';
 import { createMetricRow } from '../../domain/report/metric';
 import { ReportView } from './report-view';
 
@@ -73,20 +73,11 @@ async function renderReport(overrides = {}, serviceOverrides = {}) {
       />
     );
   }
-  renderRouter(
+  renderRoutes(
     { index: ReportScreen, records: () => null, compare: () => null },
-    {
-      wrapper: ({ children }) => (
-        <AppProviders services={services} store={environment.store}>
-          {children}
-        </AppProviders>
-      ),
-    },
+    { services, store: environment.store },
   );
-  jest.useRealTimers();
   await waitFor(() => expect(environment.store.queryClient.isFetching()).toBe(0));
-  // TanStack Query notifies the star button one task after its query settles.
-  await act(() => new Promise((resolve) => setTimeout(resolve, 0)));
   return view;
 }
 

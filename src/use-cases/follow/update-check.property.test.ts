@@ -14,8 +14,6 @@ import { openDatabase } from '../../storage/database';
 import { listNewItems, listSavedPlaces, markItemsSeen, starPlace } from './saved-places';
 import { MANUAL_CHECK, runUpdateCheck } from './update-check';
 
-jest.setTimeout(180_000);
-
 const getCity = shareSampleCity({ scale: 'empty' });
 
 const answerArbitrary = fc.record({
