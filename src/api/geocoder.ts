@@ -39,9 +39,8 @@ export interface GeocoderOptions {
 const RESULT_COUNT = '20';
 const REVERSE_RADIUS_KILOMETERS = '0.25';
 
-// A person waits for these requests, so they get short retries and a shorter timeout than portal queries.
+// A person waits for these requests, so they get shorter retry delays than portal queries.
 const MAX_RETRY_DELAYS_MS = [250, 500];
-const MAX_TIMEOUT_MS = 5_000;
 
 const featureSchema = z
   .object({
@@ -88,7 +87,7 @@ function parseResults(url: string, body: unknown): GeocoderResult[] {
 }
 
 export function createGeocoder({ http, endpoints, policy }: GeocoderOptions): Geocoder {
-  const timeoutMs = Math.min(policy.timeoutMs, MAX_TIMEOUT_MS);
+  const timeoutMs = policy.geocoderTimeoutMs;
   const retryDelaysMs = MAX_RETRY_DELAYS_MS.slice(0, policy.retryDelaysMs.length).map((maxDelayMs, index) =>
     Math.min(maxDelayMs, policy.retryDelaysMs[index] ?? maxDelayMs),
   );

@@ -7,12 +7,15 @@ export interface RequestPolicy {
   timeoutMs: number;
   /** The timeout of baselines and citywide aggregates. */
   bulkTimeoutMs: number;
+  /** Shorter than `timeoutMs`, because the user waits for the geocoder while typing. */
+  geocoderTimeoutMs: number;
   retryDelaysMs: readonly number[];
 }
 
 export const DEFAULT_REQUEST_POLICY: RequestPolicy = {
   timeoutMs: 15_000,
   bulkTimeoutMs: 120_000,
+  geocoderTimeoutMs: 5_000,
   retryDelaysMs: [2_000, 4_000, 8_000],
 };
 

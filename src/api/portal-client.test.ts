@@ -3,8 +3,9 @@ import { z } from 'zod';
 
 import { createFakeCity } from '../../test/fakes/fake-city';
 import { REVOKED_APP_TOKEN } from '../../test/fakes/portal/fake-portal';
+import { TEST_POLICY } from '../../test/support/request-policy';
 import { LIVE_ENDPOINTS } from './endpoints';
-import { createHttpClient, DEFAULT_REQUEST_POLICY } from './http-client';
+import { createHttpClient } from './http-client';
 import { createPortalClient } from './portal-client';
 import { soql } from './soql';
 
@@ -25,7 +26,7 @@ function createClient(overrides = {}) {
   return createPortalClient({
     http: createHttpClient(city.fetch),
     endpoints: LIVE_ENDPOINTS,
-    policy: { ...DEFAULT_REQUEST_POLICY, retryDelaysMs: [0, 0, 0] },
+    policy: TEST_POLICY,
     ...overrides,
   });
 }

@@ -45,9 +45,11 @@ test('a rollback does not undo a concurrent write', async () => {
   const database = await openMemoryDatabase();
 
   await Promise.allSettled([
-    database.runTransaction(
-      () => new Promise((_, reject) => setTimeout(reject, 5, new Error('Injected failure'))),
-    ),
+    database.runTransaction(async () => {
+      // The write has no I/O, so it would finish within this task if the transaction did not block it.
+      await new Promise(setImmediate);
+      throw new Error('Injected failure');
+    }),
     writeCacheEntry(database, createEntry('lot')),
   ]);
 

@@ -70,7 +70,7 @@ beforeAll(async () => {
   results = await runAppQueries(city, buildings[0].bbl);
   queries = city.requests.filter(({ target }) => target in TABLES).map(parseQuery);
   await city.close();
-}, 180_000);
+});
 
 test('every query succeeds on the real rows, and reads all of them', () => {
   expect(results.length).toBeGreaterThan(60);

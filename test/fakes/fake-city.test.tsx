@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
 import { LIVE_ENDPOINTS } from '../../src/api/endpoints';
-import { createHttpClient, DEFAULT_REQUEST_POLICY } from '../../src/api/http-client';
+import { createHttpClient } from '../../src/api/http-client';
 import { createPortalClient } from '../../src/api/portal-client';
 import { soql } from '../../src/api/soql';
+import { TEST_POLICY } from '../support/request-policy';
 import { createFakeCity } from './fake-city';
 import { TABLES } from './tables';
 
@@ -14,7 +15,7 @@ test('the portal client reads the fake city under a phone preset', async () => {
   const portal = createPortalClient({
     http: createHttpClient(city.fetch),
     endpoints: LIVE_ENDPOINTS,
-    policy: DEFAULT_REQUEST_POLICY,
+    policy: TEST_POLICY,
   });
 
   const rows = await portal

@@ -17,7 +17,7 @@ import { createFaultyFetch, type AnswerRequest } from './faulty-fetch';
 
 export type ReportTarget = { bbl: string } | { zip: string };
 
-const POLICY = { timeoutMs: 5, bulkTimeoutMs: 5, retryDelaysMs: [0, 0, 0] };
+const POLICY = { timeoutMs: 5, bulkTimeoutMs: 5, geocoderTimeoutMs: 5, retryDelaysMs: [0, 0, 0] };
 
 function buildReport(target: ReportTarget, read: ReadResource): Report {
   const today = toCalendarDate(TEST_TIME);

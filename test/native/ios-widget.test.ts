@@ -30,7 +30,7 @@ beforeAll(() => {
   const bundlePath = path.join(REPOSITORY_ROOT, 'node_modules/expo-widgets/bundle/build/ExpoWidgets.bundle');
   vm.runInContext(readFileSync(bundlePath, 'utf8'), runtime);
   vm.runInContext(`globalThis.__expoWidgetLayout = (${layoutSource})`, runtime);
-}, 180_000);
+});
 
 beforeEach(() => updateSnapshot.mockClear());
 

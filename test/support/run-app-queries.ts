@@ -1,16 +1,16 @@
 import { createQueryRunner, type CheckResult } from '../../scripts/check-live/query-runner';
 import { runChecks } from '../../scripts/check-live/run-checks';
-import { DEFAULT_REQUEST_POLICY } from '../../src/api/http-client';
 import { bblSchema } from '../../src/domain/bbl';
 import { toCalendarDate } from '../../src/domain/calendar';
 import type { FakeCity } from '../fakes/fake-city';
+import { TEST_POLICY } from './request-policy';
 
 /** Runs the queries of `check:live` in process, without backoff delays or slow findings. */
 export async function runAppQueries(city: FakeCity, bbl: string): Promise<CheckResult[]> {
   const results: CheckResult[] = [];
   const runner = createQueryRunner({
     fetch: city.fetch,
-    policy: { ...DEFAULT_REQUEST_POLICY, retryDelaysMs: [0, 0, 0] },
+    policy: TEST_POLICY,
     slowThresholdMs: Infinity,
     onResult: (result) => results.push(result),
   });

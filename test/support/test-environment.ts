@@ -1,16 +1,13 @@
 import { createClients } from '../../src/api/create-clients';
 import type { RequestPolicy } from '../../src/api/http-client';
-import { HOUR_MS } from '../../src/domain/calendar';
 import { createNetworkSwitch } from '../../src/services/network-switch';
 import { createResourceStore, type ResourceStore } from '../../src/use-cases/resources/resource-store';
 import { createFakeCity, type FakeCity } from '../fakes/fake-city';
 import { createFakeClock } from '../fakes/fake-clock';
 import { openMemoryDatabase } from '../fakes/memory-database';
+import { TEST_POLICY } from './request-policy';
 
 export const TEST_TIME = Date.parse('2027-01-11T12:00:00-05:00');
-
-// The timeouts exceed Jest's `testTimeout`, so that no request fails because the machine is slow.
-const TEST_POLICY: RequestPolicy = { timeoutMs: HOUR_MS, bulkTimeoutMs: HOUR_MS, retryDelaysMs: [1, 1, 1] };
 
 const cleanupCallbacks: (() => unknown)[] = [];
 

@@ -5,6 +5,7 @@ import { createFakeClock } from '../../../test/fakes/fake-clock';
 import { createFakeFollowDevice } from '../../../test/fakes/fake-follow-device';
 import { createMemoryConnection } from '../../../test/fakes/memory-database';
 import { createBuilding, createRequestRow, createViolationRow } from '../../../test/support/follow-fixtures';
+import { TEST_POLICY } from '../../../test/support/request-policy';
 import { shareSampleCity, TEST_TIME } from '../../../test/support/test-environment';
 import { createClients } from '../../api/create-clients';
 import { addCalendarDays, HOUR_MS, toCalendarDate } from '../../domain/calendar';
@@ -67,7 +68,7 @@ async function createSimulation(city: FakeCity) {
   function createServices(fetch: typeof city.fetch) {
     const clients = createClients({
       fetch,
-      policy: { timeoutMs: 60_000, bulkTimeoutMs: 60_000, retryDelaysMs: [] },
+      policy: { ...TEST_POLICY, retryDelaysMs: [] },
     });
     return {
       ...clients,

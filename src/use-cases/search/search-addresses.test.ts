@@ -1,7 +1,8 @@
 import { createFakeCity } from '../../../test/fakes/fake-city';
+import { TEST_POLICY } from '../../../test/support/request-policy';
 import { LIVE_ENDPOINTS } from '../../api/endpoints';
 import { createGeocoder } from '../../api/geocoder';
-import { DEFAULT_REQUEST_POLICY, createHttpClient } from '../../api/http-client';
+import { createHttpClient } from '../../api/http-client';
 import { searchAddresses, searchAddressesNear } from './search-addresses';
 
 const ADDRESSES = [
@@ -25,7 +26,7 @@ beforeAll(async () => {
   ADDRESSES.forEach(([houseNumber, street, bbl, bin, zip], index) =>
     city.addAddress({ houseNumber, street, bbl, bin, zip, lat: 40.7 + index * 0.001, lon: -73.95 }),
   );
-  const policy = { ...DEFAULT_REQUEST_POLICY, retryDelaysMs: [0] };
+  const policy = { ...TEST_POLICY, retryDelaysMs: [0] };
   geocoder = createGeocoder({ http: createHttpClient(city.fetch), endpoints: LIVE_ENDPOINTS, policy });
 });
 

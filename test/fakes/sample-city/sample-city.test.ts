@@ -45,7 +45,7 @@ async function countRows(tableName: TableName, condition = 'true', { runSql } = 
 
 beforeAll(async () => {
   city = await generateCity();
-}, 60_000);
+});
 
 afterAll(() => databases.forEach((database) => database.close()));
 
