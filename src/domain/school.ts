@@ -46,7 +46,6 @@ export interface School {
   gradeRange: string | null;
   address: string | null;
   coordinates: Coordinates | null;
-  precinct: number | null;
   /** A school with grades 6 to 12 has two results, and tests come first. Empty without published results. */
   results: SchoolResult[];
 }

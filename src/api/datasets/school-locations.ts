@@ -16,7 +16,6 @@ export interface SchoolLocation {
   /** In the city's capitals. */
   address: string | null;
   coordinates: Coordinates | null;
-  precinct: number | null;
 }
 
 /** Returns "K–5" for "0K,01,02,03,04,05,SE". */
@@ -31,14 +30,13 @@ function formatGradeRange(gradeList: string | undefined): string | null {
   return grades.length <= 1 ? (grades[0] ?? null) : `${grades[0]}–${grades.at(-1)}`;
 }
 
-// Positions and precincts are text, and can be "0" or "NULL".
+// Positions are text, and can be "0" or "NULL".
 const locationSchema = z
   .object({
     dbn: z.string().transform(parseDbn).pipe(z.string()),
     name: optionalTextColumn,
     grades: z.string().optional(),
     street: z.string().optional(),
-    precinct: z.string().optional(),
     latitude: z.string().optional(),
     longitude: z.string().optional(),
   })
@@ -48,7 +46,6 @@ const locationSchema = z
     gradeRange: formatGradeRange(row.grades),
     address: row.street ?? null,
     coordinates: toCityCoordinates(Number(row.latitude), Number(row.longitude)),
-    precinct: Number(row.precinct) || null,
   }));
 
 /** A DBN can have several rows. */
@@ -58,7 +55,6 @@ export function fetchSchoolLocations(portal: PortalClient): Promise<SchoolLocati
     'location_name AS name',
     'grades_final_text AS grades',
     'primary_address_line_1 AS street',
-    'police_precinct AS precinct',
     'latitude',
     'longitude',
   ];

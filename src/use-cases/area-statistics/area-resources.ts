@@ -93,7 +93,7 @@ export function createAreaSchoolsResource(geography: Geography): Resource<AreaSc
     version: 1,
     scope: 'baseline',
     async fetch({ load }) {
-      // The directory has no ZIP codes, and its precincts predate the 116th.
+      // Schools are located by position: the city's list predates the 116th Precinct.
       const [directory, shapes] = await Promise.all([
         load(SCHOOL_DIRECTORY_RESOURCE),
         load(createBoundariesResource(geography)),

@@ -44,7 +44,6 @@ function createSchool(
     gradeRange: location?.gradeRange ?? null,
     address: location?.address ? formatStreetAddress(location.address) : null,
     coordinates: location?.coordinates ?? null,
-    precinct: location?.precinct ?? null,
     results: resultRows
       .flatMap((row) => row.result ?? [])
       .sort((first, second) => Number(first.level === 'high') - Number(second.level === 'high')),

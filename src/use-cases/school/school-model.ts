@@ -70,7 +70,7 @@ function createMetrics(result: SchoolResult, { schools, schoolYear }: SchoolDire
 
 /** A few zoned schools are in neither the results nor the list of locations. */
 function createUnlistedSchool(dbn: string): School {
-  const unknownFields = { gradeRange: null, address: null, coordinates: null, precinct: null };
+  const unknownFields = { gradeRange: null, address: null, coordinates: null };
   return { dbn, name: `School ${dbn}`, borough: getSchoolBorough(dbn), results: [], ...unknownFields };
 }
 
