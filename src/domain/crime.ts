@@ -62,17 +62,17 @@ export function findMissingRange(range: DateRange, latestDate: CalendarDate | nu
 }
 
 export function sumComplaints(groups: readonly ComplaintGroup[]): CrimeCounts {
-  const countWhere = (predicate: (group: ComplaintGroup) => boolean) =>
+  const sumWhere = (predicate: (group: ComplaintGroup) => boolean) =>
     sum(groups, (group) => (predicate(group) ? group.complaintCount : 0));
   const majorFelonyCounts = MAJOR_FELONIES.map(({ code }) =>
-    countWhere((group) => group.majorFelonyCode === code),
+    sumWhere((group) => group.majorFelonyCode === code),
   );
   return {
     complaintCount: sum(groups, (group) => group.complaintCount),
     countByLevel: {
-      felony: countWhere((group) => group.level === 'felony'),
-      misdemeanor: countWhere((group) => group.level === 'misdemeanor'),
-      violation: countWhere((group) => group.level === 'violation'),
+      felony: sumWhere((group) => group.level === 'felony'),
+      misdemeanor: sumWhere((group) => group.level === 'misdemeanor'),
+      violation: sumWhere((group) => group.level === 'violation'),
     },
     majorFelonyCount: sum(majorFelonyCounts),
     majorFelonyCounts,

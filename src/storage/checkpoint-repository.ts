@@ -76,7 +76,7 @@ async function insertNewItems(
 export function commitRecordFetch(
   database: Database,
   key: CheckpointKey,
-  fetch: RecordFetch,
+  recordFetch: RecordFetch,
 ): Promise<number> {
   return database.runTransaction(async (transaction) => {
     const [savedPlace] = await transaction
@@ -90,13 +90,13 @@ export function commitRecordFetch(
       .from(checkpoints)
       .where(matchKey(checkpoints, key));
     const knownDatesById = await readKnownDatesById(transaction, key);
-    const newRecords = selectNewRecords(checkpoint, fetch.records, knownDatesById);
-    const changedRecords = fetch.records.filter(
+    const newRecords = selectNewRecords(checkpoint, recordFetch.records, knownDatesById);
+    const changedRecords = recordFetch.records.filter(
       ({ recordId, date }) => knownDatesById.get(recordId) !== date,
     );
-    const nextCheckpoint = advanceCheckpoint(checkpoint, fetch);
+    const nextCheckpoint = advanceCheckpoint(checkpoint, recordFetch);
 
-    await insertNewItems(transaction, key, newRecords, fetch.startedAt);
+    await insertNewItems(transaction, key, newRecords, recordFetch.startedAt);
     await upsertKnownRecords(transaction, key, changedRecords);
     await transaction
       .delete(knownRecords)

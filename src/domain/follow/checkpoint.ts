@@ -29,16 +29,17 @@ export function getQueryStartDate(checkpoint: Checkpoint | null, today: Calendar
   return checkpoint?.windowStart ?? addCalendarDays(today, -PUBLICATION_DELAY_DAYS - MAX_REPLICA_AGE_DAYS);
 }
 
-/** `checkpoint` is the value at commit time: an overlapping check may have advanced it since `fetch` started. */
-export function advanceCheckpoint(checkpoint: Checkpoint | null, fetch: RecordFetch): Checkpoint {
-  const fetchDate = toCalendarDate(fetch.startedAt);
+/** `checkpoint` is the value at commit time: an overlapping check may have advanced it since `recordFetch` started. */
+export function advanceCheckpoint(checkpoint: Checkpoint | null, recordFetch: RecordFetch): Checkpoint {
+  const fetchDate = toCalendarDate(recordFetch.startedAt);
   // A stale replica lacks what was published after its own date.
-  const coveredDate = fetch.asOf !== null && fetch.asOf < fetchDate ? fetch.asOf : fetchDate;
+  const coveredDate =
+    recordFetch.asOf !== null && recordFetch.asOf < fetchDate ? recordFetch.asOf : fetchDate;
   const nextStart = addCalendarDays(coveredDate, -PUBLICATION_DELAY_DAYS);
-  const currentStart = checkpoint?.windowStart ?? fetch.startDate;
-  const isWindowCovered = fetch.startDate <= currentStart;
+  const currentStart = checkpoint?.windowStart ?? recordFetch.startDate;
+  const isWindowCovered = recordFetch.startDate <= currentStart;
   return {
-    checkedAt: fetch.startedAt,
+    checkedAt: recordFetch.startedAt,
     windowStart: isWindowCovered && nextStart > currentStart ? nextStart : currentStart,
   };
 }

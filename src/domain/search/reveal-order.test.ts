@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { appendRevealedSources } from './reveal-order';
 
 const plannedSources = ['address', 'restaurant', 'school', 'landlord'];
-const START = { revealedSources: [], plannedSources, hasHoldExpired: false };
+const START = { revealedSources: [], plannedSources, hasTimedOut: false };
 
 test('a local group shows at once', () => {
   expect(appendRevealedSources({ ...START, settledSources: ['school'] })).toEqual(['school']);
@@ -14,7 +14,7 @@ test('a remote group waits for a likelier one', () => {
 });
 
 test('a remote group stops waiting when the hold expires', () => {
-  expect(appendRevealedSources({ ...START, settledSources: ['landlord'], hasHoldExpired: true })).toEqual([
+  expect(appendRevealedSources({ ...START, settledSources: ['landlord'], hasTimedOut: true })).toEqual([
     'landlord',
   ]);
 });
@@ -22,12 +22,12 @@ test('a remote group stops waiting when the hold expires', () => {
 test('a shown group keeps its position', () => {
   const sources = fc.shuffledSubarray(plannedSources);
   fc.assert(
-    fc.property(sources, sources, fc.boolean(), (revealedSources, settledSources, hasHoldExpired) => {
+    fc.property(sources, sources, fc.boolean(), (revealedSources, settledSources, hasTimedOut) => {
       const result = appendRevealedSources({
         revealedSources,
         plannedSources,
         settledSources,
-        hasHoldExpired,
+        hasTimedOut,
       });
 
       expect(result.slice(0, revealedSources.length)).toEqual(revealedSources);

@@ -7,8 +7,8 @@ interface RevealInput {
   /** The likeliest first. */
   plannedSources: readonly SearchSource[];
   settledSources: readonly SearchSource[];
-  /** True once a slow source must no longer hold back the sources after it. */
-  hasHoldExpired: boolean;
+  /** True once a slow source must no longer delay the sources after it. */
+  hasTimedOut: boolean;
 }
 
 /**
@@ -16,13 +16,15 @@ interface RevealInput {
  * A remote group waits briefly for the likelier groups, and a local group never waits.
  */
 export function appendRevealedSources(input: RevealInput): SearchSource[] {
-  const { revealedSources, plannedSources, settledSources, hasHoldExpired } = input;
+  const { revealedSources, plannedSources, settledSources, hasTimedOut } = input;
   const newSources = plannedSources.filter((source, index) => {
     if (revealedSources.includes(source) || !settledSources.includes(source)) return false;
-    if (hasHoldExpired || LOCAL_SOURCES.includes(source)) return true;
+    if (hasTimedOut || LOCAL_SOURCES.includes(source)) return true;
     return plannedSources
       .slice(0, index)
-      .every((likelier) => settledSources.includes(likelier) || revealedSources.includes(likelier));
+      .every(
+        (earlierSource) => settledSources.includes(earlierSource) || revealedSources.includes(earlierSource),
+      );
   });
   return [...revealedSources, ...newSources];
 }

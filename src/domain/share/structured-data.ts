@@ -76,9 +76,9 @@ export function parseStructuredData(jsonLdBlocks: readonly string[]): SharedLoca
     .slice(0, MAX_PLACE_COUNT)
     .map(parsePlaceNode);
   const location = selectLocation(locations);
-  const rivalLocations = locations.filter(({ kind }) => kind === location.kind || kind === 'address');
-  const placeCount = deduplicateBy(rivalLocations, (rival) =>
-    rival.kind === 'address' ? `${rival.houseNumber} ${rival.street}` : JSON.stringify(rival),
+  const comparableLocations = locations.filter(({ kind }) => kind === location.kind || kind === 'address');
+  const placeCount = deduplicateBy(comparableLocations, (candidate) =>
+    candidate.kind === 'address' ? `${candidate.houseNumber} ${candidate.street}` : JSON.stringify(candidate),
   ).length;
   return placeCount === 1 ? location : { kind: 'none' };
 }

@@ -5,14 +5,14 @@ import type { SearchSource } from '../../domain/search/search-plan';
 import { SEARCH_DEBOUNCE_MS } from '../../hooks/use-remote-search';
 
 /** One usual round trip after the debounce. */
-const HOLD_DURATION_MS = SEARCH_DEBOUNCE_MS + 300;
+const REVEAL_TIMEOUT_MS = SEARCH_DEBOUNCE_MS + 300;
 
 /** Returns the groups to show, in an order that only grows. Remount the caller when the search text changes. */
 export function useRevealedSources(plannedSources: SearchSource[], settledSources: SearchSource[]) {
   const [previousSources, setPreviousSources] = useState<SearchSource[]>([]);
-  const [hasHoldExpired, setHasHoldExpired] = useState(false);
+  const [hasTimedOut, setHasTimedOut] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => setHasHoldExpired(true), HOLD_DURATION_MS);
+    const timer = setTimeout(() => setHasTimedOut(true), REVEAL_TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, []);
 
@@ -20,7 +20,7 @@ export function useRevealedSources(plannedSources: SearchSource[], settledSource
     revealedSources: previousSources,
     plannedSources,
     settledSources,
-    hasHoldExpired,
+    hasTimedOut,
   });
   if (revealedSources.length > previousSources.length) setPreviousSources(revealedSources);
   return revealedSources;

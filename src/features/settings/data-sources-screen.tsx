@@ -28,7 +28,7 @@ const BUNDLED_DATA = [
 
 export function DataSourcesScreen() {
   const { database } = useServices();
-  const query = useQuery({ queryKey: ['source-dates'], queryFn: () => readLatestSourceDates(database) });
+  const query = useQuery({ queryKey: ['sourceDates'], queryFn: () => readLatestSourceDates(database) });
 
   function describeDate(sourceKey: string): string {
     if (query.data === undefined) return query.isError ? 'Date unknown' : 'Loading…';

@@ -80,9 +80,9 @@ export function createDistributionResource(
         (entries) => sum(entries, (entry) => entry.count),
         (entry) => entry.bbl,
       );
-      const isDivided = isPerHome && group !== 'all';
+      const isRankedPerHome = isPerHome && group !== 'all';
       return sortAscending(
-        lots.map((lot) => (countByBbl.get(lot.bbl) ?? 0) / (isDivided ? lot.unitCount : 1)),
+        lots.map((lot) => (countByBbl.get(lot.bbl) ?? 0) / (isRankedPerHome ? lot.unitCount : 1)),
       );
     },
   };

@@ -41,7 +41,7 @@ async function sumAround<CountName extends string>(
   );
 }
 
-async function measureSample(
+async function computeSampleValues(
   context: FetchContext,
   measure: SurroundingsMeasure,
   group: ComparisonGroup,
@@ -81,6 +81,6 @@ export function createSurroundingsBaselineResource(
     key: `surroundings-baseline:${measure}:${group}`,
     version: 1,
     scope: 'baseline',
-    fetch: async (context) => sortAscending(await measureSample(context, measure, group)),
+    fetch: async (context) => sortAscending(await computeSampleValues(context, measure, group)),
   };
 }

@@ -70,15 +70,15 @@ export const SCHOOL_DIRECTORY_RESOURCE: Resource<RankedSchoolDirectory> = {
     const schools = await mapInSlices(dbns, (dbn) =>
       createSchool(dbn, resultRowsByDbn.get(dbn) ?? [], locationByDbn.get(dbn)),
     );
-    const sortLevel = (level: SchoolLevel) => sortShares(listScores(schools, level, 'overall'));
+    const sortLevelShares = (level: SchoolLevel) => sortShares(listScores(schools, level, 'overall'));
     return {
       schoolYear,
       schools,
       sortedSharesByLevel: {
-        elementary: sortLevel('elementary'),
-        middle: sortLevel('middle'),
-        k8: sortLevel('k8'),
-        high: sortLevel('high'),
+        elementary: sortLevelShares('elementary'),
+        middle: sortLevelShares('middle'),
+        k8: sortLevelShares('k8'),
+        high: sortLevelShares('high'),
       },
     };
   },

@@ -85,14 +85,16 @@ async function fetchBatch(
 }
 
 async function checkBatch(services: FollowServices, batch: CheckBatch, signal: AbortSignal): Promise<void> {
-  const fetch = await fetchBatch(services, batch, signal);
+  const recordFetch = await fetchBatch(services, batch, signal);
   for (const { savedPlace, source } of batch.targets) {
     const { id, place } = savedPlace;
-    const records = fetch.records.filter((record) => place.kind === 'zip' || record.bbls.includes(place.bbl));
+    const records = recordFetch.records.filter(
+      (record) => place.kind === 'zip' || record.bbls.includes(place.bbl),
+    );
     const newRecordCount = await commitRecordFetch(
       services.database,
       { savedPlaceId: id, source },
-      { ...fetch, records },
+      { ...recordFetch, records },
     );
     // Otherwise the cached report and record lists would lack what What's New shows.
     if (newRecordCount > 0) await expirePlaceResources(services.database, place, source);

@@ -204,8 +204,8 @@ export async function searchAddresses(
       return { status: 'none' };
     case 'address': {
       const result = await searchParsedAddress(geocoder, parsedAddress, signal);
-      const isTownInDoubt = parsedAddress.borough === undefined && mayNameOtherTown(text);
-      return result.status === 'exact' && isTownInDoubt ? { ...result, status: 'nearMiss' } : result;
+      const isTownAmbiguous = parsedAddress.borough === undefined && mayNameOtherTown(text);
+      return result.status === 'exact' && isTownAmbiguous ? { ...result, status: 'nearMiss' } : result;
     }
     case 'other':
       return suggestBuildings(geocoder, text, signal);

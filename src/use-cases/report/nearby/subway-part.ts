@@ -15,7 +15,7 @@ const NEAREST_COMPLEX_COUNT = 3;
 const DISTANCE_WORDING: RankWording = { higher: 'Farther than', lowest: 'Among the closest of', zero: null };
 
 /** Restates "Farther than 20%" as "Closer than 80%". */
-function describeCloseness(rank: Rank): Rank {
+function restateAsCloseness(rank: Rank): Rank {
   if (rank.status !== 'ranked' || rank.percentAtOrBelow >= 50) return rank;
   const fartherPercent = Math.min(100 - rank.percentAtOrBelow, 99);
   return { ...rank, sentence: `Closer than ${fartherPercent}% of ${rank.comparisonSet}` };
@@ -49,7 +49,7 @@ export function buildSubwayPart(
       detail: 'In a straight line to the nearest station',
       direction: 'higherWorse',
       isHazard: false,
-      rank: describeCloseness(
+      rank: restateAsCloseness(
         readSurroundingsRank(context, read, { measure: 'subwayDistance', value, wording: DISTANCE_WORDING }),
       ),
       standout: {

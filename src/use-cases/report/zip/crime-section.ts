@@ -51,7 +51,7 @@ function createCrashRows(context: ZipContext, crashes: ZipCrashes): ReportRow[] 
   const { zip } = context.area;
   const period = describeYear(crashes.period);
   const killedCount = crashes.killedCount[zip] ?? 0;
-  const explain = (method: string) => ({
+  const createExplanation = (method: string) => ({
     period,
     method: `${method} Highways count toward the ZIP codes that they cross. ${describeResidents('zip')}`,
     sources: ['crashes' as const],
@@ -63,7 +63,7 @@ function createCrashRows(context: ZipContext, crashes: ZipCrashes): ReportRow[] 
       getFigure: selectPerResident(crashes.crashCount),
       describeFigure: () => period,
       standout: { topic: 'crashes', subject: 'traffic crashes', canBeFavorable: true },
-      explanation: explain('Crashes reported to the police.'),
+      explanation: createExplanation('Crashes reported to the police.'),
     }),
     createZipMetricRow(context, {
       key: 'crashInjuries',
@@ -72,7 +72,9 @@ function createCrashRows(context: ZipContext, crashes: ZipCrashes): ReportRow[] 
       getFigure: selectPerResident(crashes.injuredCount),
       describeFigure: () => (killedCount > 0 ? `${formatCount(killedCount)} killed` : 'No one killed'),
       standout: { topic: 'crashes', subject: 'people injured in crashes', canBeFavorable: true },
-      explanation: explain('Drivers, passengers, cyclists and pedestrians injured in reported crashes.'),
+      explanation: createExplanation(
+        'Drivers, passengers, cyclists and pedestrians injured in reported crashes.',
+      ),
     }),
   ];
 }

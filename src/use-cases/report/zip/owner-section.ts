@@ -48,14 +48,14 @@ function createCitedLotsResource({ zip, memberZips }: ZipArea): Resource<CitedLo
       );
       if (bbls.length === 0) return [];
       // Counted again by lot, as in the lot's own report: some of its rows can have another ZIP code.
-      const [countsByBbl, lots, registered] = await Promise.all([
+      const [countsByBbl, lots, lotOwnerships] = await Promise.all([
         fetchOpenViolationCountsByLot(portal, bbls),
         Promise.all(bbls.map((bbl) => fetchLot(portal, bbl))),
         Promise.all(bbls.map((bbl) => load(createOwnershipResource(bbl, null)))),
       ]);
       const citedLots = bbls.map((bbl, index): CitedLot => {
         const lot = lots[index] ?? null;
-        const ownerships = registered[index]?.ownerships ?? [];
+        const ownerships = lotOwnerships[index]?.ownerships ?? [];
         return {
           bbl,
           label: formatLotLabel(bbl, lot?.address ?? ownerships[0]?.addresses[0] ?? null),
