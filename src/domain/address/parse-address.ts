@@ -3,7 +3,7 @@ import { isNameWord } from '../name-words';
 import { type AddressCandidate, findAddressCandidates } from './address-candidates';
 import { type Locality, hasUnknownTown, namesUnlistedTown, readLocality } from './locality';
 import { AMBIGUOUS_PLACE_NAMES, OTHER_STATE_CODES } from './outside-localities';
-import { isBoundary, tokenize } from './tokenize';
+import { isBoundary, tokenizeAddress } from './tokenize';
 import { STREET_TYPES } from './vocabulary';
 import { parseZip } from './zip-code';
 
@@ -108,7 +108,7 @@ function endsInOutsidePlace(allTokens: readonly string[]): boolean {
  * it has no length limit, and it needs a street type or a ZIP code, so "2 stops away" is no address.
  */
 export function findAddress(text: string): StreetAddress | OutsideNyc | null {
-  const tokens = tokenize(text);
+  const tokens = tokenizeAddress(text);
   const candidate = selectCandidate(tokens, findAddressCandidates(tokens));
   if (candidate) return resolveCandidate(tokens, candidate);
   // Without a state code or a number, a place name can be the name of a restaurant or a building.
@@ -133,14 +133,14 @@ function findTypedCandidate(tokens: readonly string[]): AddressCandidate | undef
 
 /** Returns whether the address in typed `text` may lie in a town that the parser lacks: "12 Elm St, Nutley". */
 export function mayNameOtherTown(text: string): boolean {
-  const candidate = findTypedCandidate(tokenize(text));
+  const candidate = findTypedCandidate(tokenizeAddress(text));
   return candidate !== undefined && hasUnknownTown(candidate.trailingTokens);
 }
 
 /** Classifies typed or pasted `text`. Text longer than `MAX_SEARCH_TEXT_LENGTH` is `other`, without being read. */
 export function parseAddress(text: string): ParsedAddress {
   if (text.length > MAX_SEARCH_TEXT_LENGTH) return { kind: 'other' };
-  const tokens = tokenize(text);
+  const tokens = tokenizeAddress(text);
   const candidate = findTypedCandidate(tokens);
   if (candidate) return resolveCandidate(tokens, candidate);
   if (endsInOutsidePlace(tokens)) return { kind: 'outsideNyc' };

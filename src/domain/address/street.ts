@@ -1,5 +1,5 @@
 import { matchLocalityName } from './locality-index';
-import { isBoundary, isStreetNumber, tokenize } from './tokenize';
+import { isBoundary, isStreetNumber, tokenizeAddress } from './tokenize';
 import {
   COMPANY_SUFFIXES,
   DIRECTIONS,
@@ -54,7 +54,7 @@ function formatStreet(words: readonly string[]): string {
 
 /** Returns the canonical form of a street name: "WEST 42 STREET" for "W. 42nd St". */
 export function normalizeStreet(text: string): string {
-  return formatStreet(tokenize(text));
+  return formatStreet(tokenizeAddress(text));
 }
 
 function isStreetWord(tokens: readonly string[], index: number): boolean {
@@ -165,5 +165,5 @@ export function matchStreet(tokens: readonly string[], startIndex: number): Stre
 
 /** Returns false for a street that lacks its type, such as "PARKSIDE". */
 export function isCompleteStreet(street: string): boolean {
-  return matchStreet(tokenize(street), 0)?.isComplete ?? false;
+  return matchStreet(tokenizeAddress(street), 0)?.isComplete ?? false;
 }

@@ -66,7 +66,7 @@ const REWRITE_RULES: readonly (readonly [RegExp, string])[] = [
 ];
 
 /** Splits `text` into upper-case words and `SEPARATOR`s. A spelled ordinal becomes a numeral such as "5TH". */
-export function tokenize(text: string): string[] {
+export function tokenizeAddress(text: string): string[] {
   const foldedText = foldText(text.replace(/[\r\n\u2028\u2029]/g, ',').replace(/½|1⁄2/g, ' 1/2'));
   const tokens = REWRITE_RULES.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),

@@ -15,7 +15,7 @@ import {
   parseAddress,
 } from '../../domain/address/parse-address';
 import { isCompleteStreet, normalizeStreet } from '../../domain/address/street';
-import { SEPARATOR, tokenize } from '../../domain/address/tokenize';
+import { SEPARATOR, tokenizeAddress } from '../../domain/address/tokenize';
 import { getBorough } from '../../domain/bbl';
 import { isInsideCity } from '../../domain/city-limits';
 import { deduplicateBy } from '../../domain/collections';
@@ -150,7 +150,7 @@ export async function searchParsedAddress(
 
 /** Returns whether each typed word begins a word of the result's name, in either's spelling. */
 function matchesTypedWords(typedWords: string[], { name }: GeocoderResult): boolean {
-  const nameWords = [...tokenize(name), ...normalizeStreet(name).split(' ')].map((word) =>
+  const nameWords = [...tokenizeAddress(name), ...normalizeStreet(name).split(' ')].map((word) =>
     word.replace('-', ''),
   );
   const canonicalWords = normalizeStreet(typedWords.join(' ')).split(' ');
@@ -167,7 +167,7 @@ async function suggestBuildings(
   text: string,
   signal?: AbortSignal,
 ): Promise<AddressSearchResult> {
-  const tokens = tokenize(text);
+  const tokens = tokenizeAddress(text);
   const typedWords = tokens.includes(SEPARATOR) ? tokens.slice(0, tokens.indexOf(SEPARATOR)) : tokens;
   const query = typedWords.join(' ');
   if (query.length < MIN_SUGGESTION_TEXT_LENGTH || !/[A-Z]/.test(query)) return { status: 'none' };
