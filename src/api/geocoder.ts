@@ -39,7 +39,7 @@ export interface GeocoderOptions {
 const RESULT_COUNT = '20';
 const REVERSE_RADIUS_KILOMETERS = '0.25';
 
-// A person waits for these requests, so they get shorter retry delays than portal queries.
+// These requests block the search box, so they get shorter retry delays than portal queries.
 const MAX_RETRY_DELAYS_MS = [250, 500];
 
 const featureSchema = z

@@ -16,7 +16,7 @@ interface UnavailableRecordScreenProps {
   onRetry: () => void;
 }
 
-/** Stands in for the screen of one record while it loads, and when it cannot load. */
+/** Replaces the screen of one record while it loads, and when it cannot load. */
 export function UnavailableRecordScreen({ recordName, status, onRetry }: UnavailableRecordScreenProps) {
   const noun = recordName.toLowerCase();
   return (

@@ -73,7 +73,7 @@ const CITY_OUTLINE: Polygon = {
   ],
 };
 
-/** Errs toward the city: piers and the first blocks past a land border count as inside. */
+/** The outline is generous: piers and the first blocks past a land border count as inside. */
 export function isInsideCity({ lat, lon }: Coordinates): boolean {
   return booleanPointInPolygon([lon, lat], CITY_OUTLINE);
 }

@@ -39,7 +39,7 @@ export interface CrimePeriod extends DateRange {
   missingRange: DateRange | null;
 }
 
-/** Precincts whose complaints largely involve visitors, with the place that draws them. */
+/** Precincts whose complaints largely involve visitors, with the name of the destination. */
 const VISITOR_DESTINATIONS: Record<number, string> = { 14: 'Midtown', 18: 'Midtown', 113: 'JFK Airport' };
 
 /** Splits the 12 months ending on `latestDate` at January 1, where the police's two tables meet. */

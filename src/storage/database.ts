@@ -20,7 +20,7 @@ export interface Database {
   runTransaction<Result>(callback: (transaction: Orm) => Promise<Result>): Promise<Result>;
 }
 
-/** Room for thousands of user rows. SQLite keeps the freed pages in its file and reuses them. */
+/** Enough for thousands of user rows. SQLite keeps the freed pages in its file and reuses them. */
 const EVICTED_PAYLOAD_LENGTH = 500_000;
 
 const EVICTION_STATEMENT = `

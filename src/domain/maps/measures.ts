@@ -9,7 +9,7 @@ export interface AreaFigure {
   ratio: number | null;
 }
 
-/** How one kind of ratio is written, and the smallest denominator that earns it a rank. */
+/** How one kind of ratio is written, and the smallest denominator that is ranked. */
 export interface Measure {
   formatRatio(ratio: number): string;
   /** Follows a formatted ratio, such as "per home". Empty for a share. */

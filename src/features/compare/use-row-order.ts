@@ -10,7 +10,7 @@ export type RowOrder =
   /** "provisional" while ranks load; "outdated" once they would put the rows in another order. */
   | { status: 'sorted' | 'provisional' | 'outdated'; rows: ComparisonRow[]; sortRows: () => void };
 
-/** Fixes the order of the rows when they first show. Only `sortRows` changes it, so no row moves under the reader. */
+/** Fixes the order of the rows when they first show. Only `sortRows` changes it, so rows do not move while they are read. */
 export function useRowOrder({ metricRows, isLoading }: Comparison): RowOrder {
   const [hasTimedOut, setHasTimedOut] = useState(false);
   const [shownKeys, setShownKeys] = useState<string[]>([]);

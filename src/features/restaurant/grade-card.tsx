@@ -35,7 +35,7 @@ const PLACARD_WORDS: Partial<Record<RestaurantGrade, string>> = {
   uninspected: 'NO\nGRADE',
 };
 
-/** The card that hangs in the restaurant's window. The text beside it states the grade. */
+/** A drawing of the grade placard. The text beside it states the grade. */
 function Placard({ grade }: { grade: RestaurantGrade }) {
   const color = GRADE_COLORS[grade];
   const borderColor = useTheme().colors[color];

@@ -34,7 +34,7 @@ interface HitCardProps {
 function HitCard({ hits, initialRowCount }: HitCardProps) {
   const openResult = useOpenResult();
   const [isExpanded, setIsExpanded] = useState(false);
-  // A "Show more" row never stands in for a single result.
+  // A "Show more" row never replaces a single result.
   const isCollapsed = !isExpanded && hits.length > initialRowCount + 1;
   return (
     <Card>

@@ -66,7 +66,7 @@ export function SearchResults(props: SearchResultsProps) {
       return (
         <AddressGroup key={source} plan={plan} search={addressSearch} initialRowCount={initialRowCount} />
       );
-    // The offline banner speaks for every remote group.
+    // The offline banner already covers every remote group.
     if (shownState.status === 'offline' && !isOnline) return null;
     if (isPending && isEmptyGroup(groups[source])) return null;
     const groupProps = { title: GROUP_TITLES[source], state: shownState, retry, initialRowCount };

@@ -10,7 +10,7 @@ import { Badge } from '../../ui/badge';
 import { Card } from '../../ui/card';
 import { GroupLabel } from '../../ui/headings';
 
-/** Leaves room for the recent searches. The Saved tab lists every place. */
+/** Keeps the recent searches in view. The Saved tab lists every place. */
 const MAX_ROW_COUNT = 5;
 
 /** Shows nothing while no place is starred. */

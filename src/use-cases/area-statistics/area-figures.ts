@@ -42,7 +42,7 @@ export function selectPerResident(counts: AreaCounts): GetFigure {
   return ({ id, population }) => createFigure(counts[id] ?? 0, population);
 }
 
-/** A precinct without a single complaint of any kind is missing from the data, not free of crime. */
+/** A precinct without a single complaint of any kind is missing from the data, so its figure is null, not zero. */
 export function selectPrecinctFelonies(precincts: readonly PrecinctCrime[]): GetFigure {
   return ({ id, population }) => {
     const crime = precincts.find(({ precinct }) => String(precinct) === id);

@@ -16,7 +16,7 @@ export async function recordOpenedResult(
   ]);
 }
 
-/** Also forgets the opened addresses, which an offline search would otherwise list. */
+/** Also deletes the visited buildings, which an offline search would otherwise list. */
 export async function clearRecentSearches(database: Database): Promise<void> {
   await deleteRecentSearches(database);
   await deleteUnstarredBuildings(database);

@@ -32,7 +32,7 @@ export function buildBedbugFindingPart(
   profile: LotProfile,
   read: ReadResource,
 ): PartContent {
-  // A standout compares the fact of a finding, so the count is an aside.
+  // A standout compares the fact of a finding, so the count is in parentheses.
   const headline =
     count === 0
       ? 'No bedbug findings in 5 years'

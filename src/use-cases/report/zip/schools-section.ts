@@ -42,7 +42,7 @@ function createResultRows(context: ZipContext, schools: AreaSchools): ReportRow[
       getFigure: selectSchoolShare(schools, 'graduation'),
       describeFigure: ({ denominator }) => `Of ${formatQuantity(denominator, 'student')}`,
       direction: 'higherBetter',
-      // High schools draw students from the whole city, so the figure says little about the area.
+      // High schools admit students from the whole city, so the figure says little about the area.
       standout: null,
       explanation: {
         period,

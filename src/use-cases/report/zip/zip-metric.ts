@@ -27,7 +27,7 @@ export interface ZipMetricOptions {
   measure: Measure;
   getFigure: GetFigure;
   explanation: Metric['explanation'];
-  /** Null for a figure that is neither good nor bad news. `subject` follows the raw figure in the headline. */
+  /** Null for a figure that is never a standout. `subject` follows the raw figure in the headline. */
   standout: { topic: string; subject: string; canBeFavorable: boolean } | null;
   direction?: Metric['direction'];
   /** A part of the detail line. */
