@@ -1,6 +1,7 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { orderRowsByKeys, type Comparison, type ComparisonRow } from '../../domain/compare/compare-reports';
+import { useHasTimedOut } from '../../hooks/use-has-timed-out';
 
 /** How long the rows wait for the ranks that order them. */
 const RANK_TIMEOUT_MS = 4000;
@@ -12,12 +13,8 @@ export type RowOrder =
 
 /** Fixes the order of the rows when they first show. Only `sortRows` changes it, so rows do not move while they are read. */
 export function useRowOrder({ metricRows, isLoading }: Comparison): RowOrder {
-  const [hasTimedOut, setHasTimedOut] = useState(false);
+  const hasTimedOut = useHasTimedOut(RANK_TIMEOUT_MS);
   const [shownKeys, setShownKeys] = useState<string[]>([]);
-  useEffect(() => {
-    const timer = setTimeout(() => setHasTimedOut(true), RANK_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   const isWaiting = isLoading && shownKeys.length === 0 && (!hasTimedOut || metricRows.length === 0);
   if (isWaiting) return { status: 'waiting' };

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
 import { LookupFrame } from '../../components/lookup/lookup-frame';
 import { LookupLoading, RepeatedParameterResult, TooLongResult } from '../../components/lookup/lookup-result';
@@ -11,6 +11,7 @@ import {
 } from '../../domain/share/parse-shared-content';
 import { isResolvedLocation } from '../../domain/share/shared-location';
 import { createSearchText, joinSharedText } from '../../domain/share/shared-text';
+import { useHasTimedOut } from '../../hooks/use-has-timed-out';
 import { useTextParameters } from '../../hooks/use-text-parameters';
 import { LocationResult } from './location-result';
 import { PageOffer } from './page-offer';
@@ -27,11 +28,8 @@ export function ShareScreen() {
 
 /** iOS opens this route first and delivers the content afterwards. */
 function PendingShare() {
-  const [hasTimedOut, setHasTimedOut] = useState(false);
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setHasTimedOut(true), CONTENT_TIMEOUT_MS);
-    return () => clearTimeout(timeoutId);
-  }, []);
+  const hasTimedOut = useHasTimedOut(CONTENT_TIMEOUT_MS);
+
   if (!hasTimedOut) return <LookupLoading source={null} />;
   return (
     <LookupFrame
