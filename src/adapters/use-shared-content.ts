@@ -2,7 +2,7 @@ import { useShareIntent } from 'expo-share-intent';
 import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
-import { createPath } from '../domain/links';
+import { getSharePath } from '../domain/links';
 
 /** On Android the forwarding Activity opens the share link itself, and the library is not linked. */
 const OPTIONS = { disabled: Platform.OS !== 'ios', resetOnBackground: false };
@@ -14,7 +14,7 @@ export function useSharedContent(onOpenPath: (path: string) => void): void {
   const openSharedContent = useEffectEvent(() => {
     // `text` holds the whole URL, whereas `webUrl` stops at a comma. Only Safari supplies `meta`.
     const { text, meta } = shareIntent;
-    onOpenPath(createPath('/share', { text, title: meta?.title || meta?.['og:title'] }));
+    onOpenPath(getSharePath({ text, title: meta?.title || meta?.['og:title'] }));
     // Without a reset, the library delivers the same content each time the app becomes active.
     resetShareIntent();
   });

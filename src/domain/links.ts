@@ -100,6 +100,10 @@ export function getRankedListPath(layer: MapLayer, geography: Geography): string
   return createPath('/ranked-list', { layer, geography });
 }
 
+export function getSharePath(content: { text?: string | null; title?: string | null } = {}): string {
+  return createPath('/share', content);
+}
+
 export const SAVED_PATH = '/saved';
 export const DATA_SOURCES_PATH = '/data-sources';
 export const ABOUT_PATH = '/about';

@@ -10,7 +10,7 @@ import {
   TooLongResult,
 } from '../../components/lookup/lookup-result';
 import { MAX_SEARCH_TEXT_LENGTH } from '../../domain/address/parse-address';
-import { createPath, getBuildingPath, getSearchPath } from '../../domain/links';
+import { getBuildingPath, getSearchPath, getSharePath } from '../../domain/links';
 import type { Place } from '../../domain/place';
 import { planLookup } from '../../domain/share/lookup-plan';
 import { useBuildingLookup } from '../../hooks/use-building-lookup';
@@ -35,7 +35,7 @@ export function LookupScreen() {
     case 'outsideNyc':
       return <OutsideCityResult source={source} />;
     case 'link':
-      return <Redirect href={createPath('/share', { text })} />;
+      return <Redirect href={getSharePath({ text })} />;
     case 'bbl':
       return <Redirect href={getBuildingPath(plan.bbl)} />;
     case 'zip':

@@ -1,4 +1,4 @@
-import { APP_SCHEME, createPath } from '../../domain/links';
+import { APP_SCHEME, getSharePath } from '../../domain/links';
 
 const APP_LINK_PATTERN = new RegExp(`^${APP_SCHEME}:[/\\\\\\s]*([^?]*)(?:\\?([^]*))?$`, 'i');
 
@@ -15,12 +15,12 @@ function escapeLiteralDelimiters(query: string): string {
  * query of a URL with a scheme, which turns an encoded "&" or "#" into a delimiter.
  */
 export function redirectSystemPath({ path }: { path: string }): string {
-  if (/^geo:/i.test(path)) return createPath('/share', { text: path });
+  if (/^geo:/i.test(path)) return getSharePath({ text: path });
   const match = APP_LINK_PATTERN.exec(path);
   const [, route = '', query] = match ?? [];
   if (match === null || route.startsWith('expo-development-client')) return path;
   // The iOS share extension passes its content separately: see `useSharedContent`.
-  if (route.startsWith('dataUrl=')) return '/share';
+  if (route.startsWith('dataUrl=')) return getSharePath();
 
   const pathname = `/${route.replace(/#[^]*/, '')}`;
   return query ? `${pathname}?${escapeLiteralDelimiters(query)}` : pathname;

@@ -2,7 +2,7 @@ import { router, useFocusEffect, useNavigation } from 'expo-router';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 
-import { createPath } from '../../domain/links';
+import { getSharePath } from '../../domain/links';
 import { searchZipAreas } from '../../domain/search/search-areas';
 import { includeNameSources, planSearch } from '../../domain/search/search-plan';
 import { useIsOnline } from '../../hooks/use-is-online';
@@ -54,7 +54,7 @@ export function useSearchBox() {
 
   useAndroidBack(isSearching, cancel);
 
-  const openLink = () => router.navigate(createPath('/share', { text: text.trim() }));
+  const openLink = () => router.navigate(getSharePath({ text: text.trim() }));
 
   /** Opens a result only when the text identifies exactly one. */
   async function submit() {
