@@ -1,9 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 
+import type { UnavailableStatus } from '../domain/report/report-model';
 import type { AddressSearchResult } from '../use-cases/search/search-addresses';
 import { useIsOnline } from './use-is-online';
 
-export type BuildingLookupState = AddressSearchResult | { status: 'loading' | 'error' | 'offline' };
+export type BuildingLookupState = AddressSearchResult | { status: UnavailableStatus };
 
 /** Runs `search` at once, and again when the connection returns. `key` identifies what it searches for. */
 export function useBuildingLookup(

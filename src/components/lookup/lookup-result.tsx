@@ -6,6 +6,7 @@ import type { BuildingLookupState } from '../../hooks/use-building-lookup';
 import { useOpenResult } from '../../hooks/use-open-result';
 import { SkeletonList } from '../../ui/skeleton';
 import { spacing } from '../../ui/theme';
+import { findSoleExactMatch } from '../../use-cases/search/search-addresses';
 import { AddressCandidates, OUTSIDE_NYC_TEXT } from '../address-candidates';
 import { LookupFrame, type LookupSource } from './lookup-frame';
 
@@ -63,8 +64,8 @@ export function LookupResult({ state, source, isPin = false, onRetry }: LookupRe
       );
     case 'exact':
     case 'nearMiss': {
-      const [place, otherPlace] = state.places;
-      if (state.status === 'exact' && place && !otherPlace) {
+      const place = findSoleExactMatch(state);
+      if (place) {
         const action = { label: 'Open the report', onPress: () => openPlace(place) };
         return (
           <LookupFrame

@@ -17,7 +17,7 @@ import { useBuildingLookup } from '../../hooks/use-building-lookup';
 import { useOpenResult } from '../../hooks/use-open-result';
 import { useTextParameters } from '../../hooks/use-text-parameters';
 import { useServices } from '../../services/services-context';
-import { searchAddresses } from '../../use-cases/search/search-addresses';
+import { findSoleExactMatch, searchAddresses } from '../../use-cases/search/search-addresses';
 
 /** The target of Siri, Shortcuts and the App Action. One exact match opens without a tap. */
 export function LookupScreen() {
@@ -51,8 +51,8 @@ function AddressLookup({ source }: { source: LookupSource }) {
   const { geocoder } = useServices();
   const { text } = source;
   const { state, retry } = useBuildingLookup(text, (signal) => searchAddresses(geocoder, text, signal));
-  const [place, otherPlace] = state.status === 'exact' ? state.places : [];
-  if (place && !otherPlace) return <PlaceRedirect key={text} place={place} source={source} />;
+  const place = findSoleExactMatch(state);
+  if (place) return <PlaceRedirect key={text} place={place} source={source} />;
   return <LookupResult state={state} source={source} onRetry={retry} />;
 }
 

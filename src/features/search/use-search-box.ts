@@ -9,6 +9,7 @@ import { useIsOnline } from '../../hooks/use-is-online';
 import { useOpenResult } from '../../hooks/use-open-result';
 import { useTextParameters } from '../../hooks/use-text-parameters';
 import { useAndroidBack } from '../../ui/use-android-back';
+import { findSoleExactMatch } from '../../use-cases/search/search-addresses';
 import { useSearchGroups } from './use-search-groups';
 
 /** Holds the search box's text and commands. */
@@ -65,9 +66,8 @@ export function useSearchBox() {
     if (!plan.sources.includes('address') || !isOnline) return;
 
     const revision = revisionRef.current;
-    const result = await searchGroups.addressSearch.searchNow();
-    const [place, otherPlace] = result?.status === 'exact' ? result.places : [];
-    if (place && !otherPlace && revision === revisionRef.current) openResult(place);
+    const place = findSoleExactMatch(await searchGroups.addressSearch.searchNow());
+    if (place && revision === revisionRef.current) openResult(place);
   }
 
   return {

@@ -21,6 +21,7 @@ import { isInsideCity } from '../../domain/city-limits';
 import { deduplicateBy } from '../../domain/collections';
 import type { Coordinates } from '../../domain/coordinates';
 import type { BuildingPlace } from '../../domain/place';
+import type { UnavailableStatus } from '../../domain/report/report-model';
 import { formatName, formatStreetAddress } from '../../domain/text-case';
 
 export type AddressSearchResult =
@@ -30,6 +31,13 @@ export type AddressSearchResult =
   /** Suggestions and neighbors, best first. They are offered and never opened without asking. */
   | { status: 'nearMiss'; places: BuildingPlace[] }
   | { status: 'none' };
+
+/** Returns the place that may be opened without asking: the only exact match. */
+export function findSoleExactMatch(
+  result: AddressSearchResult | { status: UnavailableStatus } | undefined,
+): BuildingPlace | null {
+  return result?.status === 'exact' && result.places.length === 1 ? (result.places[0] ?? null) : null;
+}
 
 const MAX_SUGGESTION_COUNT = 6;
 const MIN_SUGGESTION_TEXT_LENGTH = 3;
