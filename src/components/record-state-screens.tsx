@@ -3,11 +3,11 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { StyleSheet, View } from 'react-native';
 
 import type { UnavailableStatus } from '../domain/report/report-model';
-import { UNAVAILABLE_TEXT } from '../domain/report/report-text';
 import { ScrollScreen } from '../ui/scroll-screen';
 import { SkeletonList } from '../ui/skeleton';
 import { StateView } from '../ui/state-view';
 import { spacing } from '../ui/theme';
+import { UnavailableView } from './unavailable-view';
 
 interface UnavailableRecordScreenProps {
   /** The kind of record, as the screen's title: "Restaurant". */
@@ -26,15 +26,10 @@ export function UnavailableRecordScreen({ recordName, status, onRetry }: Unavail
           <SkeletonList label={`Loading the ${noun}`} rowCount={5} hasIcons={false} />
         </View>
       ) : (
-        <StateView
-          kind={status}
-          title={UNAVAILABLE_TEXT[status]}
-          message={
-            status === 'error'
-              ? 'The city’s data service didn’t answer.'
-              : `This ${noun} loads when you reconnect.`
-          }
-          action={status === 'error' ? { label: 'Retry', onPress: onRetry } : undefined}
+        <UnavailableView
+          failure={status}
+          offlineMessage={`This ${noun} loads when you reconnect.`}
+          onRetry={onRetry}
         />
       )}
     </ScrollScreen>

@@ -5,12 +5,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { PortfolioExportButton } from '../../components/export/portfolio-export-button';
 import { FreshnessBanner } from '../../components/report/freshness-banner';
+import { UnavailableView } from '../../components/unavailable-view';
 import { formatShortDate } from '../../domain/calendar';
 import { DATA_CAVEAT } from '../../domain/data-sources';
 import { getBuildingPath } from '../../domain/links';
 import { describeLandlordLinks, formatLandlordName, type Landlord } from '../../domain/owner/landlord';
 import type { LinkedLot, Portfolio } from '../../domain/owner/portfolio';
-import { describeUnreadableRows, UNAVAILABLE_TEXT } from '../../domain/report/report-text';
+import { describeUnreadableRows } from '../../domain/report/report-text';
 import { useModel } from '../../hooks/use-model';
 import { useOpenResult } from '../../hooks/use-open-result';
 import { usePullToRefresh } from '../../hooks/use-pull-to-refresh';
@@ -31,11 +32,6 @@ import { PortfolioRate } from './portfolio-rate';
 
 const FOOTER_TEXT = `Buildings are linked by the names on their registrations, which doesn’t prove common ownership. Each row covers a whole tax lot. Class C means immediately hazardous. ${DATA_CAVEAT}`;
 
-const FAILURE_MESSAGES = {
-  error: 'The city’s data service didn’t answer.',
-  offline: 'This landlord’s buildings load when you reconnect.',
-};
-
 function PortfolioStatus({ state, onRetry }: { state: ResourceState<Portfolio>; onRetry: () => void }) {
   const today = useToday();
   if (state.status === 'loading') {
@@ -46,14 +42,11 @@ function PortfolioStatus({ state, onRetry }: { state: ResourceState<Portfolio>; 
     );
   }
   if (state.status !== 'ready') {
-    const { status } = state;
-    const action = status === 'error' ? { label: 'Retry', onPress: onRetry } : undefined;
     return (
-      <StateView
-        kind={status}
-        title={UNAVAILABLE_TEXT[status]}
-        message={FAILURE_MESSAGES[status]}
-        action={action}
+      <UnavailableView
+        failure={state.status}
+        offlineMessage="This landlord’s buildings load when you reconnect."
+        onRetry={onRetry}
       />
     );
   }

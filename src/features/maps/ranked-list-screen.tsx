@@ -3,6 +3,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PORTAL_ERROR_TEXT } from '../../components/unavailable-view';
 import { DATA_CAVEAT } from '../../domain/data-sources';
 import { formatQuantity, joinDetails } from '../../domain/format';
 import { getMapPath, getZipPath } from '../../domain/links';
@@ -57,7 +58,7 @@ export function RankedListScreen() {
           message={
             model.status === 'offline'
               ? 'Connect once to save it on this phone. Violations and Flood always work offline.'
-              : 'The city’s data service didn’t answer.'
+              : PORTAL_ERROR_TEXT
           }
           action={{ label: 'Retry', onPress: retry }}
         />

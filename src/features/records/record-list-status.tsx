@@ -1,9 +1,10 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { StyleSheet, View } from 'react-native';
 
+import { UnavailableView } from '../../components/unavailable-view';
 import { formatShortDate } from '../../domain/calendar';
 import { NONE_RECORDED } from '../../domain/report/metric';
-import { describeUnreadableRows, UNAVAILABLE_TEXT } from '../../domain/report/report-text';
+import { describeUnreadableRows } from '../../domain/report/report-text';
 import { useToday } from '../../hooks/use-today';
 import type { Action } from '../../ui/action';
 import { Banner } from '../../ui/banner';
@@ -30,20 +31,12 @@ export function RecordListStatus({ list, emptyMessage, emptyAction, onRetry }: R
         </View>
       );
     case 'error':
-      return (
-        <StateView
-          kind="error"
-          title={UNAVAILABLE_TEXT.error}
-          message="The city’s data service didn’t answer."
-          action={{ label: 'Retry', onPress: onRetry }}
-        />
-      );
     case 'offline':
       return (
-        <StateView
-          kind="offline"
-          title={UNAVAILABLE_TEXT.offline}
-          message="This list loads when you reconnect."
+        <UnavailableView
+          failure={list.status}
+          offlineMessage="This list loads when you reconnect."
+          onRetry={onRetry}
         />
       );
     case 'noPosition':
