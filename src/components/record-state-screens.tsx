@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,6 +6,7 @@ import { ScrollScreen } from '../ui/scroll-screen';
 import { SkeletonList } from '../ui/skeleton';
 import { StateView } from '../ui/state-view';
 import { spacing } from '../ui/theme';
+import { GO_TO_SEARCH_ACTION } from './go-to-search-action';
 import { UnavailableView } from './unavailable-view';
 
 interface UnavailableRecordScreenProps {
@@ -44,7 +44,7 @@ export function MissingRecordScreen({ recordName, message }: { recordName: strin
         icon={SearchX}
         title={`The city lists no such ${recordName.toLowerCase()}`}
         message={message}
-        action={{ label: 'Go to Search', onPress: () => router.dismissTo('/') }}
+        action={GO_TO_SEARCH_ACTION}
       />
     </ScrollScreen>
   );

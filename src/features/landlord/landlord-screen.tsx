@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import { useMemo } from 'react';
 
+import { GO_TO_SEARCH_ACTION } from '../../components/go-to-search-action';
 import { parseLandlord } from '../../domain/owner/landlord';
 import { useTextParameters } from '../../hooks/use-text-parameters';
 import { ScrollScreen } from '../../ui/scroll-screen';
@@ -17,7 +17,7 @@ export function LandlordScreen() {
         kind="empty"
         title="This link names no landlord"
         message="It may be incomplete. Search for the name instead."
-        action={{ label: 'Go to Search', onPress: () => router.dismissTo('/') }}
+        action={GO_TO_SEARCH_ACTION}
       />
     </ScrollScreen>
   );

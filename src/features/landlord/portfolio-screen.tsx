@@ -4,6 +4,7 @@ import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PortfolioExportButton } from '../../components/export/portfolio-export-button';
+import { GO_TO_SEARCH_ACTION } from '../../components/go-to-search-action';
 import { FreshnessBanner } from '../../components/report/freshness-banner';
 import { UnavailableView } from '../../components/unavailable-view';
 import { formatShortDate } from '../../domain/calendar';
@@ -66,7 +67,7 @@ function PortfolioStatus({ state, onRetry }: { state: ResourceState<Portfolio>; 
           icon={KeyRound}
           title="No buildings found"
           message="No current registration has this name. The buildings may have been sold."
-          action={{ label: 'Go to Search', onPress: () => router.dismissTo('/') }}
+          action={GO_TO_SEARCH_ACTION}
         />
       ) : (
         <>

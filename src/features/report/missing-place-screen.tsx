@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 
+import { GO_TO_SEARCH_ACTION } from '../../components/go-to-search-action';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { StateView } from '../../ui/state-view';
 
@@ -8,13 +8,7 @@ import { StateView } from '../../ui/state-view';
 export function MissingPlaceScreen({ title, message }: { title: string; message: string }) {
   return (
     <ScrollScreen variant="band" title="No report">
-      <StateView
-        kind="empty"
-        icon={MapPinOff}
-        title={title}
-        message={message}
-        action={{ label: 'Go to Search', onPress: () => router.dismissTo('/') }}
-      />
+      <StateView kind="empty" icon={MapPinOff} title={title} message={message} action={GO_TO_SEARCH_ACTION} />
     </ScrollScreen>
   );
 }

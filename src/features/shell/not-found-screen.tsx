@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
 import Unlink from 'lucide-react-native/icons/unlink';
+import { GO_TO_SEARCH_ACTION } from '../../components/go-to-search-action';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { StateView } from '../../ui/state-view';
 
@@ -11,7 +11,7 @@ export function NotFoundScreen() {
         icon={Unlink}
         title="This link leads nowhere"
         message="It may be incomplete. Search for the address instead."
-        action={{ label: 'Go to Search', onPress: () => router.dismissTo('/') }}
+        action={GO_TO_SEARCH_ACTION}
       />
     </ScrollScreen>
   );
