@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { PERMISSION_REQUIRED_TEXT, SAVE_FAILURE_TEXT } from '../../components/settings-messages';
 import { MAX_SAVED_PLACE_COUNT, type SavedPlace } from '../../domain/follow/saved-place';
 import { getPlaceLabel } from '../../domain/place';
 import { useFollowMutation } from '../../hooks/use-saved-places';
@@ -29,7 +30,7 @@ export function useSavedCommands() {
   const { database, haptics } = useServices();
   const [notice, setNotice] = useState<Notice | null>(null);
   const mutation = useFollowMutation((services, command: Command) =>
-    command(services).then(setNotice, () => setNotice({ message: 'Couldn’t save that change. Try again.' })),
+    command(services).then(setNotice, () => setNotice({ message: SAVE_FAILURE_TEXT })),
   );
 
   function dismissNotice() {
@@ -65,7 +66,7 @@ export function useSavedCommands() {
     runCommand(async (services) => {
       if (isEnabled && !(await enableNotifications(services))) {
         const action = { label: 'Open', onPress: () => void services.notifier.openSystemSettings() };
-        return { message: 'Allow notifications in system settings first.', action };
+        return { message: PERMISSION_REQUIRED_TEXT, action };
       }
       await writePlaceNotification(database, placeId, isEnabled);
       return null;

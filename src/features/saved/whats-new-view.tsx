@@ -4,6 +4,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SAVE_FAILURE_TEXT } from '../../components/settings-messages';
 import { formatShortDate, toCalendarDate } from '../../domain/calendar';
 import type { NewItem } from '../../domain/follow/new-item';
 import { formatNewCounts, type SavedPlace } from '../../domain/follow/saved-place';
@@ -150,9 +151,7 @@ export function WhatsNewView({ savedPlace }: { savedPlace: SavedPlace }) {
           )}
         </View>
       </ListScreen>
-      {markSeen.isError && (
-        <Snackbar message="Couldn’t save that change. Try again." onDismiss={markSeen.reset} />
-      )}
+      {markSeen.isError && <Snackbar message={SAVE_FAILURE_TEXT} onDismiss={markSeen.reset} />}
       {!markSeen.isError && failureMessage && <Snackbar message={failureMessage} onDismiss={clearFailure} />}
     </>
   );

@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { NotificationsBlockedBanner } from '../../components/notifications-blocked-banner';
+import { PERMISSION_REQUIRED_TEXT, SAVE_FAILURE_TEXT } from '../../components/settings-messages';
 import { DATA_CAVEAT } from '../../domain/data-sources';
 import { ABOUT_PATH, DATA_SOURCES_PATH } from '../../domain/links';
 import { CHECK_INTERVALS_HOURS } from '../../domain/settings';
@@ -32,14 +33,13 @@ export function SettingsScreen() {
   const updateSettings = useUpdateSettings();
   const permissionRequest = useFollowMutation(enableNotifications);
   const [message, setMessage] = useState<string | null>(null);
-  const reportFailure = { onError: () => setMessage('Couldn’t save that change. Try again.') };
+  const reportFailure = { onError: () => setMessage(SAVE_FAILURE_TEXT) };
 
   function setNotifications(isEnabled: boolean) {
     if (!isEnabled) return updateSettings.mutate({ areNotificationsEnabled: false }, reportFailure);
     permissionRequest.mutate(undefined, {
       ...reportFailure,
-      onSuccess: (isGranted) =>
-        setMessage(isGranted ? null : 'Allow notifications in system settings first.'),
+      onSuccess: (isGranted) => setMessage(isGranted ? null : PERMISSION_REQUIRED_TEXT),
     });
   }
 
