@@ -1,4 +1,5 @@
-import { formatShortDate, type CalendarDate } from '../../domain/calendar';
+import type { CalendarDate } from '../../domain/calendar';
+import { describeAsOf } from '../../domain/report/report-text';
 import { SectionHeading } from '../../ui/headings';
 
 interface AsOfHeadingProps {
@@ -8,5 +9,5 @@ interface AsOfHeadingProps {
 }
 
 export function AsOfHeading({ title, asOf, today }: AsOfHeadingProps) {
-  return <SectionHeading title={title} trailingText={asOf && `As of ${formatShortDate(asOf, today)}`} />;
+  return <SectionHeading title={title} trailingText={asOf && describeAsOf(asOf, today)} />;
 }

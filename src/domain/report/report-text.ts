@@ -1,3 +1,4 @@
+import { formatShortDate, type CalendarDate } from '../calendar';
 import { DETAIL_SEPARATOR, formatCount, formatQuantity } from '../format';
 import type { ChartBar, Count, RowVisual, UnavailableStatus } from './report-model';
 
@@ -36,4 +37,9 @@ export function describeVisual(visual: RowVisual): string {
 
 export function describeUnreadableRows(unreadableRowCount: number): string {
   return `${formatQuantity(unreadableRowCount, 'entry', 'entries')} in the city’s data couldn’t be read, so these figures may be too low.`;
+}
+
+/** Returns "As of Apr 17", with the year for a date over six months before `today`. */
+export function describeAsOf(asOf: CalendarDate, today: CalendarDate): string {
+  return `As of ${formatShortDate(asOf, today)}`;
 }

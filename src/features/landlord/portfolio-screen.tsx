@@ -7,12 +7,11 @@ import { PortfolioExportButton } from '../../components/export/portfolio-export-
 import { GO_TO_SEARCH_ACTION } from '../../components/go-to-search-action';
 import { FreshnessBanner } from '../../components/report/freshness-banner';
 import { UnavailableView } from '../../components/unavailable-view';
-import { formatShortDate } from '../../domain/calendar';
 import { DATA_CAVEAT } from '../../domain/data-sources';
 import { getBuildingPath } from '../../domain/links';
 import { describeLandlordLinks, formatLandlordName, type Landlord } from '../../domain/owner/landlord';
 import type { LinkedLot, Portfolio } from '../../domain/owner/portfolio';
-import { describeUnreadableRows } from '../../domain/report/report-text';
+import { describeAsOf, describeUnreadableRows } from '../../domain/report/report-text';
 import { useModel } from '../../hooks/use-model';
 import { useOpenResult } from '../../hooks/use-open-result';
 import { usePullToRefresh } from '../../hooks/use-pull-to-refresh';
@@ -74,7 +73,7 @@ function PortfolioStatus({ state, onRetry }: { state: ResourceState<Portfolio>; 
           <PortfolioRate totals={data.totals} />
           <GroupLabel
             title="Most open violations first"
-            trailingText={`As of ${formatShortDate(getAsOf(state, 'violations'), today)}`}
+            trailingText={describeAsOf(getAsOf(state, 'violations'), today)}
           />
         </>
       )}

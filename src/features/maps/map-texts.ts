@@ -1,4 +1,4 @@
-import { formatShortDate, type CalendarDate } from '../../domain/calendar';
+import type { CalendarDate } from '../../domain/calendar';
 import { formatQuantity } from '../../domain/format';
 import {
   describePosition,
@@ -9,6 +9,7 @@ import {
 import { LAYER_DEFINITIONS } from '../../domain/maps/layer-definitions';
 import { GEOGRAPHY_NAMES } from '../../domain/maps/map-areas';
 import type { Geography, MapLayer } from '../../domain/maps/map-layers';
+import { describeAsOf } from '../../domain/report/report-text';
 import type { ReadyLayer } from '../../use-cases/area-statistics/layer-model';
 
 export interface LayerChoice {
@@ -23,7 +24,7 @@ export function getLayerTitle({ layer, geography }: LayerChoice): string {
 
 /** Returns "As of Oct 5", or the period where the figures cover one. */
 export function describeLayerDate({ periodText, asOf }: ReadyLayer, today: CalendarDate): string {
-  return periodText ?? `As of ${formatShortDate(asOf, today)}`;
+  return periodText ?? describeAsOf(asOf, today);
 }
 
 /** Returns "16th highest of 177 ZIP codes", or why the area has no rank. */

@@ -2,9 +2,8 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { StyleSheet, View } from 'react-native';
 
 import { UnavailableView } from '../../components/unavailable-view';
-import { formatShortDate } from '../../domain/calendar';
 import { NONE_RECORDED } from '../../domain/report/metric';
-import { describeUnreadableRows } from '../../domain/report/report-text';
+import { describeAsOf, describeUnreadableRows } from '../../domain/report/report-text';
 import { useToday } from '../../hooks/use-today';
 import type { Action } from '../../ui/action';
 import { Banner } from '../../ui/banner';
@@ -68,7 +67,7 @@ function ListSummary({ list }: { list: LoadedRecordList }) {
       <View style={entries[0]?.groupLabel !== undefined && styles.aboveGroupLabel}>
         <SectionHeading
           title={list.summary ?? 'Newest first'}
-          trailingText={`As of ${formatShortDate(list.asOf, today)}`}
+          trailingText={describeAsOf(list.asOf, today)}
         />
       </View>
     </>
