@@ -58,6 +58,10 @@ export function findCurrentGrade(inspections: readonly GradedInspection[]): Curr
   return { grade: newest.grade ?? 'ungraded', inspectedOn: newest.date };
 }
 
+export function isLetterGrade(grade: RestaurantGrade | undefined): grade is 'A' | 'B' | 'C' {
+  return grade === 'A' || grade === 'B' || grade === 'C';
+}
+
 export function countGrades(grades: readonly RestaurantGrade[]): GradeCounts {
   const counts = { A: 0, B: 0, C: 0, pending: 0, ungraded: 0, uninspected: 0 };
   for (const grade of grades) counts[grade] += 1;

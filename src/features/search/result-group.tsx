@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { ResultRow } from '../../components/result-row';
 import { UNAVAILABLE_TEXT } from '../../domain/report/report-text';
-import { RESTAURANT_GRADE_LABELS } from '../../domain/restaurant';
+import { isLetterGrade, RESTAURANT_GRADE_LABELS } from '../../domain/restaurant';
 import { getResultId, MAX_GROUP_RESULT_COUNT, type SearchHit } from '../../domain/search/search-result';
 import { useOpenResult } from '../../hooks/use-open-result';
 import { LetterTag } from '../../ui/badge';
@@ -40,7 +40,7 @@ function HitCard({ hits, initialRowCount }: HitCardProps) {
     <Card>
       {hits.slice(0, isCollapsed ? initialRowCount : MAX_GROUP_RESULT_COUNT).map((hit) => {
         const { grade } = hit;
-        const hasLetter = grade === 'A' || grade === 'B' || grade === 'C';
+        const hasLetter = isLetterGrade(grade);
         return (
           <ResultRow
             key={getResultId(hit)}

@@ -6,7 +6,7 @@ import { getBuildingsProfileUrl } from '../../domain/housing/official-links';
 import { getRestaurantPath } from '../../domain/links';
 import type { WithDistance } from '../../domain/nearest';
 import type { PermitKind, PermitSite } from '../../domain/permit';
-import { RESTAURANT_GRADE_LABELS, type Restaurant } from '../../domain/restaurant';
+import { isLetterGrade, RESTAURANT_GRADE_LABELS, type Restaurant } from '../../domain/restaurant';
 import { formatSentenceCase } from '../../domain/text-case';
 import { readCoordinates, type BuildingContext } from '../report/building-context';
 import {
@@ -41,12 +41,12 @@ function createRestaurantEntry({
   distanceMeters,
 }: WithDistance<Restaurant>): RecordEntry {
   const gradeLabel = RESTAURANT_GRADE_LABELS[grade];
-  const isLetterGrade = grade === 'A' || grade === 'B' || grade === 'C';
+  const hasLetter = isLetterGrade(grade);
   return {
     id,
     title: name,
-    subtitle: joinDetails(formatDistance(distanceMeters), !isLetterGrade && gradeLabel, cuisine, address),
-    tag: { kind: 'grade', letter: isLetterGrade ? grade : '–', name: isLetterGrade ? gradeLabel : '' },
+    subtitle: joinDetails(formatDistance(distanceMeters), !hasLetter && gradeLabel, cuisine, address),
+    tag: { kind: 'grade', letter: hasLetter ? grade : '–', name: hasLetter ? gradeLabel : '' },
     destination: { path: getRestaurantPath(id) },
   };
 }
