@@ -9,7 +9,7 @@ import { StateView } from '../../ui/state-view';
 import { WhatsNewView } from './whats-new-view';
 
 export function WhatsNewScreen() {
-  const { placeId } = useLocalSearchParams<{ placeId: string }>();
+  const { placeId } = useLocalSearchParams();
   const query = useSavedPlaces();
   const savedPlace = query.data?.find((candidate) => candidate.placeId === placeId);
   if (savedPlace !== undefined) return <WhatsNewView key={savedPlace.id} savedPlace={savedPlace} />;
