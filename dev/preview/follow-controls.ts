@@ -36,7 +36,7 @@ function createRow(place: Place, source: FollowedSource, recordId: number, times
     approveddate: timestamp,
     class: 'C',
     ordernumber: '670',
-    novdescription: '§ 27-2031 ADM CODE PROVIDE HOT WATER AT ALL HOT WATER FIXTURES',
+    novdescription: '§ 27-2031 HMC: MAKE EVERY HOT TAP RUN HOT',
     apartment: '2B',
     violationstatus: 'Open',
     zip: place.zip,

@@ -13,7 +13,7 @@ import { renderApp } from '../support/render-app';
 import { createTestEnvironment, shareSampleCity } from '../support/test-environment';
 
 const BUILDING_PATH = `/building/${TEST_BBL}`;
-const MICE_TEXT = '§ 27-2017.4 ABATE THE INFESTATION CONSISTING OF MICE';
+const MICE_TEXT = '§ 27-2017.4 REMOVE MICE AND SEAL THEIR ENTRY HOLES';
 const VIOLATIONS = [
   createViolationRow({ apartment: '2A' }),
   createViolationRow({ apartment: '4B', class: 'C', ordernumber: '569', novdescription: MICE_TEXT }),

@@ -6,7 +6,7 @@ export type FakePage =
   | { fault: 'network' | 'noResponse' };
 
 /** Listing sites commonly answer an app with a challenge page. */
-const BLOCKED_PAGE = { html: '<title>Access to this page has been denied</title>', status: 403 };
+const BLOCKED_PAGE = { html: '<title>Error 403: Access Denied</title>', status: 403 };
 
 /** Stands in for listing sites and link shorteners. A URL that is not in `pagesByUrl` is blocked. */
 export function createFakeWeb() {

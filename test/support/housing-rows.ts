@@ -32,7 +32,7 @@ export function createViolationRow(overrides: Row = {}) {
     class: 'B',
     violationstatus: 'Open',
     ordernumber: '508',
-    novdescription: '§ 27-2005 ADM CODE REPAIR THE CRACKED PLASTER IN THE KITCHEN',
+    novdescription: '§ 27-2005 REPAIR CRACKED PLASTER IN THE PANTRY',
     inspectiondate: '2026-06-15',
     ...overrides,
   };

@@ -54,7 +54,7 @@ function extractStreetEasyPhrases({ segments: [type, slug = ''] }: Link): string
   ];
 }
 
-/** "/NY/Queens/34-24-82nd-St-11372/unit-2/home/175087110" */
+/** "/NY/Queens/34-12-Juniper-Ct-11372/unit-2/home/123456" */
 function extractRedfinPhrases({ segments }: Link): string[] {
   const [state = '', town = '', slug = ''] = segments;
   if (state.length !== 2) return segments.map(convertSlug);
@@ -62,7 +62,7 @@ function extractRedfinPhrases({ segments }: Link): string[] {
   return [`${addressSlug.replace(/-/g, ' ')}, ${town.replace(/-/g, ' ')}, ${state} ${zip}`];
 }
 
-/** "20-Waterside-Plz-Apt-13A_New-York_NY_10010_M34211-74244" */
+/** "120-Alder-St-Apt-4B_Brooklyn_NY_11226_M12345-67890" */
 function extractRealtorPhrases({ segments }: Link): string[] {
   return segments.map((segment) =>
     segment

@@ -65,7 +65,7 @@ test('a listing in another state is outside the city', () => {
 });
 
 test.each([
-  '<title>Access to this page has been denied</title>',
+  '<title>Error 403: Access Denied</title>',
   '<title>Just a moment...</title>',
   '<title>Are You a Robot? | Redfin</title>',
   '<script>window.KPSDK={}</script>',
