@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { createMetric } from '../../../test/support/create-metric';
 import { createReport, createSection } from '../../../test/support/create-report';
+import { createFactRow } from '../report/fact-row';
 import { createMetricRow } from '../report/metric';
 import { compareReports, orderRowsByKeys } from './compare-reports';
 
@@ -11,19 +12,6 @@ function createRankedRow(key, percentile, value = percentile) {
 
 function createUnrankedRow(key, value, rank) {
   return createMetricRow({ ...createMetric({ key, percentile: 0, value }), rank });
-}
-
-function createFactRow(key, label, fields = {}) {
-  return {
-    kind: 'fact' as const,
-    key,
-    label,
-    icon: null,
-    detail: null,
-    valueText: null,
-    href: null,
-    ...fields,
-  };
 }
 
 function compareRows(firstRows, secondRows, sectionName?) {
@@ -85,9 +73,13 @@ describe('a figure that one report lacks', () => {
     expect(metricRows[0].cells[1]).toEqual({ kind: 'unavailable', status });
   });
 
-  test('takes the status of the part that holds it', () => {
-    const failedPart = { kind: 'unavailable', key: 'permits', label: 'Permits', status: 'error' };
-    const { metricRows } = compareRows([createRankedRow('sheds', 40)], [failedPart], 'nearby');
+  test.each([
+    ['sheds', 'permits', 'nearby'],
+    ['harassmentFindings', 'courtCases', 'court'],
+    ['extremeRainfallFlood', 'rainfallFlood', 'flood'],
+  ])('%s takes the status of the %s part that holds it', (metricKey, partKey, sectionName) => {
+    const failedPart = { kind: 'unavailable', key: partKey, label: 'Part', status: 'error' };
+    const { metricRows } = compareRows([createRankedRow(metricKey, 40)], [failedPart], sectionName);
 
     expect(metricRows[0].cells[1]).toEqual({ kind: 'unavailable', status: 'error' });
   });

@@ -17,6 +17,8 @@ export type ComparisonCell =
 /** The keys of the rows that a report shows in place of a subject's own row, most specific cause first. */
 const SUBSTITUTE_KEYS: Record<string, string[]> = {
   failedRatInspections: ['ratInspections'],
+  harassmentFindings: ['courtCases'],
+  extremeRainfallFlood: ['rainfallFlood'],
   linkedBuildings: ['ownerScope', 'ownerExempt', 'ownerUnregistered'],
   sheds: ['permits'],
   construction: ['permits'],
