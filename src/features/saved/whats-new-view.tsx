@@ -9,7 +9,6 @@ import { formatShortDate, toCalendarDate } from '../../domain/calendar';
 import type { NewItem } from '../../domain/follow/new-item';
 import { formatNewCounts, type SavedPlace } from '../../domain/follow/saved-place';
 import { formatCount, joinDetails } from '../../domain/format';
-import { getRecordsPath } from '../../domain/links';
 import { getPlaceLabel } from '../../domain/place';
 import { useOpenResult } from '../../hooks/use-open-result';
 import { FOLLOW_QUERY_KEY, useFollowMutation } from '../../hooks/use-saved-places';
@@ -27,13 +26,13 @@ import { spacing } from '../../ui/theme';
 import { listNewItems, markItemsSeen } from '../../use-cases/follow/saved-places';
 import { formatLastCheck } from './check-text';
 import { listEntriesByDay, listEntriesByType, type ListEntry } from './item-list';
+import { getItemListPath } from './item-path';
 import { NestedItemRow, NewItemRow, TypeSummaryRow } from './new-item-rows';
 import { useManualCheck } from './use-manual-check';
 
 /** A longer list opens as a summary by type. */
 const MAX_UNSUMMARIZED_ITEM_COUNT = 15;
 const NO_ITEMS: NewItem[] = [];
-const RECORD_KINDS_BY_SOURCE = { violations: 'violations', serviceRequests: 'service-requests' } as const;
 const GROUPING_OPTIONS = [
   { value: 'type', label: 'By type' },
   { value: 'day', label: 'By day' },
@@ -63,11 +62,8 @@ export function WhatsNewView({ savedPlace }: { savedPlace: SavedPlace }) {
   );
 
   function renderItemRow(item: NewItem) {
-    // A request on a street or in a park has no lot to open.
-    const building = place.kind === 'building' ? place : item.bbl && { bbl: item.bbl, bin: null };
-    const onPress = building
-      ? () => router.navigate(getRecordsPath(building, RECORD_KINDS_BY_SOURCE[item.source]))
-      : undefined;
+    const path = getItemListPath(place, item);
+    const onPress = path === null ? undefined : () => router.navigate(path);
     const rowProps = { item, location: place.kind === 'zip' ? item.address : null, onPress };
     if (!isSummarized) return <NewItemRow {...rowProps} />;
     return <NestedItemRow {...rowProps} dateText={formatShortDate(item.date, today)} />;
