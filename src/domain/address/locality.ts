@@ -137,7 +137,7 @@ function findRegion(parts: readonly LocalityPart[]): Locality['region'] {
 }
 
 /** Returns whether `tokens` end in an unlisted town of New York State: "Pine Plains, NY". */
-export function namesUnlistedTown(tokens: readonly string[]): boolean {
+export function hasUnlistedStateTown(tokens: readonly string[]): boolean {
   const parts = readParts(tokens);
   const stateIndex = parts.findIndex((part) => part.kind === 'newYork');
   if (stateIndex < 0) return false;

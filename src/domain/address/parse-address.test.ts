@@ -4,14 +4,14 @@ import { BOROUGHS } from '../bbl';
 import { findAddress, parseAddress } from './parse-address';
 
 /** Returns "<number>|<street>|<borough>|<zip>" without the absent fields, or the kind. */
-function summarize(result) {
+function summarizeAddress(result) {
   if (result?.kind !== 'address') return result?.zip ?? result?.kind ?? null;
   return [result.houseNumber, result.street, result.borough, result.zip].filter(Boolean).join('|');
 }
 
 function testExamples(examples) {
   test.each(examples)('%j is %s', (text, expected) => {
-    expect(summarize(parseAddress(text))).toBe(expected);
+    expect(summarizeAddress(parseAddress(text))).toBe(expected);
   });
 }
 
@@ -316,5 +316,5 @@ test.each([
   ['only 2 blocks from Ocean Parkway', null],
   ['480 Parkside', null],
 ])('the address in the message %j is %s', (text, expected) => {
-  expect(summarize(findAddress(text))).toBe(expected);
+  expect(summarizeAddress(findAddress(text))).toBe(expected);
 });

@@ -1,7 +1,7 @@
 import type { Borough } from '../bbl';
 import { isNameWord } from '../name-words';
 import { type AddressCandidate, findAddressCandidates } from './address-candidates';
-import { type Locality, hasUnknownTown, namesUnlistedTown, readLocality } from './locality';
+import { type Locality, hasUnknownTown, hasUnlistedStateTown, readLocality } from './locality';
 import { AMBIGUOUS_PLACE_NAMES, OTHER_STATE_CODES } from './outside-localities';
 import { isBoundary, tokenizeAddress } from './tokenize';
 import { STREET_TYPES } from './vocabulary';
@@ -42,7 +42,7 @@ function readCandidateLocality(
 ): Locality {
   const locality = readLocality(trailingTokens);
   if (locality.region !== 'unknown') return locality;
-  if (namesUnlistedTown(trailingTokens)) return { ...locality, region: 'outside' };
+  if (hasUnlistedStateTown(trailingTokens)) return { ...locality, region: 'outside' };
   if (startIndex > MAX_LEADING_TOKEN_COUNT) return locality;
   const leadingLocality = readLocality(tokens.slice(0, startIndex));
   return leadingLocality.isFullyRecognized ? leadingLocality : locality;

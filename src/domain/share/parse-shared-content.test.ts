@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { extractUrl, parseSharedContent } from './parse-shared-content';
 
 /** Joins the result's fields, or returns its kind when it has none. */
-function summarize({ kind, houseNumber, street, borough, zip, bbl, lat, lon }) {
+function summarizeLocation({ kind, houseNumber, street, borough, zip, bbl, lat, lon }) {
   return [houseNumber, street, borough, zip, bbl, lat, lon].filter(Boolean).join('|') || kind;
 }
 
@@ -14,9 +14,9 @@ function testUrls(table) {
     .split(/\n\s*/)
     .map((line) => /^(\S+) (.+)$/.exec(line).slice(1));
   test.each(examples)('%s is %s', (url, expected) => {
-    expect(summarize(parseSharedContent({ url: url.startsWith('geo:') ? url : `https://${url}` }))).toBe(
-      expected,
-    );
+    expect(
+      summarizeLocation(parseSharedContent({ url: url.startsWith('geo:') ? url : `https://${url}` })),
+    ).toBe(expected);
   });
 }
 
@@ -162,7 +162,7 @@ test.each([
   [{ url: 'javascript:void(0)' }, 'none'],
   [{}, 'none'],
 ])('%j is %s', (content, expected) => {
-  expect(summarize(parseSharedContent(content))).toBe(expected);
+  expect(summarizeLocation(parseSharedContent(content))).toBe(expected);
 });
 
 test('text over 10,000 characters is refused', () => {

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { redirectSystemPath } from './system-path';
 
-const redirect = (path) => redirectSystemPath({ path });
+const redirectPath = (path) => redirectSystemPath({ path });
 const readParameter = (path, name) => new URL(path, 'https://app.test').searchParams.get(name);
 
 test.each([
@@ -13,7 +13,7 @@ test.each([
   ['cityaddress://dataUrl=cityaddressShareKey?nonce=1#weburl', '/share'],
   ['geo:40.7,-73.9?z=3', '/share?text=geo%3A40.7%2C-73.9%3Fz%3D3'],
 ])('%s opens %s', (url, expectedPath) => {
-  expect(redirect(url)).toBe(expectedPath);
+  expect(redirectPath(url)).toBe(expectedPath);
 });
 
 test.each([
@@ -21,11 +21,11 @@ test.each([
   'exp+app://expo-development-client/?url=a',
   'cityaddress://expo-development-client/?url=a',
 ])('%s is left to the router', (url) => {
-  expect(redirect(url)).toBe(url);
+  expect(redirectPath(url)).toBe(url);
 });
 
 test('unescaped delimiters in a typed link stay text', () => {
-  const path = redirect('cityaddress://share?text=Oak & Elm #4, 100%&title=Home');
+  const path = redirectPath('cityaddress://share?text=Oak & Elm #4, 100%&title=Home');
 
   expect([readParameter(path, 'text'), readParameter(path, 'title')]).toEqual(['Oak & Elm #4, 100%', 'Home']);
 });
@@ -33,7 +33,7 @@ test('unescaped delimiters in a typed link stay text', () => {
 test('any encoded text reaches its route unchanged', () => {
   fc.assert(
     fc.property(fc.oneof(fc.string(), fc.fullUnicodeString()), (text) => {
-      const path = redirect(`cityaddress://lookup?q=${encodeURIComponent(text)}`);
+      const path = redirectPath(`cityaddress://lookup?q=${encodeURIComponent(text)}`);
 
       expect(readParameter(path, 'q')).toBe(text);
     }),
@@ -44,7 +44,7 @@ test('any link of the app, and any geo URI, becomes a path with no host', () => 
   const prefixes = fc.constantFrom('cityaddress:', 'cityaddress:////', 'cityaddress://share?text=', 'geo:');
   fc.assert(
     fc.property(prefixes, fc.oneof(fc.string(), fc.string16bits()), (prefix, text) => {
-      expect(redirect(prefix + text)).toMatch(/^\/(?![/\\])/);
+      expect(redirectPath(prefix + text)).toMatch(/^\/(?![/\\])/);
     }),
     { numRuns: 2000 },
   );

@@ -79,8 +79,8 @@ export function SearchScreen() {
         inputRef={inputRef}
         onChangeText={searchBox.changeText}
         onFocus={searchBox.startSearching}
-        onSubmit={() => void searchBox.submit()}
-        onCancel={searchBox.cancel}
+        onSubmit={() => void searchBox.submitSearch()}
+        onCancel={searchBox.cancelSearch}
       />
       {!isOnline && (
         <Banner

@@ -35,7 +35,7 @@ export function useSearchBox() {
     setIsSearching(true);
   }, []);
 
-  const cancel = useCallback(() => {
+  const cancelSearch = useCallback(() => {
     changeText('');
     setIsSearching(false);
     inputRef.current?.blur();
@@ -53,12 +53,12 @@ export function useSearchBox() {
 
   useFocusEffect(useCallback(() => () => void (revisionRef.current += 1), []));
 
-  useAndroidBack(isSearching, cancel);
+  useAndroidBack(isSearching, cancelSearch);
 
   const openLink = () => router.navigate(getSharePath({ text: text.trim() }));
 
   /** Opens a result only when the text identifies exactly one. */
-  async function submit() {
+  async function submitSearch() {
     if (plan.kind === 'link') openLink();
     if (plan.kind !== 'sources') return;
     const [zipArea] = plan.sources.includes('zip') && plan.text.length >= 5 ? searchZipAreas(plan.text) : [];
@@ -78,8 +78,8 @@ export function useSearchBox() {
     areNamesIncluded,
     inputRef,
     changeText,
-    cancel,
-    submit,
+    cancelSearch,
+    submitSearch,
     openLink,
     startSearching: () => setIsSearching(true),
     includeNames: () => setAreNamesIncluded(true),
