@@ -31,13 +31,13 @@ export function LayerSummary({
       {entries.length === 0 && (
         <Text style={styles.entries}>No {singular} has enough records to be ranked.</Text>
       )}
-      <View style={[styles.entries, !isLargeText && styles.columns]}>
+      <View style={styles.entries}>
         {entries.map(({ label, areaText, valueText }) => (
           <View
             key={label}
             accessible
             aria-label={joinSpokenParts(`${label}: ${valueText}`, areaText)}
-            style={!isLargeText && styles.entry}
+            style={isLargeText ? styles.halfWidthEntry : styles.entry}
           >
             <Text variant="heading" isTabular>
               {valueText}
@@ -52,7 +52,7 @@ export function LayerSummary({
 }
 
 const styles = StyleSheet.create({
-  entries: { gap: spacing.sm, marginTop: spacing.sm },
-  columns: { flexDirection: 'row' },
+  entries: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.sm },
   entry: { flex: 1 },
+  halfWidthEntry: { width: '48%' },
 });

@@ -12,6 +12,7 @@ import { useServices } from '../../services/services-context';
 import { Banner } from '../../ui/banner';
 import { MAP_COLORS } from '../../ui/map-colors';
 import { spacing } from '../../ui/theme';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { createThemedStyles, useTheme } from '../../ui/use-theme';
 import type { LayerModel } from '../../use-cases/area-statistics/layer-model';
 import { AreaDetails } from './area-details';
@@ -34,6 +35,12 @@ const MAX_COMPACT_WINDOW_HEIGHT = 700;
 const LOADING_FILL_OPACITY = 0.35;
 const SUMMARY_PANEL_HEIGHT = 150;
 const AREA_PANEL_WINDOW_FRACTION = 0.33;
+const LARGE_TEXT_PANEL_WINDOW_FRACTION = 0.43;
+
+function estimatePanelHeight(windowHeight: number, isLargeText: boolean, hasFocus: boolean): number {
+  if (isLargeText) return Math.round(windowHeight * LARGE_TEXT_PANEL_WINDOW_FRACTION);
+  return hasFocus ? Math.round(windowHeight * AREA_PANEL_WINDOW_FRACTION) : SUMMARY_PANEL_HEIGHT;
+}
 
 function mapColorsByAreaId(model: LayerModel, ramp: readonly string[]): Record<string, string> {
   if (model.status !== 'ready') return {};
@@ -51,6 +58,7 @@ export function MapScreen() {
   const { AreaMap } = useServices();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const { layer, geography, area, pin, pinLabel, selection } = parseMapParameters({
     ...useLocalSearchParams(),
     ...useTextParameters('pinLabel'),
@@ -106,10 +114,7 @@ export function MapScreen() {
           padding: {
             top: insets.top + CONTROLS_HEIGHT + (isCompact ? COMPACT_LEGEND_HEIGHT : 0),
             right: spacing.sm,
-            bottom:
-              linkedAreaId || pin
-                ? Math.round(windowHeight * AREA_PANEL_WINDOW_FRACTION)
-                : SUMMARY_PANEL_HEIGHT,
+            bottom: estimatePanelHeight(windowHeight, isLargeText, linkedAreaId !== null || pin !== null),
             left: spacing.sm,
           },
         }}
