@@ -1,5 +1,3 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
@@ -78,17 +76,13 @@ export function TypeSummaryRow({ row, onPress }: { row: TypeRow; onPress: () => 
     <ListRow
       leading={<ItemMark item={firstItem} />}
       title={title}
-      hasChevron={false}
       aria-label={`${title}, ${formatCount(itemCount)}`}
       aria-expanded={isExpanded}
       onPress={onPress}
       trailing={
-        <View style={styles.count}>
-          <Text variant="bodyStrong" isTabular>
-            {formatCount(itemCount)}
-          </Text>
-          <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={18} color="secondary" />
-        </View>
+        <Text variant="bodyStrong" isTabular>
+          {formatCount(itemCount)}
+        </Text>
       }
     />
   );
@@ -99,5 +93,4 @@ const MARK_WIDTH = 24;
 const styles = StyleSheet.create({
   mark: { minWidth: MARK_WIDTH, alignItems: 'center' },
   nestedRow: { paddingLeft: spacing.lg + MARK_WIDTH + spacing.md },
-  count: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });
