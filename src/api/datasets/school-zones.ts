@@ -6,8 +6,8 @@ import type { SchoolZone } from '../../domain/school-zone';
 import type { Dataset, PortalClient } from '../portal-client';
 import { RequestError } from '../request-error';
 import { matchPolygonAt, soql } from '../soql';
-import { readGeometry, shapeColumn } from './boundaries';
 import { optionalTextColumn } from './column-schemas';
+import { readGeometry, shapeColumn } from './geometry-column';
 
 // Each edition has new ids, and the city withdraws the previous one. Change `SCHOOL_ZONE_EDITION` with them.
 const DATASETS: Record<ZoneLevel, Dataset> = {
@@ -75,7 +75,7 @@ export function fetchSchoolZone(
     order: [':id'],
   };
   return portal.fetchAllRows(DATASETS[level], query, zoneShapeSchema).then((rows) => {
-    const coordinates = rows.flatMap(({ shape }) => readGeometry({ area_id: dbn, shape }).coordinates);
+    const coordinates = rows.flatMap(({ shape }) => readGeometry(dbn, shape).coordinates);
     const zone: SchoolZone = {
       level,
       geometry: { type: 'MultiPolygon', coordinates },
