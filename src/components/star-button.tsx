@@ -4,7 +4,7 @@ import Star from 'lucide-react-native/icons/star';
 import { MAX_SAVED_PLACE_COUNT } from '../domain/follow/saved-place';
 import { SAVED_PATH } from '../domain/links';
 import type { Place } from '../domain/place';
-import { useStar } from '../hooks/use-saved-places';
+import { useStar } from '../hooks/use-star';
 import { Button } from '../ui/button';
 import { IconButton } from '../ui/icon-button';
 import { Sheet } from '../ui/sheet';
