@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { describeRankAfterValue, NONE_RECORDED, type Metric } from '../../domain/report/metric';
 import type { RowIcon, RowVisual } from '../../domain/report/report-model';
 import { describeVisual } from '../../domain/report/report-text';
-import { LetterTag } from '../../ui/badge';
 import { DetailText } from '../../ui/detail-text';
 import { PercentileTrack } from '../../ui/percentile-track';
 import { RowContainer } from '../../ui/row-container';
 import { Text } from '../../ui/text';
 import { spacing, TONE_COLORS, type Tone } from '../../ui/theme';
 import { useIsLargeText } from '../../ui/use-is-large-text';
+import { ViolationClassTag } from '../violation-class-tag';
 import { FactRow } from './fact-row';
 import { RowVisualView } from './row-visual';
 import { joinSpokenParts } from './spoken-text';
@@ -52,9 +52,7 @@ export function MetricRow({ metric, visual, tone, onPress }: MetricRowProps & { 
     >
       <View style={!isLargeText && styles.inlineSummary}>
         <View style={[styles.labelLine, !isLargeText && styles.fill]}>
-          {metric.isHazard && (
-            <LetterTag letter="C" color={hasRecords ? 'hazard' : 'secondary'} isFilled={hasRecords} />
-          )}
+          {metric.isHazard && <ViolationClassTag letter="C" hasRecords={hasRecords} />}
           <Text variant="bodyStrong" style={styles.fill}>
             {metric.label}
           </Text>

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { joinSpokenParts } from '../../components/report/spoken-text';
+import { ViolationClassTag } from '../../components/violation-class-tag';
 import type { ComparisonRow } from '../../domain/compare/compare-reports';
 import { getPercentile, type ComparisonCell } from '../../domain/compare/comparison-cell';
 import {
@@ -13,7 +14,6 @@ import {
 import { mapPair, SIDES, type Pair, type Side } from '../../domain/compare/pair';
 import { joinDetails } from '../../domain/format';
 import { describeRankAfterValue, NONE_RECORDED, type Metric } from '../../domain/report/metric';
-import { LetterTag } from '../../ui/badge';
 import { DetailText } from '../../ui/detail-text';
 import { RowContainer } from '../../ui/row-container';
 import { Text, type TextProps } from '../../ui/text';
@@ -73,9 +73,7 @@ export const ComparisonRowView = memo(function ComparisonRowView({
       style={styles.row}
     >
       <View style={styles.labelLine}>
-        {isHazard && (
-          <LetterTag letter="C" color={hasAnyRecord ? 'hazard' : 'secondary'} isFilled={hasAnyRecord} />
-        )}
+        {isHazard && <ViolationClassTag letter="C" hasRecords={hasAnyRecord} />}
         <Text variant="bodyStrong" style={styles.fill}>
           {row.label}
         </Text>

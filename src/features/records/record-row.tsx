@@ -1,4 +1,5 @@
 import { joinSpokenParts } from '../../components/report/spoken-text';
+import { ViolationClassTag } from '../../components/violation-class-tag';
 import { Badge, LetterTag } from '../../ui/badge';
 import { DetailText } from '../../ui/detail-text';
 import { ListRow } from '../../ui/list-row';
@@ -9,8 +10,7 @@ const GRADE_COLORS: Record<string, ColorToken> = { A: 'gradeA', B: 'gradeB', C: 
 
 function RecordTag({ tag: { kind, letter } }: { tag: NonNullable<RecordEntry['tag']> }) {
   if (kind === 'grade') return <LetterTag letter={letter} color={GRADE_COLORS[letter]} size="large" />;
-  const isHazard = letter === 'C';
-  return <LetterTag letter={letter} color={isHazard ? 'hazard' : 'secondary'} isFilled={isHazard} />;
+  return <ViolationClassTag letter={letter} />;
 }
 
 export function RecordRow({ entry, onPress }: { entry: RecordEntry; onPress: (() => void) | undefined }) {

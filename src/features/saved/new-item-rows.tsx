@@ -2,10 +2,10 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
 
+import { ViolationClassTag } from '../../components/violation-class-tag';
 import type { NewItem } from '../../domain/follow/new-item';
 import { formatCount, joinDetails } from '../../domain/format';
 import { VIOLATION_CLASS_NAMES } from '../../domain/housing/violations';
-import { LetterTag } from '../../ui/badge';
 import { Icon } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
@@ -13,13 +13,12 @@ import { spacing } from '../../ui/theme';
 import type { TypeRow } from './item-list';
 
 function ItemMark({ item: { source, violationClass } }: { item: NewItem }) {
-  const isClassC = violationClass === 'C';
   return (
     <View aria-hidden style={styles.mark}>
       {violationClass === null ? (
         <Icon icon={source === 'violations' ? TriangleAlert : Megaphone} color="secondary" />
       ) : (
-        <LetterTag letter={violationClass} color={isClassC ? 'hazard' : 'secondary'} isFilled={isClassC} />
+        <ViolationClassTag letter={violationClass} />
       )}
     </View>
   );
