@@ -6,6 +6,7 @@ import type { Comparison } from '../../domain/compare/compare-reports';
 import { mapPair, SIDES } from '../../domain/compare/pair';
 import { DATA_CAVEAT } from '../../domain/data-sources';
 import { getPlacePath } from '../../domain/links';
+import { UNAVAILABLE_TEXT } from '../../domain/report/report-text';
 import { useIsOnline } from '../../hooks/use-is-online';
 import { Card, CardContent } from '../../ui/card';
 import { SectionHeading } from '../../ui/headings';
@@ -105,7 +106,7 @@ function NoFiguresView({ onRetry }: { onRetry: () => void }) {
   ) : (
     <StateView
       kind="offline"
-      title="Not available offline"
+      title={UNAVAILABLE_TEXT.offline}
       message="Neither report is on this phone yet. Both load when you reconnect."
     />
   );

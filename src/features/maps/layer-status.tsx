@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { UnavailableStatus } from '../../domain/report/report-model';
+import { UNAVAILABLE_TEXT } from '../../domain/report/report-text';
 import { StateRow } from '../../ui/state-view';
 import { spacing } from '../../ui/theme';
 import { LayerProgress } from './layer-progress';
@@ -19,7 +20,7 @@ export function LayerStatus({ status, onRetry, ...choice }: LayerStatusProps) {
     <View style={styles.fullBleed}>
       <StateRow
         kind={status}
-        title={status === 'offline' ? 'Not available offline' : 'Couldn’t load'}
+        title={UNAVAILABLE_TEXT[status]}
         message={getLayerTitle(choice)}
         action={{ label: 'retry', onPress: onRetry }}
       />

@@ -15,6 +15,7 @@ import {
 } from '../../domain/maps/area-ranking';
 import { LAYER_DEFINITIONS } from '../../domain/maps/layer-definitions';
 import { createAreaFilter, GEOGRAPHY_NAMES } from '../../domain/maps/map-areas';
+import { UNAVAILABLE_TEXT } from '../../domain/report/report-text';
 import { useToday } from '../../hooks/use-today';
 import { Banner } from '../../ui/banner';
 import { Card, CardContent, CardListItem } from '../../ui/card';
@@ -54,7 +55,7 @@ export function RankedListScreen() {
       ) : (
         <StateView
           kind={model.status}
-          title={model.status === 'offline' ? 'Not available offline' : 'Couldn’t load this list'}
+          title={model.status === 'offline' ? UNAVAILABLE_TEXT.offline : 'Couldn’t load this list'}
           message={
             model.status === 'offline'
               ? 'Connect once to save it on this phone. Violations and Flood always work offline.'

@@ -9,6 +9,7 @@ import { FreshnessBanner } from '../../components/report/freshness-banner';
 import { formatDate } from '../../domain/calendar';
 import { DATA_CAVEAT } from '../../domain/data-sources';
 import { getBuildingPath, getMapPath } from '../../domain/links';
+import { NONE_RECORDED } from '../../domain/report/metric';
 import {
   findOpenClosureDate,
   parseRestaurantId,
@@ -122,7 +123,7 @@ function RestaurantView({ id }: { id: string }) {
         ))}
         {restaurant.inspections.length === 0 && (
           <Card>
-            <StateRow kind="empty" title="None recorded" />
+            <StateRow kind="empty" title={NONE_RECORDED} />
           </Card>
         )}
       </View>

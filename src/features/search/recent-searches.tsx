@@ -1,3 +1,4 @@
+import { UnavailableRow } from '../../components/report/unavailable-row';
 import { ResultRow } from '../../components/result-row';
 import { getResultId } from '../../domain/search/search-result';
 import { useOpenResult } from '../../hooks/use-open-result';
@@ -17,13 +18,7 @@ export function RecentSearches() {
     <>
       <GroupLabel title="Recent" action={{ label: 'Clear all', onPress: clearAll }} />
       <Card>
-        {isError && (
-          <StateRow
-            kind="error"
-            title="Couldn’t load"
-            action={{ label: 'retry', onPress: () => void refetch() }}
-          />
-        )}
+        {isError && <UnavailableRow failure="error" onRetry={() => void refetch()} />}
         {clearing.isError && (
           <StateRow kind="error" title="Couldn’t clear" action={{ label: 'retry', onPress: clearAll }} />
         )}

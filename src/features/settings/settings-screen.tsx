@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { NotificationsBlockedBanner } from '../../components/notifications-blocked-banner';
+import { UnavailableRow } from '../../components/report/unavailable-row';
 import { PERMISSION_REQUIRED_TEXT, SAVE_FAILURE_TEXT } from '../../components/settings-messages';
 import { DATA_CAVEAT } from '../../domain/data-sources';
 import { ABOUT_PATH, DATA_SOURCES_PATH } from '../../domain/links';
@@ -18,7 +19,6 @@ import { ListRow } from '../../ui/list-row';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { Snackbar } from '../../ui/snackbar';
-import { StateRow } from '../../ui/state-view';
 import { SwitchRow } from '../../ui/switch-row';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/theme';
@@ -73,11 +73,7 @@ export function SettingsScreen() {
             </CardContent>
           )}
           {settings.isLoadingError && (
-            <StateRow
-              kind="error"
-              title="Couldn’t load"
-              action={{ label: 'retry', onPress: () => void settings.refetch() }}
-            />
+            <UnavailableRow failure="error" onRetry={() => void settings.refetch()} />
           )}
         </Card>
 
