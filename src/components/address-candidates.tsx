@@ -1,14 +1,23 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 
 import type { BuildingPlace } from '../domain/place';
+import type { SourcePlan } from '../domain/search/search-plan';
 import { getResultId } from '../domain/search/search-result';
 import { Card } from '../ui/card';
 import { GroupLabel } from '../ui/headings';
 import { StateView } from '../ui/state-view';
+import type { AddressSearchResult } from '../use-cases/search/search-addresses';
 import { ResultRow } from './result-row';
 
 export const OUTSIDE_NYC_TEXT = 'Only New York City addresses are supported.';
-export const NEAR_MISS_TITLE = 'No exact match. Did you mean:';
+export const VISITED_BUILDINGS_TITLE = 'Addresses you’ve opened';
+
+/** Suggestions for a half-typed address are no near miss. */
+export function getMatchesTitle(result: AddressSearchResult, plan: SourcePlan): string {
+  return result.status === 'nearMiss' && plan.isCompleteAddress
+    ? 'No exact match. Did you mean:'
+    : 'Addresses';
+}
 
 interface AddressCandidatesProps {
   title: string;

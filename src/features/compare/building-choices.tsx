@@ -1,7 +1,12 @@
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import SearchX from 'lucide-react-native/icons/search-x';
 
-import { AddressCandidates, NEAR_MISS_TITLE, OutsideNycView } from '../../components/address-candidates';
+import {
+  AddressCandidates,
+  getMatchesTitle,
+  OutsideNycView,
+  VISITED_BUILDINGS_TITLE,
+} from '../../components/address-candidates';
 import { MAX_SEARCH_TEXT_LENGTH } from '../../domain/address/parse-address';
 import type { Bbl } from '../../domain/bbl';
 import type { BuildingPlace } from '../../domain/place';
@@ -117,7 +122,7 @@ function AddressMatches({ plan, onSelect }: { plan: SourcePlan; onSelect: Select
     return (
       <>
         {places.length > 0 && (
-          <AddressCandidates title="Addresses you’ve opened" places={places} onSelect={onSelect} />
+          <AddressCandidates title={VISITED_BUILDINGS_TITLE} places={places} onSelect={onSelect} />
         )}
         {state.status === 'offline' ? (
           <StateView
@@ -139,6 +144,6 @@ function AddressMatches({ plan, onSelect }: { plan: SourcePlan; onSelect: Select
   const result = state.data;
   if (result.status === 'outsideNyc') return <OutsideNycView />;
   if (result.status === 'none') return <NoMatchView title="No address found" />;
-  const title = result.status === 'nearMiss' && plan.isCompleteAddress ? NEAR_MISS_TITLE : 'Addresses';
+  const title = getMatchesTitle(result, plan);
   return <AddressCandidates title={title} places={result.places} onSelect={onSelect} />;
 }

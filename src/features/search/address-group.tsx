@@ -1,7 +1,12 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { StyleSheet } from 'react-native';
 
-import { AddressCandidates, NEAR_MISS_TITLE, OUTSIDE_NYC_TEXT } from '../../components/address-candidates';
+import {
+  AddressCandidates,
+  getMatchesTitle,
+  OUTSIDE_NYC_TEXT,
+  VISITED_BUILDINGS_TITLE,
+} from '../../components/address-candidates';
 import { UNAVAILABLE_TEXT } from '../../domain/report/report-text';
 import { matchVisitedBuildings } from '../../domain/search/match-visited-buildings';
 import type { SourcePlan } from '../../domain/search/search-plan';
@@ -30,7 +35,7 @@ function VisitedMatches({ text }: { text: string }) {
     MAX_GROUP_RESULT_COUNT,
   );
   if (places.length === 0) return null;
-  return <AddressCandidates title="Addresses you’ve opened" places={places} onSelect={openResult} />;
+  return <AddressCandidates title={VISITED_BUILDINGS_TITLE} places={places} onSelect={openResult} />;
 }
 
 export function AddressGroup({ plan, search: { state, searchNow }, initialRowCount }: AddressGroupProps) {
@@ -59,7 +64,7 @@ export function AddressGroup({ plan, search: { state, searchNow }, initialRowCou
   if (result.status === 'none') return null;
   if (result.status === 'outsideNyc')
     return <Banner icon={MapPinOff} message={OUTSIDE_NYC_TEXT} style={styles.banner} />;
-  const title = result.status === 'nearMiss' && plan.isCompleteAddress ? NEAR_MISS_TITLE : 'Addresses';
+  const title = getMatchesTitle(result, plan);
   const placesState = { status: 'ready', data: result.places } as const;
   return <ResultGroup title={title} state={placesState} retry={retry} initialRowCount={initialRowCount} />;
 }
