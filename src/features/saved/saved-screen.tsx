@@ -24,6 +24,7 @@ import { StateView } from '../../ui/state-view';
 import { spacing } from '../../ui/theme';
 import { formatLastCheck } from './check-text';
 import { SavedPlaceRow } from './saved-place-row';
+import { SavedPlacesError } from './saved-places-error';
 import { useManualCheck } from './use-manual-check';
 import { useSavedCommands } from './use-saved-commands';
 
@@ -87,13 +88,7 @@ export function SavedScreen() {
         list={{ data: savedPlaces, renderItem, keyExtractor: (savedPlace) => savedPlace.placeId }}
       >
         {query.isPending && <SkeletonList label="Loading starred places" />}
-        {query.isLoadingError && (
-          <StateView
-            kind="error"
-            title="Couldn’t read your starred places"
-            action={{ label: 'Retry', onPress: () => void query.refetch() }}
-          />
-        )}
+        {query.isLoadingError && <SavedPlacesError onRetry={() => void query.refetch()} />}
         {query.data?.length === 0 && (
           <StateView
             kind="empty"

@@ -6,6 +6,7 @@ import { useSavedPlaces } from '../../hooks/use-saved-places';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { SkeletonList } from '../../ui/skeleton';
 import { StateView } from '../../ui/state-view';
+import { SavedPlacesError } from './saved-places-error';
 import { WhatsNewView } from './whats-new-view';
 
 export function WhatsNewScreen() {
@@ -17,13 +18,7 @@ export function WhatsNewScreen() {
   return (
     <ScrollScreen variant="plain" title="What’s new">
       {query.isPending && <SkeletonList label="Loading new items" />}
-      {query.isLoadingError && (
-        <StateView
-          kind="error"
-          title="Couldn’t read your starred places"
-          action={{ label: 'Retry', onPress: () => void query.refetch() }}
-        />
-      )}
+      {query.isLoadingError && <SavedPlacesError onRetry={() => void query.refetch()} />}
       {query.data !== undefined && (
         <StateView
           kind="empty"
