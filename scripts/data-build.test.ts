@@ -1,13 +1,11 @@
-import { execFile } from 'node:child_process';
 import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { promisify } from 'node:util';
 
-import { createLoopbackEndpoints } from '../dev/portal/endpoints';
 import { startFakeCityServer } from '../dev/portal/server';
 import { VIOLATION_BASELINES } from '../src/domain/violation-baselines';
 import { createFakeCity } from '../test/fakes/fake-city';
+import { runScript } from '../test/support/run-script';
 
 const LOTS = [
   { bbl: 3000010001, zipcode: 11211, policeprct: 90, unitsres: 2 },
@@ -48,25 +46,7 @@ async function stopCity() {
 }
 
 function runDataBuild(...args) {
-  const endpoints = createLoopbackEndpoints(server.url);
-  const command = [
-    '--import',
-    'tsx',
-    path.join(__dirname, 'data-build.ts'),
-    '--output',
-    outputDirectory,
-    ...args,
-  ];
-  return promisify(execFile)(process.execPath, command, {
-    env: {
-      ...process.env,
-      CITY_PORTAL_URL: endpoints.cityPortal,
-      STATE_PORTAL_URL: endpoints.statePortal,
-      GEOSEARCH_URL: endpoints.geoSearch,
-      RAINFALL_FLOOD_URL: endpoints.rainfallFlood,
-      EXPO_PUBLIC_SOCRATA_APP_TOKEN: '',
-    },
-  });
+  return runScript('data-build', ['--output', outputDirectory, ...args], server.url);
 }
 
 describe('from the portal', () => {
@@ -74,7 +54,7 @@ describe('from the portal', () => {
 
   beforeAll(async () => {
     await startCity({ lots: LOTS, violations: VIOLATIONS });
-    await runDataBuild();
+    expect(await runDataBuild()).toMatchObject({ exitCode: 0 });
     baselines = JSON.parse(readFileSync(path.join(outputDirectory, 'baselines.json'), 'utf8'));
   });
   afterAll(stopCity);
@@ -129,8 +109,8 @@ describe('a failed build writes nothing', () => {
   afterEach(stopCity);
 
   async function expectFailure(message, ...args) {
-    await expect(runDataBuild(...args)).rejects.toMatchObject({
-      code: 1,
+    expect(await runDataBuild(...args)).toMatchObject({
+      exitCode: 1,
       stderr: expect.stringMatching(message),
     });
     expect(existsSync(path.join(outputDirectory, 'baselines.json'))).toBe(false);

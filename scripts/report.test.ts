@@ -1,9 +1,9 @@
 import { FEATURED_LOTS } from '../test/fakes/sample-city/featured-lots';
 import { runScript } from '../test/support/run-script';
+import { EXPECTED_SECTION_TITLES } from '../test/support/section-titles';
 import { serveSampleCity } from '../test/support/serve-sample-city';
 import { TEST_TIME } from '../test/support/test-environment';
 
-const SECTION_NAMES = ['housing', 'owner', 'court', 'serviceRequests', 'crime', 'flood', 'schools', 'nearby'];
 const { troubled } = FEATURED_LOTS;
 
 const { getCity, getServerUrl } = serveSampleCity();
@@ -12,7 +12,7 @@ function runReport(...args) {
   return runScript('report', ['--now', new Date(TEST_TIME).toISOString(), ...args], getServerUrl());
 }
 
-test('without --live, the text is labeled as sample data and no service is asked', async () => {
+test('without --live, the text is labeled as sample data and no request is sent', async () => {
   const { exitCode, stdout } = await runReport(troubled.address);
 
   expect(stdout).toMatch(/^Sample data\./);
@@ -26,7 +26,7 @@ describe('--live', () => {
   test('--json prints the documented shape', async () => {
     const report = JSON.parse((await runReport(troubled.bbl, '--live', '--json')).stdout);
 
-    expect(Object.keys(report.sections)).toEqual(SECTION_NAMES);
+    expect(Object.keys(report.sections)).toEqual(Object.keys(EXPECTED_SECTION_TITLES));
     expect(report).toMatchObject({
       place: { kind: 'building', bbl: troubled.bbl },
       standouts: expect.arrayContaining([
@@ -64,7 +64,7 @@ describe('--live', () => {
     expect(standoutMessage).toContain('The Housing section couldn’t load.');
   });
 
-  test('slow answers give a complete report', async () => {
+  test('slow responses give a complete report', async () => {
     getCity().setLatencyMs(300);
 
     const { stdout } = await runReport(troubled.address, '--live').finally(() => getCity().setLatencyMs(0));

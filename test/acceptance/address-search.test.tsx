@@ -1,10 +1,15 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { listSavedPlaces } from '../../src/use-cases/follow/saved-places';
 import { FEATURED_LOTS } from '../fakes/sample-city/featured-lots';
+import { createEnvironmentWithRows } from '../support/housing-rows';
 import { createLotRow, TEST_BBL } from '../support/lot-rows';
+import { mapResponseBodies } from '../support/map-responses';
 import { renderApp } from '../support/render-app';
+import { waitForReport, withinSection } from '../support/report-screen';
 import { pressButton, submitSearch, typeSearch } from '../support/search-box';
+import { EXPECTED_SECTION_TITLES } from '../support/section-titles';
 import { createTestEnvironment, shareSampleCity } from '../support/test-environment';
 
 const NYC_ONLY_TEXT = 'Only New York City addresses are supported.';
@@ -15,8 +20,7 @@ const QUEENS_LOT = { bbl: '4028810001', zipcode: 11373, latitude: 40.733, longit
 const getSampleCity = shareSampleCity();
 
 async function startApp(lotRows) {
-  const environment = await createTestEnvironment();
-  await environment.city.insertRows('pluto', lotRows.map(createLotRow));
+  const environment = await createEnvironmentWithRows({ pluto: lotRows.map(createLotRow) });
   return { ...environment, app: await renderApp(environment) };
 }
 
@@ -25,9 +29,9 @@ async function submitAddress(text) {
   submitSearch();
 }
 
-async function openAndReturn(text, title) {
-  await submitAddress(text);
-  await screen.findByRole('heading', { name: title });
+async function openReportAndGoBack(address) {
+  await submitAddress(address);
+  await screen.findByRole('heading', { name: address });
   act(() => router.back());
 }
 
@@ -37,22 +41,10 @@ test('acceptance 1: a Brooklyn address opens a report with the standouts and eig
   await typeSearch(FEATURED_LOTS.troubled.address);
   await pressButton(/Brooklyn 11226/);
 
-  const titles = [
-    'What stands out',
-    'Housing',
-    'Owner',
-    'Court & Evictions',
-    'Service Requests',
-    'Crime & Crashes',
-    'Flood',
-    'Schools',
-    'Nearby',
-  ];
-  for (const name of titles) {
-    await waitFor(() => {
-      const headingRow = screen.getByRole('heading', { name }).parent.parent.parent;
-      expect(within(headingRow).getByText(/^As of /)).toBeOnTheScreen();
-    });
+  await waitForReport();
+  for (const [name, title] of Object.entries({ standouts: 'What stands out', ...EXPECTED_SECTION_TITLES })) {
+    expect(withinSection(name).getByRole('heading', { name: title })).toBeOnTheScreen();
+    expect(withinSection(name).getByText(/^As of /)).toBeOnTheScreen();
   }
 });
 
@@ -66,12 +58,13 @@ test('acceptance 3: a New Jersey address gets the NYC-only message and no report
 });
 
 test('edge case 1: an Ohio address is not matched with a city building', async () => {
-  await startApp([{ ...MANHATTAN_LOT, address: '1 CAPITOL SQUARE' }]);
+  const { app } = await startApp([{ ...MANHATTAN_LOT, address: '1 CAPITOL SQUARE' }]);
 
   await submitAddress('1 Capitol Square, Columbus, OH 43215');
 
   expect(await screen.findByText(NYC_ONLY_TEXT)).toBeOnTheScreen();
   expect(screen.queryByText('1 Capitol Square')).toBeNull();
+  expect(app.getPathname()).toBe('/');
 });
 
 describe('one address in two boroughs', () => {
@@ -80,8 +73,17 @@ describe('one address in two boroughs', () => {
     { ...MANHATTAN_LOT, address: '103 MANHATTAN AVENUE' },
   ];
 
-  test('edge case 2: the typed borough decides which lot opens', async () => {
-    const { app } = await startApp(lotRows);
+  function sortBrooklynFirst(body) {
+    const getBoroughCode = (feature) => Number(feature.properties.addendum.pad.bbl[0]);
+    body.features?.sort((first, second) => getBoroughCode(second) - getBoroughCode(first));
+    return body;
+  }
+
+  test('edge case 2: the typed borough decides which lot opens, although the geocoder lists the other first', async () => {
+    const { city } = await createEnvironmentWithRows({ pluto: lotRows.map(createLotRow) });
+    const app = await renderApp(
+      await createTestEnvironment({ city: mapResponseBodies(city, sortBrooklynFirst) }),
+    );
 
     await submitAddress('103 Manhattan Avenue, Manhattan');
 
@@ -101,11 +103,12 @@ describe('one address in two boroughs', () => {
 test.each(['8503 56 Ave', '85-03 56 Ave'])(
   'edge case 3: "%s" opens the Queens building with its hyphen',
   async (text) => {
-    await startApp([{ ...QUEENS_LOT, address: '85-03 56 AVENUE' }]);
+    const { app } = await startApp([{ ...QUEENS_LOT, address: '85-03 56 AVENUE' }]);
 
     await submitAddress(text);
 
     expect(await screen.findByRole('heading', { name: '85-03 56th Avenue' })).toBeOnTheScreen();
+    expect(app.getPathname()).toBe(`/building/${QUEENS_LOT.bbl}`);
   },
 );
 
@@ -116,11 +119,12 @@ test('edge case 4: a neighbor is offered and never opened', async () => {
 
   expect(await screen.findByText(/^No exact match/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^333 Tompkins Avenue/ })).toBeOnTheScreen();
+  expect(screen.queryByText(NYC_ONLY_TEXT)).toBeNull();
   expect(app.getPathname()).toBe('/');
 });
 
 test('edge case 5: two addresses of a lot are one starred place, shown under the typed address', async () => {
-  const { city } = await startApp([{ ...MANHATTAN_LOT, address: '911 WEST END AVENUE' }]);
+  const { city, services } = await startApp([{ ...MANHATTAN_LOT, address: '911 WEST END AVENUE' }]);
   const { bbl, latitude: lat, longitude: lon } = MANHATTAN_LOT;
   city.addAddress({
     houseNumber: '915',
@@ -140,6 +144,7 @@ test('edge case 5: two addresses of a lot are one starred place, shown under the
 
   expect(await screen.findByRole('heading', { name: '915 West End Avenue' })).toBeOnTheScreen();
   expect(await screen.findByRole('button', { name: 'Unstar' })).toBeOnTheScreen();
+  expect(await listSavedPlaces(services.database)).toMatchObject([{ placeId: bbl }]);
 });
 
 test('edge case 6: an apartment suffix is removed and the hyphen is kept', async () => {
@@ -152,7 +157,7 @@ test('edge case 6: an apartment suffix is removed and the hyphen is kept', async
 
 test('edge case 22: a geocoder outage shows opened places and recents, and never "no results"', async () => {
   const { city } = await startApp([{}]);
-  await openAndReturn('120 Alder Street', '120 Alder Street');
+  await openReportAndGoBack('120 Alder Street');
   city.injectFault({ target: 'geocoder', fault: { status: 502 } });
 
   await typeSearch('120 alder st');
@@ -165,7 +170,7 @@ test('edge case 22: a geocoder outage shows opened places and recents, and never
 
 test('offline, an opened address is found and opens', async () => {
   const { app, setOffline } = await startApp([{}]);
-  await openAndReturn('120 Alder Street', '120 Alder Street');
+  await openReportAndGoBack('120 Alder Street');
   act(() => setOffline(true));
 
   await typeSearch('120 ald');

@@ -4,18 +4,9 @@ import { FEATURED_LOTS } from '../fakes/sample-city/featured-lots';
 import { createCorporateOwner, getTestBbl, insertRegisteredBuildings } from '../support/owner-rows';
 import { renderApp } from '../support/render-app';
 import { pressButton } from '../support/search-box';
+import { EXPECTED_SECTION_TITLES } from '../support/section-titles';
 import { createTestEnvironment, shareSampleCity } from '../support/test-environment';
 
-const SECTION_TITLES = [
-  'Housing',
-  'Owner',
-  'Court & Evictions',
-  'Service Requests',
-  'Crime & Crashes',
-  'Flood',
-  'Schools',
-  'Nearby',
-];
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
 
 const getSampleCity = shareSampleCity();
@@ -45,7 +36,7 @@ test('acceptance 11: the share sheet receives a PDF with all sections', async ()
   expect({ format, fileName }).toEqual({ format: 'pdf', fileName: '120-Alder-Street-report-2027-01-11.pdf' });
   expect(listHeadings(html)).toEqual([
     'What stands out',
-    ...SECTION_TITLES,
+    ...Object.values(EXPECTED_SECTION_TITLES),
     'Questions to ask',
     'Official records',
     'About this data',
@@ -91,7 +82,11 @@ test('the image shows the standouts and every section', async () => {
   await pressButton(/^Image/);
 
   const image = await screen.findByTestId('summary-image', INCLUDE_HIDDEN);
-  for (const text of ['120 Alder Street', /^14 open class C violations/, ...SECTION_TITLES]) {
+  for (const text of [
+    '120 Alder Street',
+    /^14 open class C violations/,
+    ...Object.values(EXPECTED_SECTION_TITLES),
+  ]) {
     expect(within(image).getAllByText(text, INCLUDE_HIDDEN)).not.toEqual([]);
   }
   fireEvent(image, 'layout');

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { DAY_MS } from '../../src/domain/calendar';
 import {
   createCorporateOwner,
   createPersonContact,
@@ -109,7 +110,7 @@ test('offline after a restart, the stored buildings show with their age', async 
   await screen.findByLabelText('Buildings: 3');
   app.unmount();
   environment.setOffline(true);
-  environment.clock.advance(2 * 24 * 60 * 60 * 1000);
+  environment.clock.advance(2 * DAY_MS);
 
   await renderApp(environment, { initialUrl: LANDLORD_URL });
 

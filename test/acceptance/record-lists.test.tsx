@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor, waitForElementToBeRemoved } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { FEATURED_LOTS } from '../fakes/sample-city/featured-lots';
 import {
@@ -25,7 +25,7 @@ async function openPath(path, rowsByTable = { violations: VIOLATIONS }) {
   return renderApp(await createEnvironmentWithRows(rowsByTable), { initialUrl: path });
 }
 
-async function pressRole(role, name) {
+async function pressByRole(role, name) {
   fireEvent.press(await screen.findByRole(role, { name }));
 }
 
@@ -34,16 +34,27 @@ test('edge case 14: one index number in two boroughs and an exact repeat are two
   await openPath(BUILDING_PATH, { evictions: [bronxRow, bronxRow, { ...bronxRow, borough: 'QUEENS' }] });
   expect(await screen.findByRole('button', { name: /^Evictions: 2\./ })).toBeOnTheScreen();
 
-  await pressRole('link', 'See the eviction dates');
+  await pressByRole('link', 'See the eviction dates');
 
   expect(await screen.findByRole('heading', { name: '2 evictions in 5 years' })).toBeOnTheScreen();
   expect(screen.getAllByText('May 20, 2025')).toHaveLength(2);
 });
 
+test.each(['2026-04-04', null])(
+  'edge case 10: a violation is dated by its inspection when its notice date is %s',
+  async (noticeDate) => {
+    const violation = createViolationRow({ inspectiondate: '2026-03-28', novissueddate: noticeDate });
+
+    await openPath(`${BUILDING_PATH}/violations`, { violations: [violation] });
+
+    expect(await screen.findByRole('button', { name: /^Damaged plaster/ })).toHaveTextContent(/Mar 28, 2026/);
+  },
+);
+
 test('the report’s count opens a list with the same total', async () => {
   await openPath(BUILDING_PATH);
 
-  await pressRole('link', 'See all 2 open violations');
+  await pressByRole('link', 'See all 2 open violations');
 
   expect(await screen.findByRole('heading', { name: '2 open violations' })).toBeOnTheScreen();
 });
@@ -51,8 +62,8 @@ test('the report’s count opens a list with the same total', async () => {
 test('a violation opens the city’s text and its official record', async () => {
   const { device } = await openPath(`${BUILDING_PATH}/violations`);
 
-  await pressRole('button', /^Mice\. Class C, immediately hazardous/);
-  await pressRole('link', 'See it on HPD Online');
+  await pressByRole('button', /^Mice\. Class C, immediately hazardous/);
+  await pressByRole('link', 'See it on HPD Online');
 
   expect(screen.getByText(MICE_TEXT)).toBeOnTheScreen();
   expect(device.openedUrls).toEqual(['https://hpdonline.nyc.gov/hpdonline/building/4321/violations']);
@@ -61,8 +72,8 @@ test('a violation opens the city’s text and its official record', async () => 
 test('violations filter by apartment', async () => {
   await openPath(`${BUILDING_PATH}/violations`);
 
-  await pressRole('button', 'Apartment');
-  await pressRole('radio', /^Apt 2A/);
+  await pressByRole('button', 'Apartment');
+  await pressByRole('radio', /^Apt 2A/);
 
   expect(await screen.findByRole('heading', { name: '1 open violation' })).toBeOnTheScreen();
   expect(screen.getByText('Damaged plaster')).toBeOnTheScreen();
@@ -72,7 +83,7 @@ test('a link preselects a topic, and an empty result offers to clear it', async 
   await openPath(`${BUILDING_PATH}/violations?topic=mold&class=Z`);
   await screen.findByText('No violation matches these filters.');
 
-  await pressRole('button', 'Clear filters');
+  await pressByRole('button', 'Clear filters');
 
   expect(await screen.findByRole('heading', { name: '2 open violations' })).toBeOnTheScreen();
 });
@@ -82,7 +93,7 @@ test('the last page ends the list', async () => {
 
   fireEvent.press(await screen.findByText('Show more'));
 
-  await waitForElementToBeRemoved(() => screen.getByText('Show more'));
+  await waitFor(() => expect(screen.queryAllByText('Show more').length).toBe(0));
 });
 
 test('a failed list offers a retry and never reads as empty', async () => {
@@ -92,7 +103,7 @@ test('a failed list offers a retry and never reads as empty', async () => {
   await screen.findByText('Couldn’t load');
   environment.city.clearFaults();
 
-  await pressRole('button', 'Retry');
+  await pressByRole('button', 'Retry');
 
   expect(await screen.findByText('Mice')).toBeOnTheScreen();
 });

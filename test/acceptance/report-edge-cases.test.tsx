@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createEnvironmentWithRows, createViolationRow, repeatRow } from '../support/housing-rows';
 import { createLotRow, TEST_BBL } from '../support/lot-rows';
+import { mapResponseBodies } from '../support/map-responses';
 import {
   createCorporateOwner,
   getTestBbl,
@@ -77,21 +78,12 @@ test('edge case 10: a violation counts in the period of its inspection, with a l
 });
 
 test('edge case 15: a new column is ignored, and a row without a class is reported as unreadable', async () => {
-  const environment = await createEnvironmentWithRows({
+  const { city } = await createEnvironmentWithRows({
     violations: [createViolationRow(), createViolationRow({ class: null })],
   });
-  const { city } = environment;
-  async function fetchWithNewColumn(input, init) {
-    const response = await city.fetch(input, init);
-    const body = await response.json();
-    const driftedBody = Array.isArray(body) ? body.map((row) => ({ ...row, new_column: 'x' })) : body;
-    return new Response(JSON.stringify(driftedBody), { status: response.status, headers: response.headers });
-  }
+  const addColumn = (body) => (Array.isArray(body) ? body.map((row) => ({ ...row, new_column: 'x' })) : body);
 
-  await openReport(
-    await createTestEnvironment({ city: { ...city, fetch: fetchWithNewColumn } }),
-    REPORT_PATH,
-  );
+  await openReport(await createTestEnvironment({ city: mapResponseBodies(city, addColumn) }), REPORT_PATH);
 
   expect(getOpenViolationsRow()).toHaveAccessibleName(/^Open violations: 1\./);
   expect(

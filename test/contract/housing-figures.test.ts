@@ -1,6 +1,6 @@
 import { findSpecificTitle } from '../../src/domain/housing/violation-title';
-import { findRow, loadHousingReport } from '../support/housing-rows';
-import { getMetric } from '../support/load-report';
+import { loadHousingReport } from '../support/housing-rows';
+import { findRow, getMetric } from '../support/load-report';
 import { createTestEnvironment, shareSampleCity } from '../support/test-environment';
 import { getDataPath, readDataJson } from './data-directory';
 

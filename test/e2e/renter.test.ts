@@ -1,20 +1,11 @@
 import { FEATURED_LOTS } from '../fakes/sample-city/featured-lots';
+import { EXPECTED_SECTION_TITLES } from '../support/section-titles';
 import { findButton, findHeading, findText, getControls, selectAddress } from './driver/app-actions';
 import { sharePreview } from './share-preview';
 
 const openPage = sharePreview();
 const { troubled, clean } = FEATURED_LOTS;
 const REPORT_PATH = `/building/${troubled.bbl}`;
-const SECTION_TITLES = [
-  'Housing',
-  'Owner',
-  'Court & Evictions',
-  'Service Requests',
-  'Crime & Crashes',
-  'Flood',
-  'Schools',
-  'Nearby',
-];
 
 test('a new user passes Onboarding, searches an address and gets its whole report', async () => {
   const { page } = await openPage('/', { isFirstLaunch: true });
@@ -24,7 +15,7 @@ test('a new user passes Onboarding, searches an address and gets its whole repor
 
   await findText(page, '14 open class C violations').waitFor();
   expect(await page.getByRole('heading').allInnerTexts()).toEqual(
-    expect.arrayContaining(['120 Alder Street', ...SECTION_TITLES]),
+    expect.arrayContaining(['120 Alder Street', ...Object.values(EXPECTED_SECTION_TITLES)]),
   );
 });
 

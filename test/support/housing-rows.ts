@@ -5,7 +5,7 @@ import { buildBuildingHeader } from '../../src/use-cases/report/building-report'
 import { COURT_SECTION } from '../../src/use-cases/report/court/court-section';
 import { HOUSING_SECTION } from '../../src/use-cases/report/housing/housing-section';
 import { SERVICE_REQUESTS_SECTION } from '../../src/use-cases/report/service-requests/service-requests-section';
-import { listSectionRows, type Report } from '../../src/domain/report/report-model';
+import type { Report } from '../../src/domain/report/report-model';
 import { resolveModel } from '../../src/use-cases/resources/model-observer';
 import type { ReadResource } from '../../src/use-cases/resources/resource';
 import type { ResourceStore } from '../../src/use-cases/resources/resource-store';
@@ -89,8 +89,4 @@ export function loadHousingReport({ store }: { store: ResourceStore }, bbl = TES
 
 export async function loadReportOfRows(rowsByTable: Partial<Record<TableName, Row[]>>): Promise<Report> {
   return loadHousingReport(await createEnvironmentWithRows(rowsByTable));
-}
-
-export function findRow(report: Report, key: string) {
-  return report.sections.flatMap(listSectionRows).find((row) => row.key === key);
 }

@@ -1,6 +1,11 @@
 import { bblSchema, parseBin } from '../../src/domain/bbl';
 import { toCalendarDate } from '../../src/domain/calendar';
-import { listSectionMetrics, type Report, type SectionName } from '../../src/domain/report/report-model';
+import {
+  listSectionMetrics,
+  listSectionRows,
+  type Report,
+  type SectionName,
+} from '../../src/domain/report/report-model';
 import { buildBuildingReport } from '../../src/use-cases/report/building-report';
 import { resolveModel } from '../../src/use-cases/resources/model-observer';
 import type { ResourceStore } from '../../src/use-cases/resources/resource-store';
@@ -18,6 +23,10 @@ export function getSection(report: Report, name: SectionName) {
   const section = report.sections.find((candidate) => candidate.name === name);
   if (section === undefined) throw new Error(`The report has no section "${name}"`);
   return section;
+}
+
+export function findRow(report: Report, key: string) {
+  return report.sections.flatMap(listSectionRows).find((row) => row.key === key);
 }
 
 export function getMetric(report: Report, key: string) {

@@ -1,6 +1,6 @@
 import { bblSchema } from '../../src/domain/bbl';
 import { toCalendarDate } from '../../src/domain/calendar';
-import { listSectionRows, type Report } from '../../src/domain/report/report-model';
+import type { Report } from '../../src/domain/report/report-model';
 import { assembleReport, type SectionDefinition } from '../../src/use-cases/report/assemble-report';
 import type { BuildingContext } from '../../src/use-cases/report/building-context';
 import { buildBuildingHeader } from '../../src/use-cases/report/building-report';
@@ -50,10 +50,6 @@ export function loadSections(
     (read) => assembleReport(buildBuildingHeader(context, read), sections, context, read).report,
     onUpdate,
   );
-}
-
-export function findRow(report: Report, key: string) {
-  return report.sections.flatMap(listSectionRows).find((row) => row.key === key);
 }
 
 /** Creates the rows of one school's results. `shares` is [reading, math], or [graduation] for a high school. */

@@ -2,11 +2,10 @@ import {
   createCaseRow,
   createEnvironmentWithRows,
   createEvictionRow,
-  findRow,
   loadHousingReport,
   loadReportOfRows,
 } from '../../../../test/support/housing-rows';
-import { getMetric, getSection } from '../../../../test/support/load-report';
+import { findRow, getMetric, getSection } from '../../../../test/support/load-report';
 
 const HARASSMENT = { casetype: 'Tenant Action/Harrassment' };
 

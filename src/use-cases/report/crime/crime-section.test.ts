@@ -1,6 +1,6 @@
-import { getMetric, getSection } from '../../../../test/support/load-report';
+import { findRow, getMetric, getSection } from '../../../../test/support/load-report';
 import { createLotRow } from '../../../../test/support/lot-rows';
-import { findRow, loadSections, offsetPosition } from '../../../../test/support/surroundings';
+import { loadSections, offsetPosition } from '../../../../test/support/surroundings';
 import { createTestEnvironment } from '../../../../test/support/test-environment';
 import { CRIME_SECTION } from './crime-section';
 

@@ -1,11 +1,6 @@
-import { getMetric, getSection } from '../../../../test/support/load-report';
+import { findRow, getMetric, getSection } from '../../../../test/support/load-report';
 import { createLotRow, TEST_BBL } from '../../../../test/support/lot-rows';
-import {
-  createPolygon,
-  findRow,
-  loadSections,
-  SQUARE_AROUND_LOT,
-} from '../../../../test/support/surroundings';
+import { createPolygon, loadSections, SQUARE_AROUND_LOT } from '../../../../test/support/surroundings';
 import { createTestEnvironment } from '../../../../test/support/test-environment';
 import { FLOOD_SECTION } from './flood-section';
 

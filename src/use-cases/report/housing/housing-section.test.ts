@@ -2,11 +2,10 @@ import {
   createEnvironmentWithRows,
   createRequestRow,
   createViolationRow,
-  findRow,
   loadHousingReport,
   loadReportOfRows,
 } from '../../../../test/support/housing-rows';
-import { getMetric, getSection } from '../../../../test/support/load-report';
+import { findRow, getMetric, getSection } from '../../../../test/support/load-report';
 import { createLotRow, TEST_BBL } from '../../../../test/support/lot-rows';
 import { createVacateStatus } from './pinned-statuses';
 

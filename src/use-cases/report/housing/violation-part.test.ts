@@ -1,10 +1,5 @@
-import {
-  createViolationRow,
-  findRow,
-  loadReportOfRows,
-  repeatRow,
-} from '../../../../test/support/housing-rows';
-import { getMetric, getSection } from '../../../../test/support/load-report';
+import { createViolationRow, loadReportOfRows, repeatRow } from '../../../../test/support/housing-rows';
+import { findRow, getMetric, getSection } from '../../../../test/support/load-report';
 import { createLotRow } from '../../../../test/support/lot-rows';
 
 const createClassCRow = () => createViolationRow({ class: 'C' });

@@ -1,11 +1,6 @@
-import { getMetric, getSection } from '../../../../test/support/load-report';
+import { findRow, getMetric, getSection } from '../../../../test/support/load-report';
 import { createLotRow } from '../../../../test/support/lot-rows';
-import {
-  createInspectionRow,
-  findRow,
-  loadSections,
-  offsetPosition,
-} from '../../../../test/support/surroundings';
+import { createInspectionRow, loadSections, offsetPosition } from '../../../../test/support/surroundings';
 import { createTestEnvironment } from '../../../../test/support/test-environment';
 import { NEARBY_SECTION } from './nearby-section';
 

@@ -1,9 +1,8 @@
-import { getMetric, getSection } from '../../../../test/support/load-report';
+import { findRow, getMetric, getSection } from '../../../../test/support/load-report';
 import { createLotRow } from '../../../../test/support/lot-rows';
 import {
   createSchoolLocationRow,
   createSchoolResultRows,
-  findRow,
   loadSections,
   SQUARE_AROUND_LOT,
 } from '../../../../test/support/surroundings';

@@ -1,10 +1,5 @@
-import {
-  createRequestRow,
-  findRow,
-  loadReportOfRows,
-  repeatRow,
-} from '../../../../test/support/housing-rows';
-import { getMetric, getSection } from '../../../../test/support/load-report';
+import { createRequestRow, loadReportOfRows, repeatRow } from '../../../../test/support/housing-rows';
+import { findRow, getMetric, getSection } from '../../../../test/support/load-report';
 
 function createRequests(countByType) {
   return Object.entries(countByType).flatMap(([type, count]) =>
