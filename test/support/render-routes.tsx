@@ -10,14 +10,11 @@ interface RouteOptions {
   initialUrl?: string;
 }
 
-// Responses from the SQL engines update the screen during any `await` of a test, so no `act` scope can cover them.
-// React documents this flag for such tests. `render`, `fireEvent` and `act` still flush their own updates.
-beforeEach(() => {
-  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
-});
-
 /** Renders `routes` inside the app's providers, with real timers. */
 export function renderRoutes(routes: MockContextConfig, { services, store, initialUrl }: RouteOptions) {
+  // Responses from the SQL engines update the screen during any `await` of a test, so no `act` scope can cover them.
+  // React documents this flag for such tests. `render`, `fireEvent` and `act` still flush their own updates.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   return renderRouter(routes, {
     initialUrl,
     wrapper({ children }) {

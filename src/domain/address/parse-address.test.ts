@@ -1,22 +1,11 @@
 import fc from 'fast-check';
 
+import { testAddressExamples } from '../../../test/support/address-examples';
 import { BOROUGHS } from '../bbl';
-import { findAddress, parseAddress } from './parse-address';
-
-/** Returns "<number>|<street>|<borough>|<zip>" without the absent fields, or the kind. */
-function summarizeAddress(result) {
-  if (result?.kind !== 'address') return result?.zip ?? result?.kind ?? null;
-  return [result.houseNumber, result.street, result.borough, result.zip].filter(Boolean).join('|');
-}
-
-function testExamples(examples) {
-  test.each(examples)('%j is %s', (text, expected) => {
-    expect(summarizeAddress(parseAddress(text))).toBe(expected);
-  });
-}
+import { parseAddress } from './parse-address';
 
 describe('a street of several words without its type', () => {
-  testExamples([
+  testAddressExamples([
     ['6 Metro Tech', '6|METRO TECH'],
     ['2289 Adam Clayton Powell Jr, Harlem', '2289|ADAM CLAYTON POWELL JR|Manhattan'],
     ['500 De Kalb Brooklyn', '500|DE KALB|Brooklyn'],
@@ -31,7 +20,7 @@ describe('a street of several words without its type', () => {
 });
 
 describe('words after the street', () => {
-  testExamples([
+  testAddressExamples([
     ['100 5th Ave E Brooklyn', '100|5 AVENUE|Brooklyn'],
     ['100 7th Ave S', '100|7 AVENUE SOUTH'],
     ['70 Clark St Brooklyn or maybe Jersey City', '70|CLARK STREET|Brooklyn'],
@@ -40,7 +29,7 @@ describe('words after the street', () => {
 });
 
 describe('street spellings', () => {
-  testExamples([
+  testAddressExamples([
     ['410 w57th', '410|WEST 57 STREET'],
     ['410W57thSt', '410|WEST 57 STREET'],
     ['410 W. 57 St.', '410|WEST 57 STREET'],
@@ -97,7 +86,7 @@ describe('street spellings', () => {
 });
 
 describe('house numbers', () => {
-  testExamples([
+  testAddressExamples([
     ['31–12 Ditmars Blvd', '31-12|DITMARS BOULEVARD'],
     ['31 - 12 23rd Ave', '31-12|23 AVENUE'],
     ['31 12 23 ave', '31-12|23 AVENUE'],
@@ -121,7 +110,7 @@ describe('house numbers', () => {
 });
 
 describe('units and building names', () => {
-  testExamples(
+  testAddressExamples(
     [
       '70 Clark St Apt. #4-B',
       '70 Clark St#4B',
@@ -152,92 +141,6 @@ describe('units and building names', () => {
       '70 Clark St at Georgia Ave',
     ].map((text) => [text, '70|CLARK STREET']),
   );
-});
-
-describe('localities in the city', () => {
-  testExamples([
-    ['\ufeff70\u00a0Clark\u200b St,\u202fBrooklyn\u200e', '70|CLARK STREET|Brooklyn'],
-    ['70\tClark St\tBrooklyn\tNY\t11201', '70|CLARK STREET|Brooklyn|11201'],
-    ['70 clark st bk ny11201-1234 usa', '70|CLARK STREET|Brooklyn|11201'],
-    ['70 Clark St, 2nd Fl 11201', '70|CLARK STREET|Brooklyn|11201'],
-    ['Brooklyn, 70 Clark St', '70|CLARK STREET|Brooklyn'],
-    ['70 Clark St, Brookyln, NY', '70|CLARK STREET|Brooklyn'],
-    ['70 Clark St, Brooklyn, NY 12201', '70|CLARK STREET|Brooklyn'],
-    ['70 Clark St, Brooklyn, NY 10001', '70|CLARK STREET|Brooklyn|10001'],
-    ['70 Clark St, New York, NY', '70|CLARK STREET'],
-    ['70 Clark St, Brooklyn, Ne', '70|CLARK STREET|Brooklyn'],
-    ['70 Clark St, Ma', '70|CLARK STREET'],
-    ['9 Halsey St bed-stuy', '9|HALSEY STREET|Brooklyn'],
-    ['9 Halsey St, Crown Heights, NY', '9|HALSEY STREET|Brooklyn'],
-    ['9 W 85th St UWS', '9|WEST 85 STREET|Manhattan'],
-    ['9 W 180th St Washington Heights', '9|WEST 180 STREET|Manhattan'],
-    ['9 Oriental Blvd Manhattan Beach', '9|ORIENTAL BOULEVARD|Brooklyn'],
-    ['9 Bay St St. George', '9|BAY STREET|Staten Island'],
-    ['9 Seventh Ave West Village', '9|7 AVENUE|Manhattan'],
-    ['2900 Atlantic Ave East New York', '2900|ATLANTIC AVENUE|Brooklyn'],
-    ['10 Union Sq East New York NY', '10|UNION SQUARE EAST'],
-    ['55 Central Park West New York NY', '55|CENTRAL PARK WEST'],
-    ['900 Pelham Pkwy South Bronx', '900|PELHAM PARKWAY SOUTH|Bronx'],
-    ['5-11 47th Ave L.I.C.', '5-11|47 AVENUE|Queens'],
-    ['5-11 47th Ave Long Island City New York', '5-11|47 AVENUE|Queens'],
-    ['90-10 Merrick Blvd, Jamaica', '90-10|MERRICK BOULEVARD|Queens'],
-    ['80-10 260th St, Floral Park, NY', '80-10|260 STREET|Queens'],
-    ['80-10 260th St, Floral Park, NY 11004', '80-10|260 STREET|Queens|11004'],
-    ['500 Pennsylvania Ave', '500|PENNSYLVANIA AVENUE'],
-    ['12 Virginia Pl Brooklyn', '12|VIRGINIA PLACE|Brooklyn'],
-    ['140 Greenwich Ave', '140|GREENWICH AVENUE'],
-    ['60 Albany Ct', '60|ALBANY COURT'],
-    ['200 Park Ave, New York, NY 10166', '200|PARK AVENUE|Manhattan|10166'],
-    ['Brooklyn, NY 11215', '11215'],
-    ['11215 Park Slope', '11215'],
-    ['zip code 11215', '11215'],
-    ['70 Clark St, Kings, NY', '70|CLARK STREET|Brooklyn'],
-    ['9 W 85th St, Manhatten, NY', '9|WEST 85 STREET|Manhattan'],
-    ['10166', '10166'],
-  ]);
-});
-
-test.each([
-  '300 Grand St Hoboken',
-  '300 grand st jersey city nj',
-  '300 Grand St, N.J.',
-  '300 Grand St, New Jersey',
-  '6000 Bergenline Ave West New York',
-  '6000 Boulevard East, West New York, NJ',
-  '100 Avenue at Port Imperial, West New York, NJ 07093',
-  '500 Avenue C, Bayonne',
-  '20 Main St, Ft. Lee',
-  '20 Gramatan Ave, Mt Vernon',
-  '20 Main St White Plains New York',
-  '20 Main St, Cold Spring, NY',
-  '20 Main St Cold Spring NY',
-  '20 Main St, Cold Spring, New York',
-  '20 Main St 10516',
-  '20 Tulip Ave, Floral Park, NY 11001',
-  '20 Doughty Blvd, Inwood, NY 11096',
-  '20 Park Ave, Long Beach, Long Island',
-  '20 Elm St Stamford CT',
-  '20 Elm St Darien CT',
-  '20 Ocean Dr Naples FL',
-  '20 Main St, Brooklyn, OH',
-  '20 Main St, Astoria, Oregon',
-  '20 Broadway, Chelsea, MA',
-  '1600 Pennsylvania Ave NW, Washington, D.C.',
-  '1 Capitol Square, Columbus, OH 43215',
-  '10 Downing Street, London',
-  '221B Baker St, NW1 6XE',
-  '290 Bremner Blvd, Toronto, ON M5V 3L9',
-  'Unter den Linden 77, 10117 Berlin',
-  '99 Rue de Rivoli, 75001 Paris, France',
-  'Hoboken',
-  'Hoboken, 62 Newark St',
-  'Ridgewood, NJ',
-  'Manhattan, KS',
-  'Main Street Yonkers',
-  '07030',
-  '90210-1234',
-])('%j is outside the city', (text) => {
-  expect(parseAddress(text)).toEqual({ kind: 'outsideNyc' });
 });
 
 test.each([
@@ -304,17 +207,4 @@ test('units, separators and letter case do not change the address', () => {
     ),
     { numRuns: 500 },
   );
-});
-
-test.each([
-  ['Open house Sunday 2:30 at 70 Clark St in Brooklyn Heights, $3,400', '70|CLARK STREET|Brooklyn'],
-  ['2 bed 1 bath at 70 Clark St is nicer than anything in Hoboken', '70|CLARK STREET'],
-  ['meet me at 70 Clark St ok', '70|CLARK STREET'],
-  ['3 beds on Kent Ave', null],
-  ['got 2 Broadway tickets', null],
-  ['$2,500 Bedford Ave studio', null],
-  ['only 2 blocks from Ocean Parkway', null],
-  ['480 Parkside', null],
-])('the address in the message %j is %s', (text, expected) => {
-  expect(summarizeAddress(findAddress(text))).toBe(expected);
 });
