@@ -51,7 +51,7 @@ const withOkHttpClient: ConfigPlugin = (config) =>
 
 /**
  * Configures the native clients behind `fetch`. It also removes their disk caches, which would keep searched
- * addresses after the user clears them, and could answer a refresh with an old response.
+ * addresses after the user clears them, and could serve a refresh with an old response.
  */
 const withHttpClients: ConfigPlugin = (config) => withPlugins(config, [withUrlSession, withOkHttpClient]);
 

@@ -42,12 +42,12 @@ test('status 500 is listed with the portal’s message, and fails the command', 
   expect(exitCode).toBe(1);
 });
 
-test('a slow answer is listed, and does not fail the command', async () => {
+test('a slow response is listed, and does not fail the command', async () => {
   getCity().setLatencyMs(20);
 
   const { exitCode, stdout } = await runCheckLive('--slow-ms', '5');
 
-  expect(stdout).toMatch(/Slow answers\n {2}fetchLot \(64uk-42ks\): \d+ ms/);
+  expect(stdout).toMatch(/Slow responses\n {2}fetchLot \(64uk-42ks\): \d+ ms/);
   expect(exitCode).toBe(0);
 });
 

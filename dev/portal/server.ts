@@ -25,7 +25,7 @@ export async function startFakeCityServer(
 ): Promise<FakeCityServer> {
   const controlRoutes = createControlRoutes(city);
 
-  async function answerRequest(request: IncomingMessage, signal: AbortSignal): Promise<Response> {
+  async function getResponse(request: IncomingMessage, signal: AbortSignal): Promise<Response> {
     if (request.method === 'OPTIONS') return new Response(null, { status: 204 });
     const controlRoute = controlRoutes[`${request.method} ${request.url}`];
     if (!controlRoute) {
@@ -44,11 +44,11 @@ export async function startFakeCityServer(
   async function handleRequest(request: IncomingMessage, serverResponse: ServerResponse): Promise<void> {
     const abortController = new AbortController();
     serverResponse.on('close', () => abortController.abort());
-    const response = await answerRequest(request, abortController.signal);
+    const response = await getResponse(request, abortController.signal);
     serverResponse.writeHead(response.status, {
       ...Object.fromEntries(response.headers),
       ...CORS_HEADERS,
-      // With Last-Modified alone, a browser would cache the answer and miss inserted rows.
+      // With Last-Modified alone, a browser would cache the response and miss inserted rows.
       'Cache-Control': 'no-store',
     });
     serverResponse.end(await response.text());

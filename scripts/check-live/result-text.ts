@@ -5,8 +5,8 @@ const FINDING_TITLES: Record<Finding['kind'], string> = {
   renamedColumn: 'Renamed or removed columns',
   error: 'Errors',
   unreadableRows: 'Unreadable rows',
-  retried: 'Answered after a retry',
-  slow: 'Slow answers',
+  retried: 'Succeeded after a retry',
+  slow: 'Slow responses',
 };
 
 export function hasFailed({ findings }: CheckResult): boolean {

@@ -75,7 +75,7 @@ test('an unreadable row is listed with its query', async () => {
   ]);
 });
 
-test('an answer that needed a retry is listed', async () => {
+test('a request that needed a retry is listed', async () => {
   getCity().injectFault({ target: 'subwayStations', fault: { status: 429 }, count: 1 });
 
   expect(await listFindings()).toEqual([

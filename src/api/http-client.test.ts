@@ -7,7 +7,7 @@ const REQUEST = {
   retryDelaysMs: DEFAULT_REQUEST_POLICY.retryDelaysMs,
 };
 
-/** Answers with each status in turn and then repeats the last. Records the fake clock at each attempt. */
+/** Responds with each status in turn and then repeats the last. Records the fake clock at each attempt. */
 function createFakeFetch(statuses) {
   const attemptTimesMs = [];
   async function fetch() {

@@ -76,7 +76,7 @@ test.each([
   expect((await fetchPage({ [PAGE_URL]: page })).result).toEqual({ status });
 });
 
-test('a site that never answers times out', async () => {
+test('a site that never responds times out', async () => {
   const { result } = await fetchPage({ [PAGE_URL]: { fault: 'noResponse' } }, { timeoutMs: 1 });
 
   expect(result).toEqual({ status: 'timeout' });

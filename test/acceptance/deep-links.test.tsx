@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { redirectSystemPath } from '../../src/app/+native-intent';
 import { createLotRow, TEST_BBL } from '../support/lot-rows';
 import { renderApp } from '../support/render-app';
-import { pressButton } from '../support/search-box';
+import { findHeading, pressButton } from '../support/search-box';
 import { createTestEnvironment } from '../support/test-environment';
 
 const REPORT_PATH = `/building/${TEST_BBL}`;
@@ -19,8 +19,6 @@ async function launchFromLink(url) {
   await environment.city.insertRows('pluto', LOTS.map(createLotRow));
   return renderApp(environment, { initialUrl: redirectSystemPath({ path: url }), isFirstLaunch: true });
 }
-
-const findHeading = (name) => screen.findByRole('heading', { name });
 
 test.each([
   `cityaddress://building/${TEST_BBL}`,

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createComplaintRows, createGeometry, createSquareRing } from '../support/area-rows';
 import { renderApp } from '../support/render-app';
+import { pressButton } from '../support/search-box';
 import { createTestEnvironment } from '../support/test-environment';
 
 const ZIP_ROWS = [
@@ -51,10 +52,6 @@ async function openList(query = '') {
   return app;
 }
 
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 test('acceptance 7: the crime layer redraws by precinct, and its list is ranked by value', async () => {
   await openMap();
   fireEvent.press(screen.getByRole('tab', { name: 'Crime' }));
@@ -66,7 +63,7 @@ test('acceptance 7: the crime layer redraws by precinct, and its list is ranked 
 
   await waitFor(() => expect(listShapeIds()).toEqual(['14', '70', '75']));
   expect(getMap().props.colorsByAreaId).toEqual({ 14: '#810F7C', 75: '#8C96C6', 70: '#F3FAFD' });
-  pressButton('List');
+  await pressButton('List');
   await waitFor(() =>
     expect(listRowLabels().slice(0, 4)).toEqual([
       expect.stringMatching(/^Midtown South Precinct.* 1\.0 per 1,000 residents\. Highest of 3 precincts/),
@@ -162,7 +159,7 @@ test('a tapped ZIP shows its value, rank and date, and opens its report', async 
   expect(await screen.findByText('1.45')).toBeOnTheScreen();
   expect(screen.getByText('16th highest of 177 ZIP codes')).toBeOnTheScreen();
   expect(screen.getByText(/ homes · As of Oct 5/)).toBeOnTheScreen();
-  pressButton('Open ZIP report');
+  await pressButton('Open ZIP report');
   await waitFor(() => expect(app.getPathname()).toBe('/zip/11226'));
 });
 
@@ -198,7 +195,7 @@ test('when tiles fail, the areas stay and a retry clears the banner', async () =
 
   expect(screen.getByText('Couldn’t load the street map.')).toBeOnTheScreen();
   expect(listShapeIds()).toHaveLength(3);
-  pressButton('Retry');
+  await pressButton('Retry');
   expect(screen.queryByText('Couldn’t load the street map.')).toBeNull();
 });
 
@@ -208,7 +205,7 @@ test('when the boundaries fail, the list still works', async () => {
   await renderApp(environment, { initialUrl: '/maps' });
   await screen.findByText('Couldn’t load the map. The list still works.');
 
-  pressButton('List');
+  await pressButton('List');
 
   await waitFor(() =>
     expect(listRowLabels()[0]).toMatch(/^11216.* 2\.03 per home\. Highest of 177 ZIP codes/),

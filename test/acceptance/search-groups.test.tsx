@@ -68,7 +68,7 @@ test('a failed group offers a retry while the others show', async () => {
   expect(await screen.findByText('Alder Noodle House')).toBeOnTheScreen();
 });
 
-test('a group that never answers waits below the others', async () => {
+test('a group that never responds is listed below the others', async () => {
   const { city } = await startApp();
   city.injectFault({ target: 'restaurantInspections', fault: 'timeout' });
 
@@ -120,7 +120,7 @@ test('a company that is named after an address is found on request', async () =>
   expect(await screen.findByText('120 Alder LLC')).toBeOnTheScreen();
 });
 
-test('a neighborhood answers at once while offline', async () => {
+test('a neighborhood is found at once while offline', async () => {
   const { setOffline } = await startApp();
   act(() => setOffline(true));
 
@@ -129,7 +129,7 @@ test('a neighborhood answers at once while offline', async () => {
   expect(screen.getAllByRole('button', { name: /^Upper West Side/ })).not.toHaveLength(0);
 });
 
-test('schools answer offline once their list is stored', async () => {
+test('schools are found offline once their list is stored', async () => {
   const { setOffline } = await startApp();
   await typeSearch('sorrel');
   await screen.findByText('P.S. 1 Sorrel');

@@ -64,7 +64,7 @@ describe('Settings', () => {
 
   test('a refused prompt leaves the switch off and shows the way to the system’s settings', async () => {
     const { system, startApp } = await createFollowApp({ permission: 'undetermined' });
-    system.setState({ promptAnswer: 'denied' });
+    system.setState({ promptResult: 'denied' });
     await startApp('/settings');
 
     fireEvent.press(await screen.findByRole('switch'));

@@ -4,7 +4,7 @@ import { createPath } from '../../src/domain/links';
 import { createFakeDevice } from '../fakes/fake-device';
 import { createLotRow, TEST_BBL } from '../support/lot-rows';
 import { renderApp } from '../support/render-app';
-import { pressButton, submitSearch, typeSearch } from '../support/search-box';
+import { findHeading, pressButton, submitSearch, typeSearch } from '../support/search-box';
 import { createTestEnvironment } from '../support/test-environment';
 
 const LISTING_URL = 'https://www.zillow.com/homedetails/120-Alder-St-APT-4-Brooklyn-NY-11226/123_zpid/';
@@ -27,8 +27,6 @@ async function shareContent(content, { pages = {}, prepare = (_environment) => {
   const app = await renderApp(environment, { initialUrl: createPath('/share', content), device });
   return { ...environment, app, pageRequests: device.web.requests };
 }
-
-const findHeading = (name) => screen.findByRole('heading', { name });
 
 async function expectSearchText(text) {
   await pressButton('Search instead');

@@ -10,7 +10,7 @@ const recordings = readdirSync(getDataPath('recorded', 'geosearch'))
   .filter((fileName) => !fileName.startsWith('_'))
   .map((fileName) => readDataJson('recorded', 'geosearch', fileName));
 
-/** Answers every request with the recorded body. */
+/** Responds to every request with the recorded body. */
 function createReplayGeocoder({ body }) {
   const http = createHttpClient(async () => new Response(JSON.stringify(body)));
   return createGeocoder({ http, endpoints: LIVE_ENDPOINTS, policy: DEFAULT_REQUEST_POLICY });

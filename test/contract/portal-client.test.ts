@@ -8,7 +8,7 @@ import { readDataJson } from './data-directory';
 
 const DATASET = { id: '64uk-42ks', source: 'pluto', portal: 'cityPortal' };
 
-/** Runs one query whose requests are answered by the named recordings, in order. */
+/** Runs one query whose requests receive the named recordings, in order. */
 async function replayRecordings(names, rowSchema, appToken) {
   const recordings = names.map((name) => readDataJson('recorded', 'soda', `${name}.json`));
   const http = createHttpClient(async () => {

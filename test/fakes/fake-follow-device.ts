@@ -13,8 +13,8 @@ import type { SystemEventsProps } from '../../src/services/services';
 
 export interface FakeSystemState {
   permission: NotificationPermission;
-  /** What the user answers when the app asks for the permission. */
-  promptAnswer: 'granted' | 'denied';
+  /** What the user chooses when the app asks for the permission. */
+  promptResult: 'granted' | 'denied';
   /** Every notification that the app has sent, oldest first. */
   sentNotifications: LocalNotification[];
   /** The notifications in the system's list. */
@@ -29,7 +29,7 @@ export interface FakeSystemState {
 export function createFakeFollowDevice() {
   let state: FakeSystemState = {
     permission: 'undetermined',
-    promptAnswer: 'granted',
+    promptResult: 'granted',
     sentNotifications: [],
     visibleNotifications: [],
     systemSettingsOpenCount: 0,
@@ -82,7 +82,7 @@ export function createFakeFollowDevice() {
     notifier: {
       getPermission: async () => state.permission,
       async requestPermission() {
-        if (state.permission === 'undetermined') setState({ permission: state.promptAnswer });
+        if (state.permission === 'undetermined') setState({ permission: state.promptResult });
         return state.permission;
       },
       openSystemSettings: async () =>

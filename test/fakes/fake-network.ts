@@ -1,4 +1,4 @@
-import { answerWithFault, createFaultQueue, type FaultRule, type RequestTarget } from './faults';
+import { respondWithFault, createFaultQueue, type FaultRule, type RequestTarget } from './faults';
 import { routeRequest, type FakeServices, type Route } from './request-router';
 import type { ServiceResponse } from './service-response';
 
@@ -13,12 +13,12 @@ export interface LoggedRequest {
   /** Null while the request is pending, and when it ended without a response. */
   status: number | null;
   byteCount: number;
-  /** The time that the fake took to compute the answer, without the simulated latency. */
+  /** The time that the fake took to compute the response, without the simulated latency. */
   queryMs: number;
 }
 
 export interface FakeNetwork {
-  /** Answers in process, whatever the URL's host. */
+  /** Responds in process, whatever the URL's host. */
   fetch: typeof globalThis.fetch;
   injectFault(rule: FaultRule): void;
   clearFaults(): void;
@@ -48,13 +48,13 @@ export function createFakeNetwork(services: FakeServices): FakeNetwork {
 
   async function sendRequest(
     request: LoggedRequest,
-    { target, answerRequest }: Route,
+    { target, getResponse }: Route,
   ): Promise<ServiceResponse> {
     requests.push(request);
     const fault = conditions.isOffline ? 'network' : faults.takeFault(request.url, target);
     if (conditions.latencyMs > 0) await new Promise((resolve) => setTimeout(resolve, conditions.latencyMs));
     const startMs = performance.now();
-    const response = await (fault ? answerWithFault(fault, target, answerRequest) : answerRequest());
+    const response = await (fault ? respondWithFault(fault, target, getResponse) : getResponse());
     request.queryMs = performance.now() - startMs;
     return response;
   }

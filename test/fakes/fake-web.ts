@@ -5,7 +5,7 @@ export type FakePage =
   | { redirectUrl: string }
   | { fault: 'network' | 'noResponse' };
 
-/** Listing sites commonly answer an app with a challenge page. */
+/** Listing sites commonly respond to an app with a challenge page. */
 const BLOCKED_PAGE = { html: '<title>Error 403: Access Denied</title>', status: 403 };
 
 /** Stands in for listing sites and link shorteners. A URL that is not in `pagesByUrl` is blocked. */

@@ -71,10 +71,10 @@ function corruptFirstRow(response: ServiceResponse): ServiceResponse {
 }
 
 /** Rejects as `fetch` does on a network failure, and never settles on a timeout. */
-export async function answerWithFault(
+export async function respondWithFault(
   fault: Fault,
   target: RequestTarget | null,
-  answerRequest: () => Promise<ServiceResponse>,
+  getResponse: () => Promise<ServiceResponse>,
 ): Promise<ServiceResponse> {
   switch (fault) {
     case 'network':
@@ -92,11 +92,11 @@ export async function answerWithFault(
         ? createArcGisErrorResponse("'outFields' parameter is invalid")
         : createErrorResponse(createMissingColumnError('renamed_column'));
     case 'droppedColumn':
-      return dropLastColumn(await answerRequest());
+      return dropLastColumn(await getResponse());
     case 'unreadableRow':
-      return corruptFirstRow(await answerRequest());
+      return corruptFirstRow(await getResponse());
     case 'truncatedBody': {
-      const response = await answerRequest();
+      const response = await getResponse();
       return { ...response, bodyText: response.bodyText.slice(0, response.bodyText.length / 2) };
     }
     default:

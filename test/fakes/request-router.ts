@@ -14,7 +14,7 @@ export interface FakeServices {
 export interface Route {
   /** Null when no service has the URL. */
   target: RequestTarget | null;
-  answerRequest(): Promise<ServiceResponse>;
+  getResponse(): Promise<ServiceResponse>;
 }
 
 /** A portal's domain is the segment before `/resource`: the host of a live URL, or part of a loopback path. */
@@ -28,9 +28,9 @@ export function routeRequest(services: FakeServices, url: URL, headers: Record<s
     );
     return {
       target: tableName ?? null,
-      answerRequest: async () =>
+      getResponse: async () =>
         tableName
-          ? services.portal.answerQuery(tableName, searchParams, headers['x-app-token'])
+          ? services.portal.handleQuery(tableName, searchParams, headers['x-app-token'])
           : createMissingDatasetResponse(datasetId),
     };
   }
@@ -39,19 +39,19 @@ export function routeRequest(services: FakeServices, url: URL, headers: Record<s
     pathname.endsWith(`/v2/${name}`),
   );
   if (endpoint) {
-    return { target: 'geocoder', answerRequest: () => services.geocoder.answerQuery(endpoint, searchParams) };
+    return { target: 'geocoder', getResponse: () => services.geocoder.handleQuery(endpoint, searchParams) };
   }
 
   const [, serviceName] = /\/rest\/services\/([^/]+)\/FeatureServer\/0\/query$/.exec(pathname) ?? [];
   if (serviceName) {
     return {
       target: 'rainfallFlood',
-      answerRequest: async () => services.rainfallFlood.answerQuery(serviceName, searchParams),
+      getResponse: async () => services.rainfallFlood.handleQuery(serviceName, searchParams),
     };
   }
 
   return {
     target: null,
-    answerRequest: async () => createJsonResponse(404, { error: true, message: 'Not found' }),
+    getResponse: async () => createJsonResponse(404, { error: true, message: 'Not found' }),
   };
 }

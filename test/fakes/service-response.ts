@@ -1,4 +1,4 @@
-/** The answer of a fake service, before latency and faults apply. */
+/** The response of a fake service, before latency and faults apply. */
 export interface ServiceResponse {
   status: number;
   bodyText: string;

@@ -13,7 +13,7 @@ import type { ReadResource, ResourceScope } from '../../src/use-cases/resources/
 import { createResourceStore } from '../../src/use-cases/resources/resource-store';
 import { createMemoryConnection } from '../fakes/memory-database';
 import { TEST_TIME } from '../support/test-environment';
-import { createFaultyFetch, type AnswerRequest } from './faulty-fetch';
+import { createFaultyFetch, type GetResponse } from './faulty-fetch';
 
 export type ReportTarget = { bbl: string } | { zip: string };
 
@@ -39,10 +39,10 @@ export interface CacheRow {
 }
 
 /** One phone with its own database, the real clients and a connection that can fail. */
-export async function createFaultyDevice(answerRequest: AnswerRequest) {
+export async function createFaultyDevice(getResponse: GetResponse) {
   const executeSql = await createMemoryConnection();
   const network = createNetworkSwitch();
-  const connection = createFaultyFetch(answerRequest, () => network.setOnline(false));
+  const connection = createFaultyFetch(getResponse, () => network.setOnline(false));
   const services = {
     ...createClients({ fetch: connection.fetch, policy: POLICY }),
     database: await openDatabase(executeSql),

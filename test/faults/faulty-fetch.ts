@@ -1,16 +1,16 @@
 import { createHash } from 'node:crypto';
 
 import type { FakeCity } from '../fakes/fake-city';
-import { answerWithFault, type Fault } from '../fakes/faults';
+import { respondWithFault, type Fault } from '../fakes/faults';
 import type { ServiceResponse } from '../fakes/service-response';
 
-export type AnswerRequest = (url: string) => Promise<ServiceResponse>;
+export type GetResponse = (url: string) => Promise<ServiceResponse>;
 
 /** Runs each distinct query of `city` once. */
-export function memoizeAnswers(city: FakeCity): AnswerRequest {
-  const answersByUrl = new Map<string, Promise<ServiceResponse>>();
+export function memoizeResponses(city: FakeCity): GetResponse {
+  const responsesByUrl = new Map<string, Promise<ServiceResponse>>();
 
-  async function fetchAnswer(url: string): Promise<ServiceResponse> {
+  async function fetchResponse(url: string): Promise<ServiceResponse> {
     const response = await city.fetch(url);
     const headerEntries = ['Last-Modified', 'X-SODA2-Fields'].flatMap((name) => {
       const value = response.headers.get(name);
@@ -24,9 +24,9 @@ export function memoizeAnswers(city: FakeCity): AnswerRequest {
   }
 
   return (url) => {
-    const answer = answersByUrl.get(url) ?? fetchAnswer(url);
-    answersByUrl.set(url, answer);
-    return answer;
+    const response = responsesByUrl.get(url) ?? fetchResponse(url);
+    responsesByUrl.set(url, response);
+    return response;
   };
 }
 
@@ -48,7 +48,7 @@ function selectFault({ seed, faults, faultRate }: FaultPlan, url: string, attemp
 }
 
 /** Only the fault "timeout" reacts to the abort signal, so a slow machine never times out another request. */
-export function createFaultyFetch(answerRequest: AnswerRequest, goOffline: () => void) {
+export function createFaultyFetch(getResponse: GetResponse, goOffline: () => void) {
   const attemptCountsByUrl = new Map<string, number>();
   let plan: FaultPlan | null = null;
   let requestCount = 0;
@@ -71,8 +71,8 @@ export function createFaultyFetch(answerRequest: AnswerRequest, goOffline: () =>
     }
     const target = url.includes('/FeatureServer/') ? 'rainfallFlood' : null;
     const { bodyText, status, headers } = await (fault
-      ? answerWithFault(fault, target, () => answerRequest(url))
-      : answerRequest(url));
+      ? respondWithFault(fault, target, () => getResponse(url))
+      : getResponse(url));
     return new Response(bodyText, { status, headers });
   };
 

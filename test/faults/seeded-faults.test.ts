@@ -6,7 +6,7 @@ import { FEATURED_LOTS } from '../fakes/sample-city/featured-lots';
 import { createJsonResponse } from '../fakes/service-response';
 import { shareSampleCity } from '../support/test-environment';
 import { createFaultyDevice, expireCacheRow, isIncomplete } from './faulty-device';
-import { memoizeAnswers } from './faulty-fetch';
+import { memoizeResponses } from './faulty-fetch';
 import { hasUnreadableRows, hasVisibleFailure, isSameReport, listReportErrors } from './report-oracle';
 
 const REPORT_COUNT = 500;
@@ -17,7 +17,7 @@ const ZIPS = ['11226', '10463', '10004', '11691'];
 const FAULTS = [...[202, 408, 429, 500, 502, 503].map((status) => ({ status })), ...NAMED_FAULTS];
 
 const getCity = shareSampleCity();
-let answerRequest;
+let getResponse;
 let oracles;
 let results;
 
@@ -33,7 +33,7 @@ async function listTargets() {
 
 /** Loads each place without faults. Its rows are the cache entries that its report reads. */
 async function loadOracles() {
-  const device = await createFaultyDevice(answerRequest);
+  const device = await createFaultyDevice(getResponse);
   const loads = [];
   for (const target of await listTargets()) {
     const screen = device.openReport(target);
@@ -104,8 +104,8 @@ function listLostKeys(rowsBefore, rowsAfter) {
   });
 }
 
-async function runScenario(oracle, { cacheState, plan }, getAnswer = answerRequest) {
-  const device = await createFaultyDevice(getAnswer);
+async function runScenario(oracle, { cacheState, plan }, getScenarioResponse = getResponse) {
+  const device = await createFaultyDevice(getScenarioResponse);
   const rowsBefore = CACHE_STATES[cacheState](oracle);
   await device.writeCache(rowsBefore);
 
@@ -143,7 +143,7 @@ async function runScenario(oracle, { cacheState, plan }, getAnswer = answerReque
 
 // A report that crashes or never settles fails this hook.
 beforeAll(async () => {
-  answerRequest = memoizeAnswers(getCity());
+  getResponse = memoizeResponses(getCity());
   oracles = await loadOracles();
   expect(oracles.filter(({ report }) => hasVisibleFailure(report))).toEqual([]);
   const scenarios = fc.sample(createScenarioArbitrary(oracles.length), REPORT_COUNT);
@@ -192,10 +192,14 @@ test.each([
   ['a lost vacate order', 'vacated', 'tb8q-a3ar', /^The report differs without a visible failure/],
 ])('the oracle detects %s', async (_, lotName, datasetId, expectedError) => {
   const oracle = oracles.find(({ target }) => target.bbl === FEATURED_LOTS[lotName].bbl);
-  const getAnswer = async (url) =>
-    url.includes(datasetId) ? createJsonResponse(200, []) : answerRequest(url);
+  const getScenarioResponse = async (url) =>
+    url.includes(datasetId) ? createJsonResponse(200, []) : getResponse(url);
 
-  const { reportErrors } = await runScenario(oracle, { cacheState: 'baselinesOnly', plan: null }, getAnswer);
+  const { reportErrors } = await runScenario(
+    oracle,
+    { cacheState: 'baselinesOnly', plan: null },
+    getScenarioResponse,
+  );
 
   expect(reportErrors).toContainEqual(expect.stringMatching(expectedError));
 });

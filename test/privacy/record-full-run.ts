@@ -18,7 +18,7 @@ import { createTestEnvironment, TEST_TIME } from '../support/test-environment';
 export const EARLIER_SEARCH = createBuilding('3299980001', '7 Zebrawood Road');
 export const EARLIER_STAR = createBuilding('3299990001', '9 Yellowthroat Road');
 
-export const SHARED_LINK = 'https://streeteasy.com/rental/4821907';
+const SHARED_LINK = 'https://streeteasy.com/rental/4821907';
 
 export interface RecordedRequest extends LoggedRequest {
   stepName: string;

@@ -17,13 +17,13 @@ import { MANUAL_CHECK, runUpdateCheck } from './update-check';
 
 const getCity = shareSampleCity({ scale: 'empty' });
 
-const answerArbitrary = fc.record({
+const outcomeArbitrary = fc.record({
   replicaAgeHours: fc.constantFrom(0, 0, 3, 30, 72),
   /** "interrupted" fails the last statement of the commit, as when the process ends there. */
   result: fc.constantFrom('ok', 'ok', 'ok', 'failed', 'interrupted'),
 });
-type Answer = { replicaAgeHours: number; result: string };
-type Answers = Record<FollowedSource, Answer>;
+type Outcome = { replicaAgeHours: number; result: string };
+type Outcomes = Record<FollowedSource, Outcome>;
 
 const stepArbitrary = fc.record({
   /** Each is published this long before the step's check. A negative delay is a future date. */
@@ -39,14 +39,14 @@ const stepArbitrary = fc.record({
     }),
     { maxLength: 4 },
   ),
-  answers: fc.record({ violations: answerArbitrary, serviceRequests: answerArbitrary }),
+  outcomes: fc.record({ violations: outcomeArbitrary, serviceRequests: outcomeArbitrary }),
   /** The number of later steps whose checks start before this one's responses arrive. */
   overlapStepCount: fc.constantFrom(0, 0, 1, 3),
   isMarkedSeen: fc.boolean(),
   gapHours: fc.oneof(fc.integer({ min: 1, max: 48 }), fc.integer({ min: 200, max: 2_500 })),
 });
 
-const OK: Answer = { replicaAgeHours: 0, result: 'ok' };
+const OK: Outcome = { replicaAgeHours: 0, result: 'ok' };
 let lastId = 0;
 
 /** One followed building, over a portal whose replicas hold only the rows published by their own time. */
@@ -94,16 +94,16 @@ async function createSimulation(city: FakeCity) {
   }
 
   /** Resolves once both requests are sent, to the function that delivers their responses and awaits the check. */
-  async function startCheck(answers: Answers) {
+  async function startCheck(outcomes: Outcomes) {
     const startedAt = clock.getTime();
-    const getReplicaTime = (source: FollowedSource) => startedAt - answers[source].replicaAgeHours * HOUR_MS;
+    const getReplicaTime = (source: FollowedSource) => startedAt - outcomes[source].replicaAgeHours * HOUR_MS;
     const releaseCallbacks: (() => void)[] = [];
 
     const check = runUpdateCheck(
       createServices(async (url) => {
         await new Promise<void>((resolve) => releaseCallbacks.push(resolve));
         const source = String(url).includes('wvxf-dwi5') ? 'violations' : 'serviceRequests';
-        if (answers[source].result === 'failed') return new Response('{}', { status: 503 });
+        if (outcomes[source].result === 'failed') return new Response('{}', { status: 503 });
         const rows: Record<string, string>[] = await (await city.fetch(url)).json();
         const replicaRows = rows.filter(
           (row) =>
@@ -118,11 +118,11 @@ async function createSimulation(city: FakeCity) {
     while (releaseCallbacks.length < FOLLOWED_SOURCES.length) await new Promise(setImmediate);
 
     return async function finishCheck() {
-      interruptedSources = FOLLOWED_SOURCES.filter((source) => answers[source].result === 'interrupted');
+      interruptedSources = FOLLOWED_SOURCES.filter((source) => outcomes[source].result === 'interrupted');
       releaseCallbacks.forEach((release) => release());
       await check;
       for (const source of FOLLOWED_SOURCES) {
-        const isFirstSuccess = answers[source].result === 'ok' && !firstReplicaTimes.has(source);
+        const isFirstSuccess = outcomes[source].result === 'ok' && !firstReplicaTimes.has(source);
         if (isFirstSuccess) firstReplicaTimes.set(source, getReplicaTime(source));
       }
     };
@@ -156,7 +156,7 @@ test('each record published within 14 days of its date becomes one new item, unl
       const runningChecks = [];
       for (const [stepIndex, step] of steps.entries()) {
         const finishIndex = Math.min(stepIndex + step.overlapStepCount, steps.length - 1);
-        runningChecks.unshift({ finishIndex, finishCheck: await simulation.startCheck(step.answers) });
+        runningChecks.unshift({ finishIndex, finishCheck: await simulation.startCheck(step.outcomes) });
         for (const check of runningChecks) if (check.finishIndex === stepIndex) await check.finishCheck();
         if (step.isMarkedSeen) reportedIds.push(...(await simulation.takeNewRecordIds()));
         simulation.clock.advance(step.gapHours * HOUR_MS);

@@ -215,7 +215,7 @@ describe('schedule', () => {
     expect(Math.max(...city.requests.map(({ url }) => url.length))).toBeLessThan(4_000);
   });
 
-  test('the deadline cancels a request that hangs, and keeps what has answered', async () => {
+  test('the deadline cancels a pending request, and keeps the results of the completed ones', async () => {
     const { city, services, system } = await followBuilding();
     await city.insertRows('violations', [createViolationRow(1)]);
     city.injectFault({ target: 'serviceRequests', fault: 'timeout' });

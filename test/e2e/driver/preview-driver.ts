@@ -7,7 +7,7 @@ import { createFakeCity, type FakeCity } from '../../fakes/fake-city';
 export const PHONE_VIEWPORT: ViewportSize = { width: 390, height: 844 };
 
 /** The fake city's date and the start of each page's clock. */
-export const PREVIEW_TIME = Date.parse('2027-01-11T12:00:00-05:00');
+const PREVIEW_TIME = Date.parse('2027-01-11T12:00:00-05:00');
 
 const ACTION_TIMEOUT_MS = 60_000;
 const PAGE_LOAD_TIMEOUT_MS = 180_000;

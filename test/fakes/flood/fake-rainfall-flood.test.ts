@@ -28,7 +28,7 @@ function queryModerateLayer(overrides) {
     returnGeometry: 'false',
     ...overrides,
   });
-  const { status, bodyText } = rainfallFlood.answerQuery('Moderate_Flood_Map_Current_Sea_Levels', parameters);
+  const { status, bodyText } = rainfallFlood.handleQuery('Moderate_Flood_Map_Current_Sea_Levels', parameters);
   return { status, ...JSON.parse(bodyText) };
 }
 

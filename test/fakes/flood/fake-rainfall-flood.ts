@@ -6,7 +6,7 @@ export type RainfallScenario = 'moderate' | 'extreme';
 export interface FakeRainfallFlood {
   /** `category` is the layer's `Flooding_C`: 1 nuisance, 2 deep, 3 future high tide. */
   addFlood(scenario: RainfallScenario, category: number, area: Area): void;
-  answerQuery(serviceName: string, parameters: URLSearchParams): ServiceResponse;
+  handleQuery(serviceName: string, parameters: URLSearchParams): ServiceResponse;
 }
 
 const SCENARIOS_BY_SERVICE_NAME = new Map<string, RainfallScenario>([
@@ -38,7 +38,7 @@ function findInvalidParameter(parameters: URLSearchParams): string | undefined {
   return Object.entries(REQUIRED_PARAMETERS).find(([name, value]) => parameters.get(name) !== value)?.[0];
 }
 
-/** Answers point queries of the city's two stormwater layers on ArcGIS. */
+/** Serves point queries of the city's two stormwater layers on ArcGIS. */
 export function createFakeRainfallFlood(): FakeRainfallFlood {
   const floods: { scenario: RainfallScenario; category: number; isNear: ProximityTest }[] = [];
 
@@ -46,7 +46,7 @@ export function createFakeRainfallFlood(): FakeRainfallFlood {
     addFlood(scenario, category, area) {
       floods.push({ scenario, category, isNear: createProximityTest(area) });
     },
-    answerQuery(serviceName, parameters) {
+    handleQuery(serviceName, parameters) {
       const scenario = SCENARIOS_BY_SERVICE_NAME.get(serviceName);
       if (!scenario) return createArcGisErrorResponse('Invalid URL');
       const invalidParameter = findInvalidParameter(parameters);

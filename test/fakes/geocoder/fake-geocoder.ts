@@ -10,7 +10,7 @@ export type GeocoderEndpoint = 'search' | 'autocomplete' | 'reverse';
 
 export interface FakeGeocoder {
   addAddress(address: GeocoderAddress): void;
-  answerQuery(endpoint: GeocoderEndpoint, parameters: URLSearchParams): Promise<ServiceResponse>;
+  handleQuery(endpoint: GeocoderEndpoint, parameters: URLSearchParams): Promise<ServiceResponse>;
 }
 
 const DEFAULT_SIZE = 10;
@@ -70,11 +70,11 @@ function createCollectionResponse(query: object, features: object[], error?: str
   });
 }
 
-/** Answers NYC GeoSearch v2 requests from the PLUTO table. */
+/** Serves NYC GeoSearch v2 requests from the PLUTO table. */
 export function createFakeGeocoder(database: CityDatabase): FakeGeocoder {
   const index = createAddressIndex(database);
 
-  async function answerText(mode: 'search' | 'autocomplete', parameters: URLSearchParams, size: number) {
+  async function handleTextQuery(mode: 'search' | 'autocomplete', parameters: URLSearchParams, size: number) {
     const text = (parameters.get('text') ?? '').trim().slice(0, MAX_TEXT_LENGTH);
     if (!text) return createCollectionResponse({ size }, [], "invalid param 'text': text length, must be >0");
     const input = parseSearchText(text);
@@ -91,7 +91,7 @@ export function createFakeGeocoder(database: CityDatabase): FakeGeocoder {
     return createCollectionResponse({ text, size, parser: 'pelias', parsed_text: parsedText }, features);
   }
 
-  async function answerReverse(parameters: URLSearchParams, size: number) {
+  async function handleReverseQuery(parameters: URLSearchParams, size: number) {
     const lat = Number.parseFloat(parameters.get('point.lat') ?? '');
     const lon = Number.parseFloat(parameters.get('point.lon') ?? '');
     if (!Number.isFinite(lat + lon)) return createCollectionResponse({ size }, [], "missing param 'point'");
@@ -114,12 +114,12 @@ export function createFakeGeocoder(database: CityDatabase): FakeGeocoder {
 
   return {
     addAddress: index.addAddress,
-    answerQuery(endpoint, parameters) {
+    handleQuery(endpoint, parameters) {
       const requestedSize = Number.parseInt(parameters.get('size') ?? '', 10);
       const size = requestedSize > 0 ? Math.min(requestedSize, MAX_SIZE) : DEFAULT_SIZE;
       return endpoint === 'reverse'
-        ? answerReverse(parameters, size)
-        : answerText(endpoint, parameters, size);
+        ? handleReverseQuery(parameters, size)
+        : handleTextQuery(endpoint, parameters, size);
     },
   };
 }

@@ -8,7 +8,7 @@ import { createErrorResponse, SoqlError } from './soql-error';
 import { parseQuery } from './soql-parser';
 
 export interface FakePortal {
-  answerQuery(tableName: TableName, parameters: URLSearchParams, appToken?: string): Promise<ServiceResponse>;
+  handleQuery(tableName: TableName, parameters: URLSearchParams, appToken?: string): Promise<ServiceResponse>;
 }
 
 /** The portal accepts every app token but this one. */
@@ -35,7 +35,7 @@ export function createMissingDatasetResponse(id: string): ServiceResponse {
   });
 }
 
-/** Answers SODA 2.1 queries from `database`. Every dataset was last modified at `lastModifiedMs`. */
+/** Serves SODA 2.1 queries from `database`. Every dataset was last modified at `lastModifiedMs`. */
 export function createFakePortal(database: CityDatabase, lastModifiedMs: number): FakePortal {
   const lastModified = new Date(lastModifiedMs).toUTCString();
 
@@ -74,7 +74,7 @@ export function createFakePortal(database: CityDatabase, lastModifiedMs: number)
   }
 
   return {
-    async answerQuery(tableName, parameters, appToken) {
+    async handleQuery(tableName, parameters, appToken) {
       if (appToken === REVOKED_APP_TOKEN) {
         const body = { code: 'permission_denied', error: true, message: 'Invalid app_token specified' };
         return createJsonResponse(403, body);

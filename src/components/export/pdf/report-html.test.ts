@@ -7,7 +7,7 @@ import { renderReportHtml } from './report-html';
 const TODAY = '2027-01-11';
 
 /** Creates a report with every row kind, in which each free-text field holds `text`. */
-function createReport(text, overrides = {}) {
+function createReportWithText(text, overrides = {}) {
   const metric = { ...createMetric({ percentile: 80 }), label: text, detail: text, valueText: text };
   const link = { label: text, href: `https://example.com/${text}` };
   const rows = [
@@ -57,10 +57,10 @@ function parseDocument(report) {
 
 test('any text stays text, wherever it appears', () => {
   const fragments = fc.constantFrom(...`< > & " ' \\ </style> </title> <b> <!-- &amp; é id=`.split(' '), ' ');
-  const expectedDocument = parseDocument(createReport('[x]'));
+  const expectedDocument = parseDocument(createReportWithText('[x]'));
   fc.assert(
     fc.property(fc.stringOf(fragments), (value) => {
-      const { tags, text } = parseDocument(createReport(`[${value}]`));
+      const { tags, text } = parseDocument(createReportWithText(`[${value}]`));
 
       expect(tags).toEqual(expectedDocument.tags);
       expect(text.split(`[${value}]`)).toHaveLength(expectedDocument.text.split('[x]').length);
@@ -69,20 +69,22 @@ test('any text stays text, wherever it appears', () => {
 });
 
 test('a title cannot end the CSS string of the page footer', () => {
-  const html = renderReportHtml(createReport('"; } a\\'), TODAY);
+  const html = renderReportHtml(createReportWithText('"; } a\\'), TODAY);
 
   expect(html).toContain('content: "\\22 \\3b  \\7d  a\\5c ');
 });
 
 test('an uncached section keeps its heading and says why it is empty', () => {
-  const { text } = parseDocument(createReport('x', { sections: [{ title: 'Flood', status: 'offline' }] }));
+  const { text } = parseDocument(
+    createReportWithText('x', { sections: [{ title: 'Flood', status: 'offline' }] }),
+  );
 
   expect(text).toContain('Not available offline: Flood.');
   expect(text).toMatch(/Flood\s+Not available offline/);
 });
 
 test('sections and sources carry their own dates', () => {
-  const { text } = parseDocument(createReport('x'));
+  const { text } = parseDocument(createReportWithText('x'));
 
   expect(text).toMatch(/Housing\s+As of Jan 9, 2027/);
   expect(text).toMatch(/Department of Investigation\s+Evictions \(as of Dec 30, 2026\)/);
@@ -91,7 +93,7 @@ test('sections and sources carry their own dates', () => {
 test('a stored copy names the day of its download', () => {
   const freshness = { fetchedAt: Date.parse('2027-01-08T12:00:00-05:00') };
 
-  expect(parseDocument(createReport('x', { freshness })).text).toContain(
+  expect(parseDocument(createReportWithText('x', { freshness })).text).toContain(
     'Jan 11, 2027, from a copy of Jan 8, 2027',
   );
 });
