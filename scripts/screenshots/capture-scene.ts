@@ -56,6 +56,7 @@ async function enterScene(preview: PreviewPage, scene: Scene): Promise<void> {
     await waitUntilIdle();
   }
   await applyCondition(preview, scene.condition);
+  for (const target of scene.pendingTargets ?? []) city.injectFault({ target, fault: 'timeout' });
   if (scene.path) await openPath(page, typeof scene.path === 'string' ? scene.path : await scene.path(city));
   if (scene.interact) {
     if (scene.condition !== 'loading') await waitUntilIdle();
@@ -65,7 +66,7 @@ async function enterScene(preview: PreviewPage, scene: Scene): Promise<void> {
     ? findText(page, scene.expectedText)
     : page.getByRole('progressbar').first();
   await indicator.waitFor();
-  if (scene.condition !== 'loading') await waitUntilIdle();
+  if (scene.condition !== 'loading' && !scene.pendingTargets) await waitUntilIdle();
   await page.mouse.move(0, 0);
 }
 

@@ -55,6 +55,12 @@ const BUILDING_SCENES: Scene[] = [
   })),
   ...createRequestScenes('report', { path: TROUBLED_PATH }),
   {
+    name: 'report-partial-loading',
+    path: TROUBLED_PATH,
+    pendingTargets: ['permits', 'crashes', 'schoolResults'],
+    expectedText: '14 open class C violations',
+  },
+  {
     name: 'report-partial-error',
     path: TROUBLED_PATH,
     condition: { failing: ['litigations', 'schoolResults', 'vacateOrders'] },

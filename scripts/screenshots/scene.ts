@@ -12,6 +12,8 @@ export interface Scene {
   setUp?: (preview: PreviewPage) => Promise<unknown>;
   /** "loading" leaves every request unanswered, and "error" fails it. `failing` fails only the listed services. */
   condition?: 'loading' | 'error' | 'offline' | { failing: RequestTarget[] };
+  /** Services that never answer, while the others do. */
+  pendingTargets?: RequestTarget[];
   /** Runs after `path` opens. */
   interact?: (preview: PreviewPage) => Promise<unknown>;
   /** The scene fails unless this text shows. Without it, the screen must show a progress indicator. */

@@ -5,6 +5,7 @@ import type { UnavailableStatus } from '../domain/report/report-model';
 import { ScrollScreen } from '../ui/scroll-screen';
 import { SkeletonList } from '../ui/skeleton';
 import { StateView } from '../ui/state-view';
+import { NO_BREAK_SPACE } from '../ui/text';
 import { spacing } from '../ui/theme';
 import { GO_TO_SEARCH_ACTION } from './go-to-search-action';
 import { UnavailableView } from './unavailable-view';
@@ -19,19 +20,28 @@ interface UnavailableRecordScreenProps {
 /** Replaces the screen of one record while it loads, and when it cannot load. */
 export function UnavailableRecordScreen({ recordName, status, onRetry }: UnavailableRecordScreenProps) {
   const noun = recordName.toLowerCase();
-  return (
-    <ScrollScreen variant="band" title={recordName}>
-      {status === 'loading' ? (
+  if (status === 'loading') {
+    return (
+      <ScrollScreen
+        variant="band"
+        title={recordName}
+        isTitleLoading
+        subtitle={NO_BREAK_SPACE}
+        caption={NO_BREAK_SPACE}
+      >
         <View style={styles.skeleton}>
           <SkeletonList label={`Loading the ${noun}`} rowCount={5} hasIcons={false} />
         </View>
-      ) : (
-        <UnavailableView
-          failure={status}
-          offlineMessage={`This ${noun} loads when you reconnect.`}
-          onRetry={onRetry}
-        />
-      )}
+      </ScrollScreen>
+    );
+  }
+  return (
+    <ScrollScreen variant="band" title={recordName}>
+      <UnavailableView
+        failure={status}
+        offlineMessage={`This ${noun} loads when you reconnect.`}
+        onRetry={onRetry}
+      />
     </ScrollScreen>
   );
 }

@@ -36,7 +36,12 @@ export function Chip({ label, icon, hasMenu, isSelected, role = 'button', ...pre
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  target: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  target: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingVertical: 3,
+  },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -4,7 +4,7 @@ import { DetailText, preventNumberBreaks } from './detail-text';
 
 test.each([
   ['3 blocks (820 ft)', '3 blocks (820\u00A0ft)'],
-  ['with 20–49 homes', 'with 20–\u206049\u00A0homes'],
+  ['with 50+ homes', 'with 50+\u00A0homes'],
   ['8 class A, 14 class C', '8\u00A0class\u00A0A, 14\u00A0class\u00A0C'],
   ['6,123 misdemeanors in 2024–25', '6,123 misdemeanors in 2024–25'],
 ])('preventNumberBreaks joins only the number phrases of "%s"', (text, expectedText) => {

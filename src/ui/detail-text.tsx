@@ -1,20 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Text, type TextProps } from './text';
+import { NO_BREAK_SPACE, Text, type TextProps } from './text';
 import { useIsLargeText } from './use-is-large-text';
 
 const SEPARATOR = ' · ';
 const SEPARATOR_WIDTH = 10;
-/** A caption of this length fits one line of a card on the narrowest screen. */
-const MAX_SINGLE_LINE_LENGTH = 36;
-const NUMBER_PHRASE_PATTERN = /\d (ft|mi|class [A-C])\b|\d–\d+ homes|(reading|math) \d/g;
+/** A caption of this length fits one line of a row with an icon on the narrowest screen. */
+const MAX_SINGLE_LINE_LENGTH = 28;
+const NUMBER_PHRASE_PATTERN = /\d (ft|mi|class [A-C])\b|[\d+] homes|(reading|math) \d/g;
 
-/** Prevents a line break inside phrases such as "820 ft", "14 class C" and "20–49 homes". */
+/** Prevents a line break inside phrases such as "820 ft", "14 class C" and "50+ homes". */
 export function preventNumberBreaks(text: string): string {
-  // U+00A0 is a no-break space, and U+2060 an invisible word joiner.
-  return text.replace(NUMBER_PHRASE_PATTERN, (phrase) =>
-    phrase.replaceAll(' ', '\u00A0').replace('–', '–\u2060'),
-  );
+  return text.replace(NUMBER_PHRASE_PATTERN, (phrase) => phrase.replaceAll(' ', NO_BREAK_SPACE));
 }
 
 interface DetailTextProps extends Pick<TextProps, 'color'> {

@@ -7,11 +7,11 @@ interface ProgressBarProps {
   label: string;
   /** From 0 to 1. */
   progress: number;
-  /** For a bar that lies over the edge of other content. */
-  isThin?: boolean;
+  /** A thin line that spans the screen, like a browser's. */
+  isFullBleed?: boolean;
 }
 
-export function ProgressBar({ label, progress, isThin = false }: ProgressBarProps) {
+export function ProgressBar({ label, progress, isFullBleed = false }: ProgressBarProps) {
   const styles = useStyles();
   const percent = Math.round(Math.min(1, Math.max(0, progress)) * 100);
   return (
@@ -22,15 +22,16 @@ export function ProgressBar({ label, progress, isThin = false }: ProgressBarProp
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.track, isThin && styles.thinTrack]}
+      style={[styles.track, isFullBleed && styles.fullBleedTrack]}
     >
-      <View style={[styles.bar, { width: `${percent}%` }]} />
+      <View style={[styles.bar, isFullBleed && styles.fullBleedBar, { width: `${percent}%` }]} />
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   track: { height: 6, borderRadius: radii.pill, backgroundColor: colors.fill, overflow: 'hidden' },
-  thinTrack: { height: 3 },
+  fullBleedTrack: { height: 3, borderRadius: 0 },
+  fullBleedBar: { borderRadius: 0, backgroundColor: colors.link },
   bar: { height: '100%', minWidth: 6, borderRadius: radii.pill, backgroundColor: colors.primary },
 }));

@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, RefreshControl, View, type ScrollViewProps } from 'react-native';
 import { Band, BandStatusBar } from './band';
 import { NavigationBar } from './navigation-bar';
+import { SkeletonGroup, TextSkeleton } from './skeleton';
 import { Text } from './text';
 import { spacing } from './theme';
 import { useBottomInset } from './use-bottom-inset';
@@ -15,6 +16,8 @@ export interface ScreenOptions {
   /** `band` is the near-black sign of a place or record; `plain` is a large title on the ground. */
   variant: 'band' | 'plain';
   title: string;
+  /** Shows a skeleton instead of `title`. */
+  isTitleLoading?: boolean;
   subtitle?: string | null;
   /** A smaller line under the subtitle. */
   caption?: string | null;
@@ -39,7 +42,7 @@ type ScreenFrameProps = ScreenOptions & { renderContent: (parts: ScreenParts) =>
 
 /** The bar and collapsing title around any scroll container. `ScrollScreen` and `ListScreen` build on it. */
 export function ScreenFrame({ renderContent, ...options }: ScreenFrameProps) {
-  const { variant, title, actions, hasBackButton = true, refresh } = options;
+  const { variant, title, isTitleLoading, actions, hasBackButton = true, refresh } = options;
   const styles = useStyles();
   const { colors } = useTheme();
   const bottomInset = useBottomInset();
@@ -72,7 +75,7 @@ export function ScreenFrame({ renderContent, ...options }: ScreenFrameProps) {
       {isOnBand && <BandStatusBar />}
       {isOnBand && <View style={styles.overscrollBackdrop} />}
       <NavigationBar
-        title={isTitleCollapsed ? title : null}
+        title={isTitleCollapsed && !isTitleLoading ? title : null}
         isOnBand={isOnBand}
         hasBackButton={hasBackButton}
         actions={actions}
@@ -82,18 +85,24 @@ export function ScreenFrame({ renderContent, ...options }: ScreenFrameProps) {
   );
 }
 
-function ScreenHeader({ variant, title, subtitle, caption, headerContent }: ScreenOptions) {
+function ScreenHeader({ variant, title, isTitleLoading, subtitle, caption, headerContent }: ScreenOptions) {
   const styles = useStyles();
   const isOnBand = variant === 'band';
   const content = (
     <>
-      <Text
-        role="heading"
-        variant={title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}
-        color={isOnBand ? 'onBand' : 'text'}
-      >
-        {title}
-      </Text>
+      {isTitleLoading ? (
+        <SkeletonGroup label="Loading the title">
+          <TextSkeleton variant="display" width="68%" color={isOnBand ? 'bandPressed' : 'fill'} />
+        </SkeletonGroup>
+      ) : (
+        <Text
+          role="heading"
+          variant={title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}
+          color={isOnBand ? 'onBand' : 'text'}
+        >
+          {title}
+        </Text>
+      )}
       {subtitle ? <Text color={isOnBand ? 'onBand' : 'secondary'}>{subtitle}</Text> : null}
       {caption ? (
         <Text variant="caption" color={isOnBand ? 'onBandSecondary' : 'secondary'} style={styles.caption}>

@@ -3,7 +3,8 @@ import { StyleSheet, View, type DimensionValue } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 import { Card } from './card';
 import { ICON_TILE_SIZE } from './icon';
-import { radii, spacing } from './theme';
+import { NO_BREAK_SPACE, Text } from './text';
+import { radii, spacing, typeScale, type ColorToken, type TextVariant } from './theme';
 import { useTheme } from './use-theme';
 
 const PULSE_DURATION_MS = 900;
@@ -12,12 +13,34 @@ interface SkeletonProps {
   width?: DimensionValue;
   height?: number;
   radius?: number;
+  color?: ColorToken;
 }
 
 /** A placeholder shape. Put shapes in a `SkeletonGroup`, which pulses them and names them. */
-export function Skeleton({ width = '100%', height = 12, radius = radii.pill }: SkeletonProps) {
+export function Skeleton({
+  width = '100%',
+  height = 12,
+  radius = radii.pill,
+  color = 'fill',
+}: SkeletonProps) {
   const { colors } = useTheme();
-  return <View style={{ width, height, borderRadius: radius, backgroundColor: colors.fill }} />;
+  return <View style={{ width, height, borderRadius: radius, backgroundColor: colors[color] }} />;
+}
+
+interface TextSkeletonProps extends Pick<SkeletonProps, 'width' | 'color'> {
+  variant: TextVariant;
+}
+
+/** A placeholder for one line of text. Its blank text gives it the line's height at every text size. */
+export function TextSkeleton({ variant, ...skeletonProps }: TextSkeletonProps) {
+  return (
+    <View aria-hidden>
+      <Text variant={variant}>{NO_BREAK_SPACE}</Text>
+      <View style={styles.textShape}>
+        <Skeleton height={typeScale[variant].fontSize * 0.8} {...skeletonProps} />
+      </View>
+    </View>
+  );
 }
 
 /** Reanimated skips the pulse when the system's Reduce Motion setting is on. */
@@ -68,5 +91,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
   },
+  textShape: { position: 'absolute', top: 0, bottom: 0, left: 0, right: 0, justifyContent: 'center' },
   lines: { flex: 1, gap: spacing.sm },
 });

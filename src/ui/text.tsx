@@ -2,6 +2,9 @@ import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } fro
 import { typeScale, type ColorToken, type TextVariant } from './theme';
 import { useTheme } from './use-theme';
 
+/** Keeps the height of a line that has no text yet. */
+export const NO_BREAK_SPACE = '\u00A0';
+
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   /** Defaults to `secondary` for `caption` and `micro`, and to `text` otherwise. */

@@ -46,6 +46,28 @@ test('a report opened offline loads when the connection returns', async () => {
   expect(await findOpenViolations(2)).toBeOnTheScreen();
 });
 
+describe('a building that a link opens', () => {
+  async function renderWithPlutoFault(fault) {
+    const environment = await createEnvironment();
+    environment.city.injectFault({ target: 'pluto', fault });
+    await renderApp(environment, { initialUrl: REPORT_PATH });
+    await screen.findByText('What stands out');
+  }
+
+  test('has no title while its address loads', async () => {
+    await renderWithPlutoFault('timeout');
+
+    expect(screen.getByLabelText('Loading the title')).toBeOnTheScreen();
+    expect(screen.queryByText(/^Block \d+/)).toBeNull();
+  });
+
+  test('is titled by its block and lot when its address fails to load', async () => {
+    await renderWithPlutoFault('malformedBody');
+
+    expect(await screen.findByText(/^Block \d+, Lot \d+$/)).toBeOnTheScreen();
+  });
+});
+
 describe('a 311 query that never answers', () => {
   async function renderWithSilent311(timeoutMs) {
     const environment = await createTestEnvironment({ policy: { timeoutMs, bulkTimeoutMs: timeoutMs } });

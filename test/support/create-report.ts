@@ -28,6 +28,7 @@ export function createReport(overrides: Partial<Report> = {}): Report {
       coordinates: null,
     },
     title,
+    isTitleLoading: false,
     subtitle: 'Flatbush, Brooklyn 11226',
     headerFacts: [],
     pinnedStatuses: [],

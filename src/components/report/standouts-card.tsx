@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { omitZeroPrefix } from '../../domain/report/metric';
 import type { Standout, StandoutSummary } from '../../domain/report/report-model';
+import { Button } from '../../ui/button';
 import { Card, CardContent, Hairline } from '../../ui/card';
 import { DetailText, preventNumberBreaks } from '../../ui/detail-text';
-import { LinkRow } from '../../ui/link-row';
 import { RowContainer } from '../../ui/row-container';
 import { Skeleton, SkeletonGroup } from '../../ui/skeleton';
 import { Text } from '../../ui/text';
@@ -51,7 +51,9 @@ export function StandoutsCard({ summary, onSelect, onRetry }: StandoutsCardProps
           <Text variant={items.length > 0 || isLoading ? 'caption' : 'body'}>{message}</Text>
         </CardContent>
       )}
-      {onRetry && <LinkRow label="Load what’s missing" onPress={onRetry} />}
+      {onRetry && (
+        <Button variant="text" label="Load what’s missing" onPress={onRetry} style={styles.retry} />
+      )}
     </Card>
   );
 }
@@ -73,6 +75,11 @@ function StandoutPlaceholders({ count }: { count: number }) {
   );
 }
 
+/** The word joiner U+2060 prevents a line break inside a range such as "20–49". */
+function formatComparison({ comparison }: Standout): string {
+  return omitZeroPrefix(comparison).replaceAll('–', '–\u2060');
+}
+
 function StandoutRow({ standout, onPress }: { standout: Standout; onPress: () => void }) {
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
@@ -84,7 +91,7 @@ function StandoutRow({ standout, onPress }: { standout: Standout; onPress: () =>
       onPress={onPress}
       style={[styles.row, isLargeText ? styles.stackedRow : styles.inlineRow]}
     >
-      <View style={[styles.badge, { backgroundColor: colors[background] }]}>
+      <View style={[styles.badge, isLargeText && styles.largeBadge, { backgroundColor: colors[background] }]}>
         <Text
           variant={standout.badgeText.length > MAX_LARGE_BADGE_LENGTH ? 'bodyStrong' : 'heading'}
           color={foreground}
@@ -94,7 +101,7 @@ function StandoutRow({ standout, onPress }: { standout: Standout; onPress: () =>
       </View>
       <View style={[styles.texts, !isLargeText && styles.fill]}>
         <Text variant="bodyStrong">{preventNumberBreaks(standout.headline)}</Text>
-        <DetailText text={omitZeroPrefix(standout.comparison)} />
+        <DetailText text={formatComparison(standout)} />
       </View>
     </RowContainer>
   );
@@ -107,13 +114,15 @@ const styles = StyleSheet.create({
   badge: {
     minWidth: BADGE_WIDTH,
     minHeight: BADGE_HEIGHT,
-    paddingHorizontal: 6,
+    paddingHorizontal: spacing.xs,
     borderRadius: BADGE_RADIUS,
     alignItems: 'center',
     justifyContent: 'center',
   },
+  largeBadge: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
   texts: { maxWidth: '100%', gap: spacing.xxs },
   fill: { flex: 1 },
+  retry: { minHeight: 48, justifyContent: 'flex-start', paddingHorizontal: spacing.lg },
   reservedSpace: { minHeight: RESERVED_STANDOUT_COUNT * RESERVED_ROW_HEIGHT },
   placeholder: { height: RESERVED_ROW_HEIGHT, paddingHorizontal: spacing.lg, gap: spacing.md },
   placeholderLines: { flex: 1, gap: spacing.sm },

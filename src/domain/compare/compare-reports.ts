@@ -22,7 +22,10 @@ export interface ComparisonRow extends Subject {
   cells: Pair<ComparisonCell>;
 }
 
-export interface ComparedBuilding extends Pick<Report, 'place' | 'pinnedStatuses' | 'coverageNotes'> {
+export interface ComparedBuilding extends Pick<
+  Report,
+  'place' | 'isTitleLoading' | 'pinnedStatuses' | 'coverageNotes'
+> {
   /** The address, with its area when the other building has the same address. */
   name: string;
   /** The sections and parts of sections that did not load. */
@@ -93,9 +96,10 @@ function listUnavailableParts({ sections }: Report) {
 }
 
 function createBuilding(report: Report, hasSharedTitle: boolean): ComparedBuilding {
-  const { place, title, subtitle, pinnedStatuses, coverageNotes } = report;
+  const { place, title, isTitleLoading, subtitle, pinnedStatuses, coverageNotes } = report;
   return {
     place,
+    isTitleLoading,
     name: hasSharedTitle ? `${title}, ${subtitle}` : title,
     pinnedStatuses,
     coverageNotes,

@@ -152,6 +152,8 @@ export interface Freshness {
 export interface Report {
   place: Place;
   title: string;
+  /** True while a building's address loads. Until then `title` is its block and lot. */
+  isTitleLoading: boolean;
   /** "Greenpoint, Brooklyn 11222" */
   subtitle: string;
   /** "12 homes (size 6–19)", "Built 1928" */

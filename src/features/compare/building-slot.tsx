@@ -4,16 +4,15 @@ import { joinSpokenParts } from '../../components/report/spoken-text';
 import type { Side } from '../../domain/compare/pair';
 import { joinDetails } from '../../domain/format';
 import type { Report } from '../../domain/report/report-model';
-import { Text } from '../../ui/text';
+import { DetailText } from '../../ui/detail-text';
+import { TextSkeleton } from '../../ui/skeleton';
+import { NO_BREAK_SPACE, Text } from '../../ui/text';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../ui/theme';
 import { useIsLargeText } from '../../ui/use-is-large-text';
 import { createThemedStyles } from '../../ui/use-theme';
 import { SideMarker } from './side-marker';
 
 export const SIDE_NAMES = ['First building', 'Second building'] as const;
-
-/** Keeps the height of a line whose text has not arrived. */
-const NO_BREAK_SPACE = '\u00A0';
 
 const MAX_INLINE_TITLE_LENGTH = 26;
 
@@ -29,6 +28,7 @@ export function BuildingSlot({ side, report, onPress }: BuildingSlotProps) {
   const styles = useStyles();
   const isActionStacked = useIsLargeText() || (report?.title.length ?? 0) > MAX_INLINE_TITLE_LENGTH;
   const facts = report && joinDetails(...report.headerFacts);
+  const title = report?.isTitleLoading ? 'Address loading' : report?.title;
   const actionLabel = report ? 'Change' : 'Choose';
   const action = (
     <Text variant="label" color="onBand" style={styles.action}>
@@ -38,7 +38,7 @@ export function BuildingSlot({ side, report, onPress }: BuildingSlotProps) {
   return (
     <Pressable
       role="button"
-      aria-label={joinSpokenParts(SIDE_NAMES[side], report?.title, report?.subtitle, facts, actionLabel)}
+      aria-label={joinSpokenParts(SIDE_NAMES[side], title, report?.subtitle, facts, actionLabel)}
       onPress={onPress}
       style={({ pressed }) => [styles.slot, pressed && styles.pressed]}
     >
@@ -47,17 +47,22 @@ export function BuildingSlot({ side, report, onPress }: BuildingSlotProps) {
       </View>
       <View style={styles.texts}>
         <View style={styles.titleLine}>
-          <Text variant="heading" color={report ? 'onBand' : 'onBandSecondary'} style={styles.texts}>
-            {report?.title ?? SIDE_NAMES[side]}
-          </Text>
+          <View style={styles.texts}>
+            {report?.isTitleLoading ? (
+              <TextSkeleton variant="heading" width="76%" color="bandPressed" />
+            ) : (
+              <Text variant="heading" color={report ? 'onBand' : 'onBandSecondary'}>
+                {title ?? SIDE_NAMES[side]}
+              </Text>
+            )}
+          </View>
           {!isActionStacked && action}
         </View>
         {report && (
-          <Text variant="caption" color="onBandSecondary">
-            {report.subtitle}
-            {'\n'}
-            {facts || NO_BREAK_SPACE}
-          </Text>
+          <>
+            <DetailText text={report.subtitle} color="onBandSecondary" />
+            <DetailText text={facts || NO_BREAK_SPACE} color="onBandSecondary" />
+          </>
         )}
         {isActionStacked && <View style={styles.stackedAction}>{action}</View>}
       </View>

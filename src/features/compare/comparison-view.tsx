@@ -1,11 +1,12 @@
 import { ScrollView, View } from 'react-native';
 
 import { FreshnessBanner } from '../../components/report/freshness-banner';
-import type { Comparison } from '../../domain/compare/compare-reports';
+import type { ComparedBuilding, Comparison } from '../../domain/compare/compare-reports';
 import { SIDES, type Pair, type Side } from '../../domain/compare/pair';
 import type { ObservedModel } from '../../hooks/use-model';
 import { usePullToRefresh } from '../../hooks/use-pull-to-refresh';
 import { ScreenFrame } from '../../ui/screen-frame';
+import { TextSkeleton } from '../../ui/skeleton';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/theme';
 import { useIsLargeText } from '../../ui/use-is-large-text';
@@ -26,6 +27,7 @@ export function ComparisonView({ sides, comparison, retry, refresh, onChange }: 
   const isLargeText = useIsLargeText();
   const pullToRefresh = usePullToRefresh(refresh);
   const retryAll = () => void retry();
+  const hasColumns = comparison.isLoading || comparison.metricRows.length > 0;
   const slots = SIDES.map((side) => {
     const current = sides[side];
     return (
@@ -52,14 +54,12 @@ export function ComparisonView({ sides, comparison, retry, refresh, onChange }: 
           </View>
           {/* At large text sizes each row names the buildings itself. */}
           <View aria-hidden>
-            {!isLargeText && (
+            {!isLargeText && hasColumns && (
               <View style={styles.columnHeadings}>
                 {SIDES.map((side) => (
                   <View key={side} style={styles.columnHeading}>
                     <SideMarker side={side} size={10} />
-                    <Text variant="captionStrong" numberOfLines={2} style={styles.name}>
-                      {comparison.buildings[side].name}
-                    </Text>
+                    <ColumnName building={comparison.buildings[side]} />
                   </View>
                 ))}
               </View>
@@ -71,6 +71,20 @@ export function ComparisonView({ sides, comparison, retry, refresh, onChange }: 
         </ScrollView>
       )}
     />
+  );
+}
+
+function ColumnName({ building }: { building: ComparedBuilding }) {
+  return (
+    <View style={useStyles().name}>
+      {building.isTitleLoading ? (
+        <TextSkeleton variant="captionStrong" width="70%" />
+      ) : (
+        <Text variant="captionStrong" numberOfLines={2}>
+          {building.name}
+        </Text>
+      )}
+    </View>
   );
 }
 

@@ -9,6 +9,7 @@ import type { Action } from '../../ui/action';
 import { CardListItem } from '../../ui/card';
 import { GroupLabel } from '../../ui/headings';
 import { ListScreen } from '../../ui/list-screen';
+import { NO_BREAK_SPACE } from '../../ui/text';
 import { spacing } from '../../ui/theme';
 import type { RecordDetails, RecordEntry, RecordListDefinition } from '../../use-cases/records/record-list';
 import type { BuildingTarget } from '../../use-cases/report/building-context';
@@ -68,7 +69,7 @@ export function RecordListView({ target, definition, filters, emptyAction }: Rec
       <ListScreen
         variant="band"
         title={definition.title}
-        subtitle={address}
+        subtitle={address ?? NO_BREAK_SPACE}
         refresh={pullToRefresh}
         list={{
           data: entries,

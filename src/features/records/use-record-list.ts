@@ -18,10 +18,11 @@ export function useRecordList(target: BuildingTarget, definition: RecordListDefi
       (read: ReadResource) => {
         const context = { ...target, today };
         const lot = readLot(target, read);
+        const header = buildBuildingHeader(context, read);
         return {
           // An empty list of a lot that does not exist would read as a clean record.
           isLotMissing: lot.status === 'ready' && lot.data === null && target.searchedPlace === null,
-          address: buildBuildingHeader(context, read).title,
+          address: header.isTitleLoading ? null : header.title,
           officialLink: definition.getOfficialLink?.(context) ?? null,
           list: definition.readList(context, read, pageCount),
         };

@@ -26,7 +26,7 @@ function BuildingTargetLoader({ bbl, bin }: { bbl: Bbl; bin: Bin | null }) {
   const target = useBuildingTarget(bbl, bin);
   if (target !== null) return <BuildingReport target={target} />;
   return (
-    <ScrollScreen variant="band" title="">
+    <ScrollScreen variant="band" title="" isTitleLoading>
       {null}
     </ScrollScreen>
   );

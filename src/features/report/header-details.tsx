@@ -6,12 +6,9 @@ import type { Report } from '../../domain/report/report-model';
 import { useServices } from '../../services/services-context';
 import { DetailText } from '../../ui/detail-text';
 import { IconButton } from '../../ui/icon-button';
-import { Text } from '../../ui/text';
+import { NO_BREAK_SPACE, Text } from '../../ui/text';
 import { spacing } from '../../ui/theme';
 import { describeUpdateTime } from '../../components/report/freshness-text';
-
-/** Keeps the height of a line whose text has not arrived. */
-const NO_BREAK_SPACE = '\u00A0';
 
 export function HeaderDetails({ report, onRefresh }: { report: Report; onRefresh: () => void }) {
   const { clock } = useServices();

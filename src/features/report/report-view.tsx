@@ -117,6 +117,7 @@ export function ReportView({ model, retry, refresh }: ObservedModel<AssembledRep
       <ScreenFrame
         variant="band"
         title={report.title}
+        isTitleLoading={report.isTitleLoading}
         subtitle={report.subtitle}
         headerContent={<HeaderDetails report={report} onRefresh={() => void refresh()} />}
         actions={<ReportActions report={report} />}

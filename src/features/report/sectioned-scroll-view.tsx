@@ -61,7 +61,7 @@ export function SectionedScrollView(props: SectionedScrollViewProps) {
         />
         {loadProgress !== null && (
           <View style={styles.progress}>
-            <ProgressBar label="Report progress" progress={loadProgress} isThin />
+            <ProgressBar label="Report progress" progress={loadProgress} isFullBleed />
           </View>
         )}
       </View>
@@ -80,6 +80,6 @@ export function SectionedScrollView(props: SectionedScrollViewProps) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   chips: { paddingVertical: spacing.xs, backgroundColor: colors.ground },
-  progress: { position: 'absolute', left: spacing.lg, right: spacing.lg, bottom: 0 },
+  progress: { position: 'absolute', top: 0, left: 0, right: 0 },
   block: { paddingHorizontal: spacing.lg },
 }));

@@ -1,7 +1,5 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { formatDate } from '../../domain/calendar';
 import { formatQuantity, joinDetails } from '../../domain/format';
@@ -9,7 +7,7 @@ import { RESTAURANT_GRADE_LABELS } from '../../domain/restaurant';
 import { findFindingTitle } from '../../domain/restaurant-findings';
 import type { Finding, Inspection } from '../../domain/restaurant-inspection';
 import { Card } from '../../ui/card';
-import { Icon } from '../../ui/icon';
+import { DetailText } from '../../ui/detail-text';
 import { ListRow } from '../../ui/list-row';
 import { RowContainer } from '../../ui/row-container';
 import { Text } from '../../ui/text';
@@ -60,20 +58,16 @@ export function InspectionCard({ inspection, isInitiallyExpanded }: InspectionCa
         subtitle={typeName}
         aria-expanded={hasFindings ? isExpanded : undefined}
         onPress={hasFindings ? () => setIsExpanded(!isExpanded) : undefined}
-        hasChevron={false}
         style={styles.summary}
         trailing={
-          <View style={styles.trailing}>
-            {grade !== null && (
-              <Text variant="label" color={GRADE_COLORS[grade]} style={styles.grade}>
-                {RESTAURANT_GRADE_LABELS[grade]}
-              </Text>
-            )}
-            {hasFindings && <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={18} color="secondary" />}
-          </View>
+          grade !== null && (
+            <Text variant="label" color={GRADE_COLORS[grade]}>
+              {RESTAURANT_GRADE_LABELS[grade]}
+            </Text>
+          )
         }
       >
-        <Text variant="caption">{summarizeFindings(inspection)}</Text>
+        <DetailText text={summarizeFindings(inspection)} />
         {outcome !== null && (
           <Text variant="captionStrong" color={outcome === 'closed' ? 'hazard' : 'text'}>
             {OUTCOME_LABELS[outcome]}
@@ -87,7 +81,5 @@ export function InspectionCard({ inspection, isInitiallyExpanded }: InspectionCa
 
 const styles = StyleSheet.create({
   summary: { paddingVertical: spacing.md },
-  trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '100%' },
-  grade: { flexShrink: 1, textAlign: 'right' },
   finding: { paddingVertical: spacing.md, gap: spacing.xxs },
 });

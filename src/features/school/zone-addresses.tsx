@@ -26,7 +26,7 @@ function AddressControls({ list }: { list: ZoneAddresses }) {
       <>
         <SearchField
           label="Filter addresses"
-          placeholder="Filter by street or number"
+          placeholder="Street or number"
           maxLength={MAX_FILTER_LENGTH}
           value={filterText}
           onChangeText={setFilterText}

@@ -41,7 +41,14 @@ export interface SectionDefinition<Context> {
 
 export type ReportHeader = Pick<
   Report,
-  'place' | 'title' | 'subtitle' | 'headerFacts' | 'coverageNotes' | 'relatedLinks' | 'officialLinks'
+  | 'place'
+  | 'title'
+  | 'isTitleLoading'
+  | 'subtitle'
+  | 'headerFacts'
+  | 'coverageNotes'
+  | 'relatedLinks'
+  | 'officialLinks'
 >;
 
 export interface AssembledReport {

@@ -31,6 +31,7 @@ export function buildBuildingHeader(context: BuildingContext, read: ReadResource
   return {
     place: { kind: 'building', bbl, bin, label, zip, coordinates },
     title: label,
+    isTitleLoading: searchedPlace === null && lotState.status === 'loading',
     subtitle: [findSoleNeighborhood(zip), boroughAndZip].filter(Boolean).join(', '),
     headerFacts:
       lot === null ? [] : [describeUnits(lot), ...(lot.yearBuilt ? [`Built ${lot.yearBuilt}`] : [])],

@@ -55,6 +55,7 @@ function buildZipHeader(area: ZipArea): ReportHeader {
   return {
     place: { kind: 'zip', zip },
     title: zip,
+    isTitleLoading: false,
     subtitle: [...neighborhoods, borough].join(', '),
     headerFacts: [
       ...(mergeText === null ? [] : [mergeText]),
