@@ -1,4 +1,4 @@
-import { forEachInSlices } from './collections';
+import { forEachInSlices, yieldToEventLoop } from './collections';
 import { computeBoundingBox, computeDistanceMeters, type Coordinates } from './coordinates';
 import { createGridIndex } from './grid-index';
 
@@ -76,6 +76,8 @@ export async function findPointsAround(
   centers: readonly Coordinates[],
   radiusMeters: number,
 ): Promise<number[][]> {
+  // The caller's task has just parsed or serialized the points.
+  await yieldToEventLoop();
   const searches = centers.map((center) => ({
     center,
     bounds: computeBoundingBox(center, radiusMeters),

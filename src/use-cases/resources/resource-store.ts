@@ -9,7 +9,7 @@ import { readSnapshot, storeSnapshot } from './snapshot-cache';
 /** The first element of the query key of every resource. */
 export const RESOURCE_QUERY_KEY = 'resource';
 
-const MAX_BASELINE_DELAY_MS = 1_500;
+const MAX_BASELINE_DELAY_MS = 1_000;
 const BASELINE_POLL_INTERVAL_MS = 25;
 
 class OfflineError extends Error {}
@@ -58,11 +58,22 @@ export function createResourceStore(services: DataServices): ResourceStore {
     return [RESOURCE_QUERY_KEY, resource.scope, resource.key];
   }
 
-  async function waitForPlaceRequests(): Promise<void> {
-    for (let waitedMs = 0; waitedMs < MAX_BASELINE_DELAY_MS; waitedMs += BASELINE_POLL_INTERVAL_MS) {
-      if (queryClient.isFetching({ queryKey: [RESOURCE_QUERY_KEY, 'place'] }) === 0) return;
+  async function pollPlaceRequests(): Promise<void> {
+    const deadline = performance.now() + MAX_BASELINE_DELAY_MS;
+    while (
+      performance.now() < deadline &&
+      queryClient.isFetching({ queryKey: [RESOURCE_QUERY_KEY, 'place'] }) > 0
+    ) {
       await new Promise((resolve) => setTimeout(resolve, BASELINE_POLL_INTERVAL_MS));
     }
+  }
+
+  let placeRequestsPoll: Promise<void> | null = null;
+
+  /** Baselines share one deadline, so that one that a report reads late does not also start late. */
+  function waitForPlaceRequests(): Promise<void> {
+    placeRequestsPoll ??= pollPlaceRequests().finally(() => (placeRequestsPoll = null));
+    return placeRequestsPoll;
   }
 
   async function runQuery<Data>(
