@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { selectHeadlineRows, type HeadlineRow } from '../../domain/export/headline-rows';
 import { joinDetails } from '../../domain/format';
-import { NONE_RECORDED } from '../../domain/report/metric';
+import { hasRecords, NONE_RECORDED } from '../../domain/report/metric';
 import type { Section, Standout } from '../../domain/report/report-model';
 import { UNAVAILABLE_TEXT } from '../../domain/report/report-text';
 import { PercentileTrack } from '../../ui/percentile-track';
@@ -51,7 +51,7 @@ function HeadlineFigure({ row, standouts }: { row: HeadlineRow; standouts: reado
       valueText={valueText}
       valueColor={TONE_COLORS[valueTone].foreground}
     >
-      {row.kind === 'metric' && valueText !== NONE_RECORDED && rank.status === 'ranked' && (
+      {row.kind === 'metric' && hasRecords(row.metric) && rank.status === 'ranked' && (
         <View style={styles.track}>
           <PercentileTrack percentile={rank.percentile} tone={trackTone} />
         </View>

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { describeRankAfterValue, NONE_RECORDED, type Metric } from '../../domain/report/metric';
+import { describeRankAfterValue, hasRecords, type Metric } from '../../domain/report/metric';
 import type { RowIcon, RowVisual } from '../../domain/report/report-model';
 import { describeVisual } from '../../domain/report/report-text';
 import { DetailText } from '../../ui/detail-text';
@@ -12,11 +12,10 @@ import { useIsLargeText } from '../../ui/use-is-large-text';
 import { ViolationClassTag } from '../violation-class-tag';
 import { FactRow } from './fact-row';
 import { RowVisualView } from './row-visual';
-import { joinSpokenParts } from './spoken-text';
+import { EXPLANATION_HINT, joinSpokenParts } from './spoken-text';
 
 /** As long as a typical rank sentence, so that both wrap to the same number of lines. */
 const RANK_PLACEHOLDER = 'Comparing with similar places in New York City…';
-const EXPLANATION_HINT = 'Explains this figure';
 
 interface MetricRowProps {
   metric: Metric;
@@ -38,10 +37,10 @@ function describeMetric(metric: Metric, visual: RowVisual | null): string {
 export function MetricRow({ metric, visual, tone, onPress }: MetricRowProps & { visual: RowVisual | null }) {
   const isLargeText = useIsLargeText();
   const { rank } = metric;
-  const hasRecords = metric.valueText !== NONE_RECORDED;
+  const isRecorded = hasRecords(metric);
   // The bare track stays while a rank loads or fails, so that the rows below do not move.
-  const hasTrack = hasRecords && rank.status !== 'withheld';
-  const isHazardPresent = metric.isHazard && hasRecords;
+  const hasTrack = isRecorded && rank.status !== 'withheld';
+  const isHazardPresent = metric.isHazard && isRecorded;
 
   return (
     <RowContainer
@@ -52,12 +51,12 @@ export function MetricRow({ metric, visual, tone, onPress }: MetricRowProps & { 
     >
       <View style={!isLargeText && styles.inlineSummary}>
         <View style={[styles.labelLine, !isLargeText && styles.fill]}>
-          {metric.isHazard && <ViolationClassTag letter="C" hasRecords={hasRecords} />}
+          {metric.isHazard && <ViolationClassTag letter="C" isRecorded={isRecorded} />}
           <Text variant="bodyStrong" style={styles.fill}>
             {metric.label}
           </Text>
         </View>
-        {hasRecords ? (
+        {isRecorded ? (
           <Text
             variant="value"
             isTabular

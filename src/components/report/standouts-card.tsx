@@ -12,6 +12,7 @@ import { Text } from '../../ui/text';
 import { spacing, TONE_COLORS } from '../../ui/theme';
 import { useIsLargeText } from '../../ui/use-is-large-text';
 import { useTheme } from '../../ui/use-theme';
+import { EXPLANATION_HINT } from './spoken-text';
 import { getStandoutTone } from './standout-tone';
 import { RESERVED_STANDOUT_COUNT, useStableStandouts } from './use-stable-standouts';
 
@@ -87,7 +88,7 @@ function StandoutRow({ standout, onPress }: { standout: Standout; onPress: () =>
   return (
     <RowContainer
       aria-label={standout.text}
-      accessibilityHint="Explains this figure"
+      accessibilityHint={EXPLANATION_HINT}
       onPress={onPress}
       style={[styles.row, isLargeText ? styles.stackedRow : styles.inlineRow]}
     >

@@ -74,6 +74,10 @@ export function formatRecordCount(count: number): string {
   return count === 0 ? NONE_RECORDED : formatCount(count);
 }
 
+export function hasRecords({ valueText }: Metric): boolean {
+  return valueText !== NONE_RECORDED;
+}
+
 export function createMetricRow(metric: Metric, visual: RowVisual | null = null): ReportRow {
   return { kind: 'metric', key: metric.key, metric, visual };
 }

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { joinSpokenParts } from '../../components/report/spoken-text';
+import { EXPLANATION_HINT, joinSpokenParts } from '../../components/report/spoken-text';
 import { ViolationClassTag } from '../../components/violation-class-tag';
 import type { ComparisonRow } from '../../domain/compare/compare-reports';
 import { getPercentile, type ComparisonCell } from '../../domain/compare/comparison-cell';
@@ -13,7 +13,7 @@ import {
 } from '../../domain/compare/comparison-text';
 import { mapPair, SIDES, type Pair, type Side } from '../../domain/compare/pair';
 import { joinDetails } from '../../domain/format';
-import { describeRankAfterValue, NONE_RECORDED, type Metric } from '../../domain/report/metric';
+import { describeRankAfterValue, hasRecords } from '../../domain/report/metric';
 import { DetailText } from '../../ui/detail-text';
 import { RowContainer } from '../../ui/row-container';
 import { Text, type TextProps } from '../../ui/text';
@@ -40,10 +40,6 @@ function describeRow(row: ComparisonRow, text: RowText, names: Pair<string>, isH
   return joinSpokenParts(joinDetails(isHazard && 'Class C', row.label, text.caption), ...cellSentences);
 }
 
-function hasRecords(metric: Metric): boolean {
-  return metric.valueText !== NONE_RECORDED;
-}
-
 function getValueStyle(cell: ComparisonCell): Pick<TextProps, 'variant' | 'color'> {
   if (cell.kind === 'fact') return { variant: 'label' };
   if (cell.kind !== 'metric' || !hasRecords(cell.metric)) return { variant: 'label', color: 'secondary' };
@@ -68,7 +64,7 @@ export const ComparisonRowView = memo(function ComparisonRowView({
   return (
     <RowContainer
       aria-label={describeRow(row, text, names, isHazard)}
-      accessibilityHint={onExplain && 'Explains this figure'}
+      accessibilityHint={onExplain && EXPLANATION_HINT}
       onPress={onExplain && (() => onExplain(row.key))}
       style={styles.row}
     >

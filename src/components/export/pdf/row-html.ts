@@ -1,7 +1,12 @@
 import { html, type Html } from '../../../domain/export/html';
 import { joinDetails } from '../../../domain/format';
 import { toDeepLink } from '../../../domain/links';
-import { describeRankAfterValue, NONE_RECORDED, type Metric } from '../../../domain/report/metric';
+import {
+  describeRankAfterValue,
+  hasRecords,
+  NONE_RECORDED,
+  type Metric,
+} from '../../../domain/report/metric';
 import type { ReportLink, ReportRow, RowVisual, Standout } from '../../../domain/report/report-model';
 import { UNAVAILABLE_TEXT } from '../../../domain/report/report-text';
 import { isExternalLink } from '../../report/report-commands';
@@ -40,12 +45,12 @@ function renderFigure(
   const { metric } = row;
   const { rank } = metric;
   const { trackTone, valueTone } = getFigureTones(row, standouts);
-  const hasRecords = metric.valueText !== NONE_RECORDED;
-  const tag = metric.isHazard && html`<span class="tag ${hasRecords && 'filled'}">C</span>`;
+  const isRecorded = hasRecords(metric);
+  const tag = metric.isHazard && html`<span class="tag ${isRecorded && 'filled'}">C</span>`;
   return html`<div class="row figure">
     ${renderLabel(html`${tag}${metric.label}`, metric.detail)}
     <div class="comparison ${trackTone}">
-      ${row.kind === 'metric' && hasRecords && rank.status === 'ranked' && renderTrack(rank.percentile)}
+      ${row.kind === 'metric' && isRecorded && rank.status === 'ranked' && renderTrack(rank.percentile)}
       <p class="caption">${describeRankAfterValue(rank) ?? RANK_LOADING_TEXT}</p>
       ${visual && renderVisual(visual)}
     </div>

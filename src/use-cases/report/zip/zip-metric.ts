@@ -5,7 +5,13 @@ import { getMapPath } from '../../../domain/links';
 import { rankAreas, type AreaRanking, type AreaStatistic } from '../../../domain/maps/area-ranking';
 import type { MapLayer } from '../../../domain/maps/map-layers';
 import type { AreaFigure, Measure } from '../../../domain/maps/measures';
-import { createMetricRow, NONE_RECORDED, type Metric, type Rank } from '../../../domain/report/metric';
+import {
+  createMetricRow,
+  hasRecords,
+  NONE_RECORDED,
+  type Metric,
+  type Rank,
+} from '../../../domain/report/metric';
 import {
   compareWithArea,
   computeRanking,
@@ -122,5 +128,5 @@ export function createZipMetricRow({ area }: ZipContext, options: ZipMetricOptio
       ? { label: 'See it on the map', href: getMapPath({ layer, geography: 'zip', area: area.zip }) }
       : null,
   };
-  return createMetricRow(metric, metric.valueText === NONE_RECORDED ? null : options.visual);
+  return createMetricRow(metric, hasRecords(metric) ? options.visual : null);
 }
