@@ -1,6 +1,7 @@
-import { descending, min } from 'd3-array';
+import { descending } from 'd3-array';
 
 import { deduplicateBy } from '../collections';
+import { combineFreshness } from '../report/freshness';
 import {
   listSectionMetrics,
   listSectionRows,
@@ -109,15 +110,6 @@ function createBuilding(report: Report, hasSharedTitle: boolean): ComparedBuildi
   };
 }
 
-function mergeFreshness(first: Freshness, second: Freshness): Freshness {
-  return {
-    fetchedAt: min([first, second], (freshness) => freshness.fetchedAt) ?? null,
-    isRefreshing: first.isRefreshing || second.isRefreshing,
-    refreshFailure: first.refreshFailure ?? second.refreshFailure,
-    isStored: first.isStored && second.isStored,
-  };
-}
-
 /** Puts two reports side by side, subject by subject. */
 export function compareReports(first: Report, second: Report): Comparison {
   const reports: Pair<Report> = [first, second];
@@ -135,7 +127,7 @@ export function compareReports(first: Report, second: Report): Comparison {
     ),
     isLoading: statuses.includes('loading'),
     hasFailure: statuses.includes('error') || statuses.includes('failed'),
-    freshness: mergeFreshness(first.freshness, second.freshness),
+    freshness: combineFreshness([first.freshness, second.freshness]),
   };
 }
 

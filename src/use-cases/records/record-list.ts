@@ -1,5 +1,6 @@
 import type { CalendarDate } from '../../domain/calendar';
 import type { DataSourceKey } from '../../domain/data-sources';
+import { combineFreshness } from '../../domain/report/freshness';
 import type { Freshness, ReportLink, UnavailableStatus } from '../../domain/report/report-model';
 import type { BuildingContext } from '../report/building-context';
 import { getAsOf, type ReadResource, type ReadyState } from '../resources/resource';
@@ -53,14 +54,13 @@ export function createCompleteList(
   source: DataSourceKey,
   content: Pick<LoadedRecordList, 'entries' | 'summary'>,
 ): LoadedRecordList {
-  const { fetchedAt, isRefreshing, refreshFailure, isStored, unreadableRowCount } = state;
   return {
     status: 'ready',
     ...content,
     nextPage: 'none',
     asOf: getAsOf(state, source),
-    freshness: { fetchedAt, isRefreshing, refreshFailure, isStored },
-    unreadableRowCount,
+    freshness: combineFreshness([state]),
+    unreadableRowCount: state.unreadableRowCount,
   };
 }
 

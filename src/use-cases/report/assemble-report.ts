@@ -1,10 +1,10 @@
-import { descending, min, sum } from 'd3-array';
+import { descending, sum } from 'd3-array';
 
 import type { CalendarDate } from '../../domain/calendar';
 import { redactBlockedWords } from '../../domain/report/blocklist';
+import { combineFreshness } from '../../domain/report/freshness';
 import {
   SECTION_TITLES,
-  type Freshness,
   type PinnedStatus,
   type Question,
   type Report,
@@ -57,24 +57,24 @@ export interface AssembledReport {
   resourceKeysBySection: Partial<Record<SectionName, string[]>>;
 }
 
-interface Reading {
+interface ResourceRead {
   scope: ResourceScope;
   state: ResourceState<unknown>;
 }
 
 const MAX_QUESTION_COUNT = 5;
 
-function listReadyStates(readings: Iterable<Reading>, scopes: ResourceScope[]): ReadyState<unknown>[] {
-  return [...readings].flatMap(({ scope, state }) =>
+function listReadyStates(reads: Iterable<ResourceRead>, scopes: ResourceScope[]): ReadyState<unknown>[] {
+  return [...reads].flatMap(({ scope, state }) =>
     state.status === 'ready' && scopes.includes(scope) ? [state] : [],
   );
 }
 
-function countUnreadableRows(readings: Iterable<Reading>, scopes: ResourceScope[]): number {
-  return sum(listReadyStates(readings, scopes), (state) => state.unreadableRowCount);
+function countUnreadableRows(reads: Iterable<ResourceRead>, scopes: ResourceScope[]): number {
+  return sum(listReadyStates(reads, scopes), (state) => state.unreadableRowCount);
 }
 
-/** A figure that can be too low is never good news. */
+/** A figure that can be too low is never a favorable standout. */
 function withholdFavorableStandout(row: ReportRow): ReportRow {
   if (!('metric' in row) || row.metric.standout === null) return row;
   return { ...row, metric: { ...row.metric, standout: { ...row.metric.standout, canBeFavorable: false } } };
@@ -96,16 +96,6 @@ function createSection(name: SectionName, content: SectionContent, unreadableRow
     status: 'ok',
     asOf: content.asOf,
     rows: [...content.rows.map(withholdFavorableStandout), note],
-  };
-}
-
-function summarizeFreshness(readings: readonly Reading[]): Freshness {
-  const placeStates = listReadyStates(readings, ['place']);
-  return {
-    fetchedAt: min(placeStates, (state) => state.fetchedAt) ?? null,
-    isRefreshing: placeStates.some((state) => state.isRefreshing),
-    refreshFailure: placeStates.find((state) => state.refreshFailure !== null)?.refreshFailure ?? null,
-    isStored: placeStates.every((state) => state.isStored),
   };
 }
 
@@ -134,19 +124,19 @@ export function assembleReport<Context>(
     : ['place', 'citywide', 'baseline'];
 
   const results = definitions.map(({ name, buildContent }) => {
-    const readings = new Map<string, Reading>();
+    const reads = new Map<string, ResourceRead>();
     const content = buildContent(context, (resource) => {
       const state = read(resource);
-      readings.set(resource.key, { scope: resource.scope, state });
+      reads.set(resource.key, { scope: resource.scope, state });
       return state;
     });
-    const unreadableRowCount = countUnreadableRows(readings.values(), figureScopes);
-    return { content, readings, section: createSection(name, content, unreadableRowCount) };
+    const unreadableRowCount = countUnreadableRows(reads.values(), figureScopes);
+    return { content, reads, section: createSection(name, content, unreadableRowCount) };
   });
 
   const sections = results.map(({ section }) => section);
   const loadedContents = results.flatMap(({ content }) => ('rows' in content ? [content] : []));
-  const allReadings = results.flatMap(({ readings }) => [...readings.values()]);
+  const allReads = results.flatMap(({ reads }) => [...reads.values()]);
   const pinnedStatuses = results.flatMap(({ content }) => content.pinnedStatuses ?? []);
 
   return {
@@ -157,18 +147,18 @@ export function assembleReport<Context>(
       standouts: summarizeStandouts({
         sections,
         hasPinnedStatus: pinnedStatuses.length > 0,
-        hasUnreadableRows: countUnreadableRows(allReadings, figureScopes) > 0,
+        hasUnreadableRows: countUnreadableRows(allReads, figureScopes) > 0,
         comparisonArea: isBuilding ? 'the ZIP' : 'the city',
       }),
       questions: selectQuestions(loadedContents.flatMap((content) => content.questions ?? [])),
       sources: mergeSourceDates([
-        ...listReadyStates(allReadings, figureScopes).flatMap((state) => state.sources),
+        ...listReadyStates(allReads, figureScopes).flatMap((state) => state.sources),
         ...loadedContents.flatMap((content) => content.bundledSources ?? []),
       ]),
-      freshness: summarizeFreshness(allReadings),
+      freshness: combineFreshness(listReadyStates(allReads, ['place'])),
     },
     resourceKeysBySection: Object.fromEntries(
-      results.map(({ section, readings }) => [section.name, [...readings.keys()]]),
+      results.map(({ section, reads }) => [section.name, [...reads.keys()]]),
     ),
   };
 }

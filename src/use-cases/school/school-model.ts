@@ -1,5 +1,6 @@
 import type { CalendarDate } from '../../domain/calendar';
 import { formatQuantity, formatShare, joinDetails } from '../../domain/format';
+import { combineFreshness } from '../../domain/report/freshness';
 import type { Metric } from '../../domain/report/metric';
 import type { Freshness, UnavailableStatus } from '../../domain/report/report-model';
 import {
@@ -85,7 +86,7 @@ export function buildSchoolModel(dbn: string, read: ReadResource): SchoolModel {
     if (zones.data.zones.length === 0) return { status: 'notFound' };
   }
   const school = listedSchool ?? createUnlistedSchool(dbn);
-  const { fetchedAt, isRefreshing, refreshFailure, isStored } = directory;
+
   return {
     status: 'found',
     school,
@@ -93,6 +94,6 @@ export function buildSchoolModel(dbn: string, read: ReadResource): SchoolModel {
     resultsAsOf: getAsOf(directory, 'schoolResults'),
     metrics: school.results.flatMap((result) => createMetrics(result, directory.data)),
     zones,
-    freshness: { fetchedAt, isRefreshing, refreshFailure, isStored },
+    freshness: combineFreshness([directory]),
   };
 }
