@@ -1,5 +1,7 @@
-import type { Bbl, Bin } from './bbl';
+import { findSoleNeighborhood, findZipArea } from './areas';
+import { getBorough, type Bbl, type Bin } from './bbl';
 import type { Coordinates } from './coordinates';
+import { joinDetails } from './format';
 
 export interface BuildingPlace {
   kind: 'building';
@@ -26,4 +28,12 @@ export function getPlaceId(place: Place): string {
 
 export function getPlaceLabel(place: Place): string {
   return place.kind === 'building' ? place.label : place.zip;
+}
+
+/** Returns "Greenpoint, Brooklyn 11222" for a building and "Gowanus, Park Slope · Brooklyn" for a ZIP area. */
+export function describePlace(place: Place): string {
+  const area = findZipArea(place.zip);
+  if (place.kind === 'zip') return joinDetails(area?.name, area?.borough);
+  const boroughAndZip = [getBorough(place.bbl), place.zip].filter(Boolean).join(' ');
+  return [findSoleNeighborhood(place.zip), boroughAndZip].filter(Boolean).join(', ');
 }

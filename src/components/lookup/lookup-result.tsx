@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { formatCount } from '../../domain/format';
-import { describePlace } from '../../domain/search/search-result';
+import { describePlace } from '../../domain/place';
 import type { BuildingLookupState } from '../../hooks/use-building-lookup';
 import { useOpenResult } from '../../hooks/use-open-result';
 import { SkeletonList } from '../../ui/skeleton';

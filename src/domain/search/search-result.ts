@@ -1,10 +1,8 @@
 import { z } from 'zod';
 
-import { findSoleNeighborhood, findZipArea } from '../areas';
-import { bblSchema, binSchema, getBorough } from '../bbl';
-import { joinDetails } from '../format';
+import { bblSchema, binSchema } from '../bbl';
 import { getPlacePath } from '../links';
-import { getPlaceLabel, type Place } from '../place';
+import { describePlace, getPlaceLabel, type Place } from '../place';
 import type { RestaurantGrade } from '../restaurant';
 
 export const MAX_GROUP_RESULT_COUNT = 25;
@@ -40,14 +38,6 @@ export type SearchHit = SearchResult & { grade?: RestaurantGrade; note?: string 
 
 function isPlace(result: SearchResult): result is Place {
   return result.kind === 'building' || result.kind === 'zip';
-}
-
-/** Returns "Greenpoint, Brooklyn 11222" for a building and "Gowanus, Park Slope · Brooklyn" for a ZIP area. */
-export function describePlace(place: Place): string {
-  const area = findZipArea(place.zip);
-  if (place.kind === 'zip') return joinDetails(area?.name, area?.borough);
-  const boroughAndZip = [getBorough(place.bbl), place.zip].filter(Boolean).join(' ');
-  return [findSoleNeighborhood(place.zip), boroughAndZip].filter(Boolean).join(', ');
 }
 
 export function getResultTitle(result: SearchResult): string {

@@ -3,7 +3,7 @@ import { useCallback, useState } from 'react';
 import { useModel } from '../../hooks/use-model';
 import { useToday } from '../../hooks/use-today';
 import type { RecordListDefinition } from '../../use-cases/records/record-list';
-import { readLot, type BuildingTarget } from '../../use-cases/report/building-context';
+import { readIsLotMissing, type BuildingTarget } from '../../use-cases/report/building-context';
 import { buildBuildingHeader } from '../../use-cases/report/building-report';
 import type { ReadResource } from '../../use-cases/resources/resource';
 
@@ -17,11 +17,9 @@ export function useRecordList(target: BuildingTarget, definition: RecordListDefi
     useCallback(
       (read: ReadResource) => {
         const context = { ...target, today };
-        const lot = readLot(target, read);
         const header = buildBuildingHeader(context, read);
         return {
-          // An empty list of a lot that does not exist would read as a clean record.
-          isLotMissing: lot.status === 'ready' && lot.data === null && target.searchedPlace === null,
+          isLotMissing: readIsLotMissing(target, read),
           address: header.isTitleLoading ? null : header.title,
           officialLink: definition.getOfficialLink?.(context) ?? null,
           list: definition.readList(context, read, pageCount),

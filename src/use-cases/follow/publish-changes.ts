@@ -2,8 +2,7 @@ import pLimit from 'p-limit';
 
 import { sortByNewCount, type SavedPlace } from '../../domain/follow/saved-place';
 import { getPlacePath, getWhatsNewPath, toDeepLink } from '../../domain/links';
-import { getPlaceLabel } from '../../domain/place';
-import { describePlace } from '../../domain/search/search-result';
+import { describePlace, getPlaceLabel } from '../../domain/place';
 import type { WidgetRow } from '../../domain/widget-row';
 import type { FollowServices, QuickAction, SearchIndexEntry } from '../../services/follow-services';
 import type { Database } from '../../storage/database';

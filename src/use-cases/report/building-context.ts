@@ -24,6 +24,12 @@ export function readLot({ bbl }: BuildingTarget, read: ReadResource): ResourceSt
   return read(createLotRecordsResource('lot', bbl, ({ portal }) => fetchLot(portal, bbl)));
 }
 
+/** True when neither PLUTO nor the geocoder lists the lot. Its zero counts would read as a clean record. */
+export function readIsLotMissing(target: BuildingTarget, read: ReadResource): boolean {
+  const lot = readLot(target, read);
+  return lot.status === 'ready' && lot.data === null && target.searchedPlace === null;
+}
+
 /** Prefers the geocoder's point, which lies on the searched building and needs no request. */
 export function readCoordinates(
   target: BuildingTarget,

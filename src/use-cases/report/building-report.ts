@@ -1,13 +1,13 @@
-import { findSoleNeighborhood, findZipArea } from '../../domain/areas';
-import { getBorough } from '../../domain/bbl';
+import { findZipArea } from '../../domain/areas';
 import { formatQuantity } from '../../domain/format';
 import { listOfficialLinks } from '../../domain/housing/official-links';
 import { getZipPath } from '../../domain/links';
 import { formatLotLabel, listCoverageNotes, type Lot } from '../../domain/lot';
+import { describePlace, type BuildingPlace } from '../../domain/place';
 import { formatSizeClass, getSizeClass } from '../../domain/size-class';
 import type { ReadResource } from '../resources/resource';
 import { assembleReport, type AssembledReport, type ReportHeader } from './assemble-report';
-import { getPostalZip, readLot, type BuildingContext } from './building-context';
+import { getPostalZip, readIsLotMissing, readLot, type BuildingContext } from './building-context';
 import { BUILDING_SECTIONS } from './building-sections';
 
 export type ReportResult = ({ status: 'found' } & AssembledReport) | { status: 'notFound' };
@@ -24,15 +24,15 @@ export function buildBuildingHeader(context: BuildingContext, read: ReadResource
   const lot = lotState.status === 'ready' ? lotState.data : null;
   const label = searchedPlace?.label ?? formatLotLabel(bbl, lot?.address ?? null);
   const zip = searchedPlace?.zip ?? getPostalZip(context, lot);
-  const zipArea = zip === null ? null : findZipArea(zip);
+  const zipArea = findZipArea(zip);
   const coordinates = searchedPlace?.coordinates ?? lot?.coordinates ?? null;
-  const boroughAndZip = [getBorough(bbl), zip].filter(Boolean).join(' ');
+  const place: BuildingPlace = { kind: 'building', bbl, bin, label, zip, coordinates };
 
   return {
-    place: { kind: 'building', bbl, bin, label, zip, coordinates },
+    place,
     title: label,
     isTitleLoading: searchedPlace === null && lotState.status === 'loading',
-    subtitle: [findSoleNeighborhood(zip), boroughAndZip].filter(Boolean).join(', '),
+    subtitle: describePlace(place),
     headerFacts:
       lot === null ? [] : [describeUnits(lot), ...(lot.yearBuilt ? [`Built ${lot.yearBuilt}`] : [])],
     coverageNotes: lotState.status === 'ready' ? listCoverageNotes(lot, today) : [],
@@ -44,10 +44,7 @@ export function buildBuildingHeader(context: BuildingContext, read: ReadResource
 }
 
 export function buildBuildingReport(context: BuildingContext, read: ReadResource): ReportResult {
-  const lot = readLot(context, read);
-  // Nothing shows that such a lot exists, and a report of zeros would read as a clean record.
-  if (lot.status === 'ready' && lot.data === null && context.searchedPlace === null)
-    return { status: 'notFound' };
+  if (readIsLotMissing(context, read)) return { status: 'notFound' };
   return {
     status: 'found',
     ...assembleReport(buildBuildingHeader(context, read), BUILDING_SECTIONS, context, read),
