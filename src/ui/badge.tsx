@@ -6,7 +6,6 @@ import { useTheme } from './use-theme';
 const BADGE_COLORS = {
   hazard: { foreground: 'onHazard', background: 'hazard' },
   neutral: { foreground: 'text', background: 'fill' },
-  star: { foreground: 'onStar', background: 'star' },
 } as const;
 
 /** A pill with a count or a short status, such as "3 new". */

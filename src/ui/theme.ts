@@ -99,7 +99,7 @@ export const TONE_COLORS = {
   hazard: { foreground: 'hazard', background: 'hazardTint' },
 } as const satisfies Record<Tone, { foreground: ColorToken; background: ColorToken }>;
 
-export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const radii = { tag: 6, tile: 10, control: 14, card: 16, sheet: 22, pill: 999 } as const;
 export const MIN_TOUCH_SIZE = 44;
 export const PRESSED_OPACITY = 0.6;

@@ -1,11 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
-import Building from 'lucide-react-native/icons/building';
 import CloudRain from 'lucide-react-native/icons/cloud-rain';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import Utensils from 'lucide-react-native/icons/utensils';
 import Waves from 'lucide-react-native/icons/waves';
 import Wind from 'lucide-react-native/icons/wind';
 
@@ -16,9 +13,6 @@ export const ROW_ICONS: Record<RowIcon, LucideIcon> = {
   floodplain: Waves,
   hurricane: Wind,
   school: GraduationCap,
-  building: Building,
   owner: KeyRound,
-  restaurant: Utensils,
   info: Info,
-  area: MapPin,
 };

@@ -21,8 +21,7 @@ export type SectionName = keyof typeof SECTION_TITLES;
 export type Failure = 'error' | 'offline';
 export type UnavailableStatus = 'loading' | Failure;
 
-export type RowIcon =
-  'rain' | 'floodplain' | 'hurricane' | 'school' | 'building' | 'owner' | 'restaurant' | 'info' | 'area';
+export type RowIcon = 'rain' | 'floodplain' | 'hurricane' | 'school' | 'owner' | 'info';
 
 export interface ChartBar {
   label: string;
