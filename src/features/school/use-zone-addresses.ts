@@ -11,7 +11,7 @@ export interface ZoneAddress {
   streetName: string;
 }
 
-/** Loads and filters the addresses of `zone`. A high school's zone takes megabytes, so it waits for `request`. */
+/** Loads and filters the addresses of `zone`. A high school's zone takes megabytes, so it waits for `requestAddresses`. */
 export function useZoneAddresses(dbn: string, zone: SchoolZone | null) {
   const [isRequested, setIsRequested] = useState(false);
   const [filterText, setFilterText] = useState('');
@@ -39,7 +39,7 @@ export function useZoneAddresses(dbn: string, zone: SchoolZone | null) {
     addresses,
     filterText,
     setFilterText,
-    request: () => setIsRequested(true),
+    requestAddresses: () => setIsRequested(true),
     retry: () => void retry(),
   };
 }

@@ -51,7 +51,7 @@ function AddressControls({ list }: { list: ZoneAddresses }) {
         <LinkRow
           label="Show the addresses"
           subtitle="A high school’s zone is a download of several MB"
-          onPress={list.request}
+          onPress={list.requestAddresses}
         />
       )}
       {status === 'ready' && <StateRow kind="empty" title="The city lists no homes in this zone" />}
