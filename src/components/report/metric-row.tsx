@@ -51,7 +51,7 @@ export function MetricRow({ metric, visual, tone, onPress }: MetricRowProps & { 
     >
       <View style={!isLargeText && styles.inlineSummary}>
         <View style={[styles.labelLine, !isLargeText && styles.fill]}>
-          {metric.isHazard && <ViolationClassTag letter="C" isRecorded={isRecorded} />}
+          {metric.isHazard && <ViolationClassTag letter="C" hasRecords={isRecorded} />}
           <Text variant="bodyStrong" style={styles.fill}>
             {metric.label}
           </Text>
