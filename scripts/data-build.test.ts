@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { startFakeCityServer } from '../dev/portal/server';
-import { VIOLATION_BASELINES } from '../src/domain/violation-baselines';
+import { VIOLATION_BASELINES } from '../src/domain/housing/violation-baselines';
 import { createFakeCity } from '../test/fakes/fake-city';
 import { runScript } from '../test/support/run-script';
 

@@ -12,7 +12,7 @@ import { fetchRequestCountsByArea } from '../../src/api/datasets/service-request
 import { fetchStations } from '../../src/api/datasets/subway-stations';
 import { getYear } from '../../src/domain/calendar';
 import { computeBoundingBox, NEARBY_RADIUS_METERS } from '../../src/domain/coordinates';
-import { splitCrimePeriod } from '../../src/domain/crime';
+import { splitCrimePeriod } from '../../src/domain/surroundings/crime';
 import { getPastYear } from '../../src/domain/housing/periods';
 import { createYearEndingOn } from '../../src/domain/reporting-period';
 import type { CheckTarget } from './check-target';

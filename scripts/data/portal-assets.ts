@@ -2,8 +2,8 @@ import { group, min, sum } from 'd3-array';
 
 import { fetchCitywideLots, fetchCitywideViolationCounts } from '../../src/api/datasets/citywide-lots';
 import type { PageSummary, PortalClient } from '../../src/api/portal-client';
-import { findZipArea } from '../../src/domain/areas';
-import { VIOLATION_BASELINES } from '../../src/domain/violation-baselines';
+import { findZipArea } from '../../src/domain/geo/areas';
+import { VIOLATION_BASELINES } from '../../src/domain/housing/violation-baselines';
 import { computeViolationBaselines } from './baselines';
 import type { ResidentialLot } from './residential-lots';
 

@@ -1,5 +1,5 @@
 import { MAX_SAVED_PLACE_COUNT, type FollowedSource } from '../../src/domain/follow/saved-place';
-import { ZIP_AREAS } from '../../src/domain/areas';
+import { ZIP_AREAS } from '../../src/domain/geo/areas';
 import { ABOUT_PATH, DATA_SOURCES_PATH, getWhatsNewPath, SAVED_PATH } from '../../src/domain/links';
 import { getControls, starOpenPlace } from '../../test/e2e/driver/app-actions';
 import type { PreviewPage } from '../../test/e2e/driver/preview-driver';

@@ -1,6 +1,6 @@
 import { createFetch } from 'ofetch';
 
-import { removeUnpairedSurrogates } from '../domain/unpaired-surrogates';
+import { removeUnpairedSurrogates } from '../domain/text/unpaired-surrogates';
 import { RequestError } from './request-error';
 
 export interface RequestPolicy {

@@ -3,7 +3,7 @@ import { serializeLandlord, type Landlord } from './owner/landlord';
 import type { Coordinates } from './coordinates';
 import type { Geography, MapLayer } from './maps/map-layers';
 import type { Place } from './place';
-import { removeUnpairedSurrogates } from './unpaired-surrogates';
+import { removeUnpairedSurrogates } from './text/unpaired-surrogates';
 
 // Paths of the app's routes. Each is also a deep link: see `toDeepLink`.
 

@@ -4,7 +4,7 @@ import type { Coordinates } from './coordinates';
 import { formatCount } from './format';
 import type { ComparisonGroup } from './report/ranking';
 import { getSizeClass } from './size-class';
-import { formatStreetAddress } from './text-case';
+import { formatStreetAddress } from './text/text-case';
 
 /** A tax lot, as PLUTO records it. */
 export interface Lot {

@@ -1,4 +1,4 @@
-import { findSoleNeighborhood, findZipArea } from './areas';
+import { findSoleNeighborhood, findZipArea } from './geo/areas';
 import { getBorough, type Bbl, type Bin } from './bbl';
 import type { Coordinates } from './coordinates';
 import { joinDetails } from './format';

@@ -1,4 +1,4 @@
-import type { WidgetRow } from '../domain/widget-row';
+import type { WidgetRow } from '../domain/follow/widget-row';
 import type { DataServices } from './data-services';
 
 /** "denied" means that only the system's settings can grant it; "undetermined" that the app can ask. */

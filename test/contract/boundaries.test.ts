@@ -1,5 +1,5 @@
 import { fetchBoundaries } from '../../src/api/datasets/boundaries';
-import { PRECINCTS } from '../../src/domain/areas';
+import { PRECINCTS } from '../../src/domain/geo/areas';
 import { createAreaLocator } from '../../src/domain/maps/area-locator';
 import { MAP_AREAS } from '../../src/domain/maps/map-areas';
 import { createTestEnvironment, shareSampleCity } from '../support/test-environment';

@@ -4,9 +4,9 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { PRECINCTS } from '../../src/domain/areas';
+import { PRECINCTS } from '../../src/domain/geo/areas';
 import { SIZE_CLASSES } from '../../src/domain/size-class';
-import { VIOLATION_BASELINES } from '../../src/domain/violation-baselines';
+import { VIOLATION_BASELINES } from '../../src/domain/housing/violation-baselines';
 import { getDataPath, readDataJson } from './data-directory';
 
 const REPOSITORY_ROOT = path.join(__dirname, '../..');

@@ -1,4 +1,4 @@
-import { isInsideCity } from '../../src/domain/city-limits';
+import { isInsideCity } from '../../src/domain/geo/city-limits';
 import { readDataJson } from './data-directory';
 
 test('the city outline contains every vertex of every precinct', () => {

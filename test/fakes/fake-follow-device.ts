@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import type { WidgetRow } from '../../src/domain/widget-row';
+import type { WidgetRow } from '../../src/domain/follow/widget-row';
 import type { DataServices } from '../../src/services/data-services';
 import type {
   FollowServices,

@@ -1,6 +1,6 @@
 import { registerWidgetTaskHandler, requestWidgetUpdate } from 'react-native-android-widget';
 
-import type { WidgetRow } from '../../domain/widget-row';
+import type { WidgetRow } from '../../domain/follow/widget-row';
 import { renderAndroidWidget } from './android-widget-layout';
 import { createWidgetLines, WIDGET_NAME } from './widget-lines';
 

@@ -1,5 +1,5 @@
 // The interface of index.ios.ts and index.android.ts. Metro selects the file for the platform.
-import type { WidgetRow } from '../../domain/widget-row';
+import type { WidgetRow } from '../../domain/follow/widget-row';
 
 /** Shows the first three of `rows`, or the empty state, on every home screen widget. */
 export function updateWidget(rows: readonly WidgetRow[]): Promise<void>;

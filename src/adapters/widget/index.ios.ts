@@ -1,6 +1,6 @@
 import { createWidget } from 'expo-widgets';
 
-import type { WidgetRow } from '../../domain/widget-row';
+import type { WidgetRow } from '../../domain/follow/widget-row';
 import { IosWidgetLayout } from './ios-widget-layout';
 import { createWidgetLines, WIDGET_NAME } from './widget-lines';
 

@@ -1,5 +1,5 @@
 import { formatCount } from '../../domain/format';
-import type { WidgetRow } from '../../domain/widget-row';
+import type { WidgetRow } from '../../domain/follow/widget-row';
 
 /** Equals the widget name in app.config.ts. */
 export const WIDGET_NAME = 'StarredPlaces';

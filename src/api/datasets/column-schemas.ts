@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { bblSchema, parseBbl, parseBin } from '../../domain/bbl';
-import { formatStreetAddress } from '../../domain/text-case';
+import { formatStreetAddress } from '../../domain/text/text-case';
 
 // The portal sends every number as a string and omits null columns.
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { CalendarDate } from '../../domain/calendar';
 import { CITY_BOUNDING_BOX, toCityCoordinates } from '../../domain/coordinates';
-import { MAJOR_FELONIES, type ComplaintGroup, type OffenseLevel } from '../../domain/crime';
+import { MAJOR_FELONIES, type ComplaintGroup, type OffenseLevel } from '../../domain/surroundings/crime';
 import type { DateRange } from '../../domain/reporting-period';
 import type { Dataset, PortalClient } from '../portal-client';
 import { matchAll, matchBoundingBox, soql } from '../soql';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { CalendarDate } from '../../domain/calendar';
-import { appendCityPoint, createCityPoints, type CityPoints } from '../../domain/city-points';
+import { appendCityPoint, createCityPoints, type CityPoints } from '../../domain/geo/city-points';
 import { NEARBY_RADIUS_METERS, type Coordinates } from '../../domain/coordinates';
 import type { DateRange } from '../../domain/reporting-period';
 import type { Dataset, PortalClient } from '../portal-client';

@@ -3,15 +3,15 @@ import { z } from 'zod';
 
 import { parseBin } from '../../domain/bbl';
 import type { CalendarDate } from '../../domain/calendar';
-import { packCityPoints, type CityPoint, type CityPoints } from '../../domain/city-points';
+import { packCityPoints, type CityPoint, type CityPoints } from '../../domain/geo/city-points';
 import {
   computeBoundingBox,
   NEARBY_RADIUS_METERS,
   toCityCoordinates,
   type Coordinates,
 } from '../../domain/coordinates';
-import { selectWithinRadius, type WithDistance } from '../../domain/nearest';
-import { getSiteKey, type PermitKind, type PermitSite } from '../../domain/permit';
+import { selectWithinRadius, type WithDistance } from '../../domain/geo/nearest';
+import { getSiteKey, type PermitKind, type PermitSite } from '../../domain/surroundings/permit';
 import type { Dataset, PortalClient } from '../portal-client';
 import { matchAll, matchBoundingBox, soql } from '../soql';
 import {

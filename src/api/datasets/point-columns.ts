@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { CityPoint } from '../../domain/city-points';
+import type { CityPoint } from '../../domain/geo/city-points';
 import { toCityCoordinates } from '../../domain/coordinates';
 
 // Citywide downloads have up to 80,000 rows. They use the one-letter aliases y (latitude), x (longitude) and

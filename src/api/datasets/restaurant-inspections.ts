@@ -2,7 +2,7 @@ import { greatest, groups } from 'd3-array';
 import { z } from 'zod';
 
 import { BOROUGHS } from '../../domain/bbl';
-import { appendCityPoint, createCityPoints, type CityPoints } from '../../domain/city-points';
+import { appendCityPoint, createCityPoints, type CityPoints } from '../../domain/geo/city-points';
 import { toCityCoordinates, type BoundingBox } from '../../domain/coordinates';
 import {
   countGrades,
@@ -13,13 +13,13 @@ import {
   type GradedInspection,
   type PostedGrade,
   type Restaurant,
-} from '../../domain/restaurant';
+} from '../../domain/restaurants/restaurant';
 import {
   groupInspections,
   type InspectionOutcome,
   type RestaurantDetails,
-} from '../../domain/restaurant-inspection';
-import { formatName } from '../../domain/text-case';
+} from '../../domain/restaurants/restaurant-inspection';
+import { formatName } from '../../domain/text/text-case';
 import type { Dataset, PortalClient } from '../portal-client';
 import { matchBoundingBox, soql } from '../soql';
 import {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { toCityCoordinates, type Coordinates } from '../../domain/coordinates';
-import { parseDbn } from '../../domain/school';
+import { parseDbn } from '../../domain/schools/school';
 import type { Dataset, PortalClient } from '../portal-client';
 import { soql } from '../soql';
 import { optionalTextColumn } from './column-schemas';

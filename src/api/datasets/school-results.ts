@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { combineScores, parseDbn, type SchoolResult, type Score } from '../../domain/school';
+import { combineScores, parseDbn, type SchoolResult, type Score } from '../../domain/schools/school';
 import type { Dataset, PortalClient } from '../portal-client';
 import { RequestError } from '../request-error';
 import { soql } from '../soql';

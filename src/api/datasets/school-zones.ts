@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import type { Coordinates } from '../../domain/coordinates';
-import { parseDbn, type ZoneLevel } from '../../domain/school';
-import type { SchoolZone } from '../../domain/school-zone';
+import { parseDbn, type ZoneLevel } from '../../domain/schools/school';
+import type { SchoolZone } from '../../domain/schools/school-zone';
 import type { Dataset, PortalClient } from '../portal-client';
 import { RequestError } from '../request-error';
 import { matchPolygonAt, soql } from '../soql';

@@ -10,7 +10,7 @@ import {
   type ServiceRequest,
 } from '../../domain/housing/service-requests';
 import type { Geography } from '../../domain/maps/map-layers';
-import { formatStreetAddress } from '../../domain/text-case';
+import { formatStreetAddress } from '../../domain/text/text-case';
 import type { Dataset, PortalClient } from '../portal-client';
 import { matchAll, soql, type SoqlExpression } from '../soql';
 import { dateColumn, numberColumn, optionalBblColumn, optionalTextColumn } from './column-schemas';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { toCityCoordinates } from '../../domain/coordinates';
-import type { Station } from '../../domain/subway';
+import type { Station } from '../../domain/surroundings/subway';
 import type { Dataset, PortalClient } from '../portal-client';
 import { RequestError } from '../request-error';
 import { optionalNumberColumn, optionalTextColumn } from './column-schemas';

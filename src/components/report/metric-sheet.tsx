@@ -5,7 +5,7 @@ import { DATA_SOURCES, type DataSourceKey } from '../../domain/data-sources';
 import { formatRate, joinDetails } from '../../domain/format';
 import type { Ranking } from '../../domain/report/metric';
 import type { ReportRow, SourceDate } from '../../domain/report/report-model';
-import { capitalizeFirstLetter } from '../../domain/text-case';
+import { capitalizeFirstLetter } from '../../domain/text/text-case';
 import { Button } from '../../ui/button';
 import { Card, CardContent } from '../../ui/card';
 import { Sheet } from '../../ui/sheet';

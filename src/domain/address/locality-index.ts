@@ -1,4 +1,4 @@
-import { NEIGHBORHOODS } from '../areas';
+import { NEIGHBORHOODS } from '../geo/areas';
 import { BOROUGHS, type Borough } from '../bbl';
 import {
   BORDER_TOWN_NAMES,

@@ -1,5 +1,5 @@
 import type { Borough } from '../bbl';
-import { isNameWord } from '../name-words';
+import { isNameWord } from '../text/name-words';
 import { type AddressCandidate, findAddressCandidates } from './address-candidates';
 import { type Locality, hasUnknownTown, hasUnlistedStateTown, readLocality } from './locality';
 import { AMBIGUOUS_PLACE_NAMES, OTHER_STATE_CODES } from './outside-localities';

@@ -1,4 +1,4 @@
-import { foldText } from '../fold-text';
+import { foldText } from '../text/fold-text';
 import { formatOrdinal } from '../format';
 
 /** The token for a comma, a line break or any other punctuation that ends a phrase. */

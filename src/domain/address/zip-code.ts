@@ -1,4 +1,4 @@
-import { findZipArea } from '../areas';
+import { findZipArea } from '../geo/areas';
 import type { Borough } from '../bbl';
 
 const BOROUGH_ZIP_PATTERNS: readonly (readonly [Borough, RegExp])[] = [

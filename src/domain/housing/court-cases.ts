@@ -1,5 +1,5 @@
 import type { CalendarDate } from '../calendar';
-import { formatSentenceCase } from '../text-case';
+import { formatSentenceCase } from '../text/text-case';
 
 export interface CourtSummary {
   /** Cases of any date. */

@@ -3,7 +3,7 @@ import { ascending, rollups, sum } from 'd3-array';
 import type { CalendarDate } from '../calendar';
 import { redactBlockedWords } from '../report/blocklist';
 import type { Count } from '../report/report-model';
-import { formatSentenceCase } from '../text-case';
+import { formatSentenceCase } from '../text/text-case';
 
 export interface ServiceRequest {
   id: string;

@@ -1,4 +1,4 @@
-import { formatSentenceCase } from '../text-case';
+import { formatSentenceCase } from '../text/text-case';
 import type { Violation } from './violations';
 
 /** The first match wins. */

@@ -1,4 +1,4 @@
-import { formatSentenceCase } from '../text-case';
+import { formatSentenceCase } from '../text/text-case';
 import { VIOLATION_TOPICS } from './violation-topics';
 import type { Violation } from './violations';
 

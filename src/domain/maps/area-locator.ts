@@ -2,7 +2,7 @@ import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import type { Polygon } from 'geojson';
 
 import type { BoundingBox, Coordinates } from '../coordinates';
-import { createGridIndex } from '../grid-index';
+import { createGridIndex } from '../geo/grid-index';
 import { computeGeometryBounds, type AreaShape } from './geometry';
 
 /** Returns the id of the area that contains the point or lies within about 250 m of it, or null. */

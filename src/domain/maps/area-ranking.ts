@@ -2,7 +2,7 @@ import { bisectLeft, bisectRight, quantileSorted, range, sum } from 'd3-array';
 
 import { formatOrdinal } from '../format';
 import { sortAscending } from '../report/ranking';
-import { capitalizeFirstLetter } from '../text-case';
+import { capitalizeFirstLetter } from '../text/text-case';
 import { MAP_AREAS, type MapArea } from './map-areas';
 import type { Geography } from './map-layers';
 import { createFigure, findUnrankedReason, type AreaFigure, type Measure } from './measures';

@@ -1,4 +1,4 @@
-import { POPULATION_VINTAGE } from '../areas';
+import { POPULATION_VINTAGE } from '../geo/areas';
 import type { DataSourceKey } from '../data-sources';
 import { formatCount, formatQuantity } from '../format';
 import type { Geography, MapLayer } from './map-layers';

@@ -1,7 +1,7 @@
 import { NEIGHBORHOOD_NICKNAMES } from '../address/city-localities';
-import { findZipArea, PRECINCTS, ZIP_AREAS } from '../areas';
+import { findZipArea, PRECINCTS, ZIP_AREAS } from '../geo/areas';
 import type { Borough } from '../bbl';
-import { foldText } from '../fold-text';
+import { foldText } from '../text/fold-text';
 import { formatList, joinDetails } from '../format';
 import type { Geography } from './map-layers';
 

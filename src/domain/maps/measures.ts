@@ -1,5 +1,5 @@
 import { formatCount, formatQuantity, formatRate } from '../format';
-import { MIN_RANKED_RESTAURANT_COUNT } from '../restaurant';
+import { MIN_RANKED_RESTAURANT_COUNT } from '../restaurants/restaurant';
 
 /** An area's `count` of records among its `denominator` of homes, residents, restaurants, students or lots. */
 export interface AreaFigure {

@@ -2,7 +2,7 @@ import { sort } from 'd3-array';
 
 import { deduplicateBy } from '../collections';
 import { formatList } from '../format';
-import { formatName } from '../text-case';
+import { formatName } from '../text/text-case';
 import { cleanOwnerName, isPlaceholderName, toNameKey } from './owner-name';
 import type { ContactIdentity } from './registration';
 

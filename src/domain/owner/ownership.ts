@@ -2,7 +2,7 @@ import { groups, max } from 'd3-array';
 
 import type { Bbl, Bin } from '../bbl';
 import { addCalendarYears, type CalendarDate } from '../calendar';
-import { formatStreetAddress } from '../text-case';
+import { formatStreetAddress } from '../text/text-case';
 import { getLandlordId, identifyLandlord, type Landlord } from './landlord';
 import { toNameKey } from './owner-name';
 import { listContactNames, selectLatestRegistrations, type Contact, type Registration } from './registration';

@@ -2,7 +2,7 @@ import { sum } from 'd3-array';
 
 import { getBorough, type Bbl, type Bin } from '../bbl';
 import { formatQuantity, formatRate, joinDetails } from '../format';
-import { VIOLATION_BASELINES } from '../violation-baselines';
+import { VIOLATION_BASELINES } from '../housing/violation-baselines';
 import { LINK_REASON_TEXT, type Landlord, type LinkReason } from './landlord';
 
 /** A tax lot with a building that is registered under one of the landlord's names. Figures cover the whole lot. */

@@ -3,7 +3,7 @@ import { greatest, group } from 'd3-array';
 import type { Bbl, Bin } from '../bbl';
 import type { CalendarDate } from '../calendar';
 import { deduplicateBy } from '../collections';
-import { formatName } from '../text-case';
+import { formatName } from '../text/text-case';
 import { toNameKey } from './owner-name';
 
 /** One building of a registration. A registration can cover many buildings. */

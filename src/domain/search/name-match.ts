@@ -1,7 +1,7 @@
 import { sort } from 'd3-array';
 
 import { createWordSet } from '../collections';
-import { foldText } from '../fold-text';
+import { foldText } from '../text/fold-text';
 
 const IGNORED_WORDS = createWordSet('the and');
 

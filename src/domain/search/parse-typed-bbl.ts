@@ -1,5 +1,5 @@
 import { BOROUGHS, joinBbl, parseBbl, type Bbl } from '../bbl';
-import { foldText } from '../fold-text';
+import { foldText } from '../text/fold-text';
 
 const BOROUGH_ABBREVIATIONS = ['mn', 'bx', 'bk', 'qn', 'si'];
 const SEPARATED_PATTERN = /^([1-5])(?: ?[-/.,] ?| )(\d{1,5})(?: ?[-/.,] ?| )(\d{1,4})$/;

@@ -1,6 +1,6 @@
 import { NEIGHBORHOOD_NICKNAMES } from '../address/city-localities';
 import { parseAddress } from '../address/parse-address';
-import { findZipArea, NEIGHBORHOODS, ZIP_AREAS } from '../areas';
+import { findZipArea, NEIGHBORHOODS, ZIP_AREAS } from '../geo/areas';
 import { deduplicateBy } from '../collections';
 import { joinDetails } from '../format';
 import { getZipPath } from '../links';

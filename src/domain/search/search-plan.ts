@@ -1,7 +1,7 @@
 import { MAX_SEARCH_TEXT_LENGTH, parseAddress } from '../address/parse-address';
 import { isCompleteStreet } from '../address/street';
 import { COMPANY_SUFFIXES } from '../address/vocabulary';
-import { COMPANY_WORDS, FOOD_WORDS, SCHOOL_WORDS } from '../name-words';
+import { COMPANY_WORDS, FOOD_WORDS, SCHOOL_WORDS } from '../text/name-words';
 import { splitLinks } from '../share/link';
 import { MAX_SHARED_TEXT_LENGTH } from '../share/parse-shared-content';
 import { toSearchWords } from './name-match';

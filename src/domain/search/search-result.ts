@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { bblSchema, binSchema } from '../bbl';
 import { getPlacePath } from '../links';
 import { describePlace, getPlaceLabel, type Place } from '../place';
-import type { RestaurantGrade } from '../restaurant';
+import type { RestaurantGrade } from '../restaurants/restaurant';
 
 export const MAX_GROUP_RESULT_COUNT = 25;
 

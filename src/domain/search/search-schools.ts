@@ -1,6 +1,6 @@
 import { joinDetails } from '../format';
 import { getSchoolPath } from '../links';
-import { parseDbn, type School } from '../school';
+import { parseDbn, type School } from '../schools/school';
 import { createIndexEntry, searchIndex, toSearchWords, type IndexEntry } from './name-match';
 import { MAX_GROUP_RESULT_COUNT, type SearchResult } from './search-result';
 

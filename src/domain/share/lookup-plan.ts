@@ -1,5 +1,5 @@
 import { parseAddress } from '../address/parse-address';
-import { findZipArea } from '../areas';
+import { findZipArea } from '../geo/areas';
 import type { Bbl } from '../bbl';
 import type { ZipPlace } from '../place';
 import { parseTypedBbl } from '../search/parse-typed-bbl';

@@ -1,6 +1,6 @@
 import type { OutsideNyc, StreetAddress } from '../address/parse-address';
 import type { Bbl } from '../bbl';
-import { isInsideCity } from '../city-limits';
+import { isInsideCity } from '../geo/city-limits';
 
 export type SharedLocation =
   | OutsideNyc

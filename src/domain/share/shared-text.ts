@@ -1,5 +1,5 @@
 import { MAX_SEARCH_TEXT_LENGTH } from '../address/parse-address';
-import { formatStreetAddress } from '../text-case';
+import { formatStreetAddress } from '../text/text-case';
 import { splitLinks } from './link';
 import type { SharedContent, SharedLocation } from './parse-shared-content';
 

@@ -7,7 +7,7 @@ import { joinDetails } from '../../domain/format';
 import { getZipPath } from '../../domain/links';
 import { LAYER_DEFINITIONS } from '../../domain/maps/layer-definitions';
 import { describeMergedZips, type MapArea } from '../../domain/maps/map-areas';
-import { describeVisitorEffect } from '../../domain/crime';
+import { describeVisitorEffect } from '../../domain/surroundings/crime';
 import { useToday } from '../../hooks/use-today';
 import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';

@@ -2,8 +2,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatDate } from '../../domain/calendar';
 import { formatQuantity } from '../../domain/format';
-import { RESTAURANT_GRADE_LABELS, type RestaurantGrade } from '../../domain/restaurant';
-import { findInspectionAfterGrade, type RestaurantDetails } from '../../domain/restaurant-inspection';
+import { RESTAURANT_GRADE_LABELS, type RestaurantGrade } from '../../domain/restaurants/restaurant';
+import {
+  findInspectionAfterGrade,
+  type RestaurantDetails,
+} from '../../domain/restaurants/restaurant-inspection';
 import { Card, CardContent } from '../../ui/card';
 import { Text } from '../../ui/text';
 import { radii, spacing, type ColorToken } from '../../ui/theme';

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import { formatDate } from '../../domain/calendar';
 import { formatQuantity, joinDetails } from '../../domain/format';
-import { RESTAURANT_GRADE_LABELS } from '../../domain/restaurant';
-import { findFindingTitle } from '../../domain/restaurant-findings';
-import type { Finding, Inspection } from '../../domain/restaurant-inspection';
+import { RESTAURANT_GRADE_LABELS } from '../../domain/restaurants/restaurant';
+import { findFindingTitle } from '../../domain/restaurants/restaurant-findings';
+import type { Finding, Inspection } from '../../domain/restaurants/restaurant-inspection';
 import { Card } from '../../ui/card';
 import { DetailText } from '../../ui/detail-text';
 import { ListRow } from '../../ui/list-row';

@@ -14,7 +14,7 @@ import {
   findOpenClosureDate,
   parseRestaurantId,
   type RestaurantDetails,
-} from '../../domain/restaurant-inspection';
+} from '../../domain/restaurants/restaurant-inspection';
 import { useModel } from '../../hooks/use-model';
 import { usePullToRefresh } from '../../hooks/use-pull-to-refresh';
 import { useToday } from '../../hooks/use-today';

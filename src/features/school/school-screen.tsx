@@ -7,7 +7,7 @@ import { AsOfHeading } from '../../components/report/as-of-heading';
 import { FreshnessBanner } from '../../components/report/freshness-banner';
 import { DATA_CAVEAT } from '../../domain/data-sources';
 import { joinDetails } from '../../domain/format';
-import { parseDbn, type ZoneLevel } from '../../domain/school';
+import { parseDbn, type ZoneLevel } from '../../domain/schools/school';
 import { useModel, type ObservedModel } from '../../hooks/use-model';
 import { usePullToRefresh } from '../../hooks/use-pull-to-refresh';
 import { useToday } from '../../hooks/use-today';

@@ -1,7 +1,7 @@
 import { sum } from 'd3-array';
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 
-import { filterZoneStreets, type SchoolZone, type ZoneLot } from '../../domain/school-zone';
+import { filterZoneStreets, type SchoolZone, type ZoneLot } from '../../domain/schools/school-zone';
 import { useModel } from '../../hooks/use-model';
 import type { ReadResource } from '../../use-cases/resources/resource';
 import { createZoneStreetsResource } from '../../use-cases/school/zone-resources';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { ResultRow } from '../../components/result-row';
 import { UNAVAILABLE_TEXT } from '../../domain/report/report-text';
-import { isLetterGrade, RESTAURANT_GRADE_LABELS } from '../../domain/restaurant';
+import { isLetterGrade, RESTAURANT_GRADE_LABELS } from '../../domain/restaurants/restaurant';
 import { getResultId, MAX_GROUP_RESULT_COUNT, type SearchHit } from '../../domain/search/search-result';
 import { useOpenResult } from '../../hooks/use-open-result';
 import { LetterTag } from '../../ui/badge';

@@ -2,10 +2,10 @@ import { useQuery } from '@tanstack/react-query';
 import { groups } from 'd3-array';
 import { Fragment } from 'react';
 
-import { POPULATION_VINTAGE } from '../../domain/areas';
+import { POPULATION_VINTAGE } from '../../domain/geo/areas';
 import { formatDate } from '../../domain/calendar';
 import { DATA_SOURCES } from '../../domain/data-sources';
-import { VIOLATION_BASELINES } from '../../domain/violation-baselines';
+import { VIOLATION_BASELINES } from '../../domain/housing/violation-baselines';
 import { useServices } from '../../services/services-context';
 import { Banner } from '../../ui/banner';
 import { Card } from '../../ui/card';

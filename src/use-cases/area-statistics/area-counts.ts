@@ -1,7 +1,12 @@
 import { range } from 'd3-array';
 
-import { findZipArea } from '../../domain/areas';
-import { getCountColumn, getPointCoordinates, getPointZip, type CityPoints } from '../../domain/city-points';
+import { findZipArea } from '../../domain/geo/areas';
+import {
+  getCountColumn,
+  getPointCoordinates,
+  getPointZip,
+  type CityPoints,
+} from '../../domain/geo/city-points';
 import { mapInSlices, yieldToEventLoop } from '../../domain/collections';
 import type { AreaShape } from '../../domain/maps/geometry';
 import { locateItems } from './boundaries';

@@ -1,9 +1,9 @@
-import { findPrecinct, findZipArea, type FloodShares } from '../../domain/areas';
+import { findPrecinct, findZipArea, type FloodShares } from '../../domain/geo/areas';
 import type { MapArea } from '../../domain/maps/map-areas';
 import type { Geography } from '../../domain/maps/map-layers';
 import { createFigure, createShareFigure, type AreaFigure } from '../../domain/maps/measures';
-import { countGraded, type GradeCounts } from '../../domain/restaurant';
-import { VIOLATION_BASELINES, type ViolationTotals } from '../../domain/violation-baselines';
+import { countGraded, type GradeCounts } from '../../domain/restaurants/restaurant';
+import { VIOLATION_BASELINES, type ViolationTotals } from '../../domain/housing/violation-baselines';
 import type { PrecinctCrime } from '../citywide/precinct-crime';
 import type { AreaCounts } from './area-counts';
 import type { AreaGrades, AreaSchools } from './area-resources';

@@ -1,5 +1,5 @@
 import { createTestEnvironment, shareSampleCity } from '../../../test/support/test-environment';
-import { ZIP_AREAS } from '../../domain/areas';
+import { ZIP_AREAS } from '../../domain/geo/areas';
 import { DAY_MS } from '../../domain/calendar';
 import { GEOGRAPHIES, MAP_LAYERS } from '../../domain/maps/map-layers';
 import { resolveModel } from '../resources/model-observer';

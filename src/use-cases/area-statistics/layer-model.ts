@@ -1,11 +1,11 @@
 import type { CalendarDate } from '../../domain/calendar';
-import { describeCrimePeriod } from '../../domain/crime';
+import { describeCrimePeriod } from '../../domain/surroundings/crime';
 import type { DataSourceKey } from '../../domain/data-sources';
 import { rankAreas, type AreaRanking } from '../../domain/maps/area-ranking';
 import { LAYER_DEFINITIONS } from '../../domain/maps/layer-definitions';
 import type { Geography, MapLayer } from '../../domain/maps/map-layers';
 import type { Failure, UnavailableStatus } from '../../domain/report/report-model';
-import { VIOLATION_BASELINES } from '../../domain/violation-baselines';
+import { VIOLATION_BASELINES } from '../../domain/housing/violation-baselines';
 import { PRECINCT_CRIME_RESOURCE } from '../citywide/precinct-crime';
 import { getAsOf, type ReadResource, type Resource } from '../resources/resource';
 import {

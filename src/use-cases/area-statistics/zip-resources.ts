@@ -1,7 +1,7 @@
 import { groups } from 'd3-array';
 
 import type { CrashCountName } from '../../api/datasets/crashes';
-import type { PermitKind } from '../../domain/permit';
+import type { PermitKind } from '../../domain/surroundings/permit';
 import type { DateRange } from '../../domain/reporting-period';
 import { CRASH_POINTS_RESOURCE, createPermitPointsResource } from '../citywide/city-points';
 import { STATIONS_RESOURCE } from '../citywide/stations';

@@ -1,11 +1,11 @@
 import { sum } from 'd3-array';
 
-import { findPointsAround, getCountColumn, type CityPoints } from '../../domain/city-points';
+import { findPointsAround, getCountColumn, type CityPoints } from '../../domain/geo/city-points';
 import { mapInSlices } from '../../domain/collections';
 import { NEARBY_RADIUS_METERS, type Coordinates } from '../../domain/coordinates';
 import { sortAscending, type ComparisonGroup } from '../../domain/report/ranking';
-import { GRADE_COUNT_NAMES, MIN_RANKED_RESTAURANT_COUNT } from '../../domain/restaurant';
-import { computeSubwayDistance } from '../../domain/subway';
+import { GRADE_COUNT_NAMES, MIN_RANKED_RESTAURANT_COUNT } from '../../domain/restaurants/restaurant';
+import { computeSubwayDistance } from '../../domain/surroundings/subway';
 import {
   CRASH_POINTS_RESOURCE,
   createPermitPointsResource,

@@ -1,10 +1,10 @@
 import { fetchCrashPoints, type CrashCountName } from '../../api/datasets/crashes';
 import { fetchPermitPoints } from '../../api/datasets/permits';
 import { fetchRestaurantPoints } from '../../api/datasets/restaurant-inspections';
-import type { CityPoints } from '../../domain/city-points';
-import type { PermitKind } from '../../domain/permit';
+import type { CityPoints } from '../../domain/geo/city-points';
+import type { PermitKind } from '../../domain/surroundings/permit';
 import type { DateRange } from '../../domain/reporting-period';
-import type { GradeCountName } from '../../domain/restaurant';
+import type { GradeCountName } from '../../domain/restaurants/restaurant';
 import type { Resource } from '../resources/resource';
 import { CRASH_PERIOD_RESOURCE } from './crash-period';
 

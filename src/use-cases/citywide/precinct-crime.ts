@@ -8,7 +8,7 @@ import {
   sumComplaints,
   type CrimeCounts,
   type CrimePeriod,
-} from '../../domain/crime';
+} from '../../domain/surroundings/crime';
 import { createYearEndingOn } from '../../domain/reporting-period';
 import type { Resource } from '../resources/resource';
 

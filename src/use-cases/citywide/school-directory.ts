@@ -17,8 +17,8 @@ import {
   type School,
   type SchoolDirectory,
   type SchoolLevel,
-} from '../../domain/school';
-import { formatStreetAddress } from '../../domain/text-case';
+} from '../../domain/schools/school';
+import { formatStreetAddress } from '../../domain/text/text-case';
 import type { Resource } from '../resources/resource';
 
 export interface RankedSchoolDirectory extends SchoolDirectory {

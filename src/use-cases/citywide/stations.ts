@@ -1,5 +1,5 @@
 import { fetchStations } from '../../api/datasets/subway-stations';
-import type { Station } from '../../domain/subway';
+import type { Station } from '../../domain/surroundings/subway';
 import type { Resource } from '../resources/resource';
 
 export const STATIONS_RESOURCE: Resource<Station[]> = {

@@ -1,6 +1,6 @@
 import { ascending, groups, min } from 'd3-array';
 
-import { findZipArea } from '../../domain/areas';
+import { findZipArea } from '../../domain/geo/areas';
 import type { CalendarDate } from '../../domain/calendar';
 import { splitIntoChunks } from '../../domain/collections';
 import { getQueryStartDate, type Checkpoint } from '../../domain/follow/checkpoint';

@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import { sortByNewCount, type SavedPlace } from '../../domain/follow/saved-place';
 import { getPlacePath, getWhatsNewPath, toDeepLink } from '../../domain/links';
 import { describePlace, getPlaceLabel } from '../../domain/place';
-import type { WidgetRow } from '../../domain/widget-row';
+import type { WidgetRow } from '../../domain/follow/widget-row';
 import type { FollowServices, QuickAction, SearchIndexEntry } from '../../services/follow-services';
 import type { Database } from '../../storage/database';
 import { listSavedPlaces } from '../../storage/saved-place-repository';

@@ -4,7 +4,7 @@ import { formatCount, joinDetails } from '../../domain/format';
 import { formatCaseType, type CourtCase } from '../../domain/housing/court-cases';
 import { createHpdLotLink } from '../../domain/housing/official-links';
 import { getPastFiveYears, isInPeriod } from '../../domain/housing/periods';
-import { formatSentenceCase } from '../../domain/text-case';
+import { formatSentenceCase } from '../../domain/text/text-case';
 import { describeCount } from '../report/count-metric';
 import { createCourtSummaryResource, createEvictionsResource } from '../report/court/court-resources';
 import { readPagedList } from './paged-list';

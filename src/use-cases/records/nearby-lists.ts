@@ -4,10 +4,10 @@ import { NEARBY_RADIUS_TEXT, type Coordinates } from '../../domain/coordinates';
 import { formatDistance, formatList, formatQuantity, joinDetails } from '../../domain/format';
 import { getBuildingsProfileUrl } from '../../domain/housing/official-links';
 import { getRestaurantPath } from '../../domain/links';
-import type { WithDistance } from '../../domain/nearest';
-import type { PermitKind, PermitSite } from '../../domain/permit';
-import { isLetterGrade, RESTAURANT_GRADE_LABELS, type Restaurant } from '../../domain/restaurant';
-import { formatSentenceCase } from '../../domain/text-case';
+import type { WithDistance } from '../../domain/geo/nearest';
+import type { PermitKind, PermitSite } from '../../domain/surroundings/permit';
+import { isLetterGrade, RESTAURANT_GRADE_LABELS, type Restaurant } from '../../domain/restaurants/restaurant';
+import { formatSentenceCase } from '../../domain/text/text-case';
 import { readCoordinates, type BuildingContext } from '../report/building-context';
 import {
   createNearbyPermitsResource,

@@ -8,7 +8,7 @@ import {
   formatRequestType,
   type ServiceRequest,
 } from '../../domain/housing/service-requests';
-import { formatSentenceCase } from '../../domain/text-case';
+import { formatSentenceCase } from '../../domain/text/text-case';
 import { createRequestSummaryResource } from '../report/service-requests/request-summary-resource';
 import { readPagedList } from './paged-list';
 import { createDetails, type RecordEntry, type RecordListDefinition } from './record-list';

@@ -1,4 +1,4 @@
-import { findZipArea } from '../../domain/areas';
+import { findZipArea } from '../../domain/geo/areas';
 import { formatQuantity } from '../../domain/format';
 import { listOfficialLinks } from '../../domain/housing/official-links';
 import { getZipPath } from '../../domain/links';

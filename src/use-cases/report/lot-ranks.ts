@@ -9,7 +9,7 @@ import {
   type ComparisonGroup,
 } from '../../domain/report/ranking';
 import type { UnavailableStatus } from '../../domain/report/report-model';
-import { VIOLATION_BASELINES } from '../../domain/violation-baselines';
+import { VIOLATION_BASELINES } from '../../domain/housing/violation-baselines';
 import { toZipAreaId } from '../area-statistics/area-counts';
 import {
   createDistributionResource,

@@ -1,5 +1,5 @@
 import { fetchRestaurantDetails } from '../../api/datasets/restaurant-inspections';
-import type { RestaurantDetails } from '../../domain/restaurant-inspection';
+import type { RestaurantDetails } from '../../domain/restaurants/restaurant-inspection';
 import type { Resource } from '../resources/resource';
 
 /** The data is null when the city lists no such restaurant. */

@@ -13,7 +13,7 @@ import {
   type SchoolDirectory,
   type SchoolMeasure,
   type SchoolResult,
-} from '../../domain/school';
+} from '../../domain/schools/school';
 import { SCHOOL_DIRECTORY_RESOURCE } from '../citywide/school-directory';
 import { getAsOf, type ReadResource, type ResourceState } from '../resources/resource';
 import { createSchoolZonesResource, type SchoolZones } from './zone-resources';

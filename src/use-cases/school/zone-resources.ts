@@ -6,10 +6,15 @@ import { fetchSchoolZone } from '../../api/datasets/school-zones';
 import { splitBbl } from '../../domain/bbl';
 import { createNumericSortKey, forEachInSlices, mapInSlices } from '../../domain/collections';
 import { computeGeometryBounds } from '../../domain/maps/geometry';
-import { ZONE_LEVELS } from '../../domain/school';
-import { splitHouseNumber, type SchoolZone, type ZoneLot, type ZoneStreet } from '../../domain/school-zone';
+import { ZONE_LEVELS } from '../../domain/schools/school';
+import {
+  splitHouseNumber,
+  type SchoolZone,
+  type ZoneLot,
+  type ZoneStreet,
+} from '../../domain/schools/school-zone';
 import { toSearchWords } from '../../domain/search/name-match';
-import { formatStreetAddress } from '../../domain/text-case';
+import { formatStreetAddress } from '../../domain/text/text-case';
 import { DEFAULT_MAX_AGE_MS, type Resource } from '../resources/resource';
 
 export interface SchoolZones {

@@ -17,12 +17,12 @@ import {
 import { isCompleteStreet, normalizeStreet } from '../../domain/address/street';
 import { SEPARATOR, tokenizeAddress } from '../../domain/address/tokenize';
 import { getBorough } from '../../domain/bbl';
-import { isInsideCity } from '../../domain/city-limits';
+import { isInsideCity } from '../../domain/geo/city-limits';
 import { deduplicateBy } from '../../domain/collections';
 import type { Coordinates } from '../../domain/coordinates';
 import type { BuildingPlace } from '../../domain/place';
 import type { UnavailableStatus } from '../../domain/report/report-model';
-import { formatName, formatStreetAddress } from '../../domain/text-case';
+import { formatName, formatStreetAddress } from '../../domain/text/text-case';
 
 export type AddressSearchResult =
   | { status: 'outsideNyc' }

@@ -3,10 +3,10 @@ import { bbox } from '@turf/bbox';
 import { cross, range, sort } from 'd3-array';
 import type { MultiPolygon, Polygon } from 'geojson';
 
-import { findZipArea, PRECINCTS, ZIP_AREAS } from '../../../src/domain/areas';
+import { findZipArea, PRECINCTS, ZIP_AREAS } from '../../../src/domain/geo/areas';
 import { BOROUGHS, type Borough } from '../../../src/domain/bbl';
 import { computeDistanceMeters, type Coordinates } from '../../../src/domain/coordinates';
-import { VIOLATION_BASELINES } from '../../../src/domain/violation-baselines';
+import { VIOLATION_BASELINES } from '../../../src/domain/housing/violation-baselines';
 import { createPartition, getBoroughOutline } from './cells';
 import { createWorkingTable, type TableQueries } from './sql';
 import type { Volumes } from './volumes';

@@ -1,4 +1,4 @@
-import { findPrecinct } from '../../../domain/areas';
+import { findPrecinct } from '../../../domain/geo/areas';
 import {
   computePrecinctRate,
   describeCrimePeriod,
@@ -6,7 +6,7 @@ import {
   describeVisitorEffect,
   MAJOR_FELONIES,
   type CrimeCounts,
-} from '../../../domain/crime';
+} from '../../../domain/surroundings/crime';
 import { formatCount, formatOrdinal, formatQuantity, formatRate, joinDetails } from '../../../domain/format';
 import { createFactRow } from '../../../domain/report/fact-row';
 import {

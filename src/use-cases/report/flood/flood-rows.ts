@@ -1,5 +1,5 @@
 import type { RainfallFlooding } from '../../../api/rainfall-flood-client';
-import { CITY_FLOOD_SHARES } from '../../../domain/areas';
+import { CITY_FLOOD_SHARES } from '../../../domain/geo/areas';
 import { joinDetails } from '../../../domain/format';
 import type { Lot } from '../../../domain/lot';
 import { createFactRow } from '../../../domain/report/fact-row';

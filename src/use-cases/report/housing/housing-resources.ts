@@ -8,7 +8,7 @@ import type { Bbl } from '../../../domain/bbl';
 import { addCalendarYears } from '../../../domain/calendar';
 import { summarizeBedbugFilings } from '../../../domain/housing/bedbug-filings';
 import { countDaysByWinter, getFiveWinterPeriod } from '../../../domain/housing/winters';
-import { VIOLATION_BASELINES } from '../../../domain/violation-baselines';
+import { VIOLATION_BASELINES } from '../../../domain/housing/violation-baselines';
 import { createLotRecordsResource } from '../place-resources';
 
 export const BEDBUG_FILING_YEAR_COUNT = 3;

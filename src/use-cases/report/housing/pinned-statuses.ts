@@ -4,7 +4,7 @@ import type { Bin } from '../../../domain/bbl';
 import { formatDate, type CalendarDate } from '../../../domain/calendar';
 import { redactBlockedWords } from '../../../domain/report/blocklist';
 import type { PinnedStatus } from '../../../domain/report/report-model';
-import { formatSentenceCase } from '../../../domain/text-case';
+import { formatSentenceCase } from '../../../domain/text/text-case';
 import type { BuildingContext } from '../building-context';
 import { NO_CONTENT, type PartContent } from '../section-parts';
 

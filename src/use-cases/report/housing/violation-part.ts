@@ -6,7 +6,7 @@ import { getRecordsPath } from '../../../domain/links';
 import { createFactRow } from '../../../domain/report/fact-row';
 import { createMetricRow, type Metric } from '../../../domain/report/metric';
 import type { Question, ReportLink, ReportRow } from '../../../domain/report/report-model';
-import { VIOLATION_BASELINES } from '../../../domain/violation-baselines';
+import { VIOLATION_BASELINES } from '../../../domain/housing/violation-baselines';
 import type { BuildingContext } from '../building-context';
 import { createCountMetric, describeCount, describeRatePerHome, describeRecordsLink } from '../count-metric';
 import { rankOpenViolations, type LotProfile } from '../lot-ranks';

@@ -1,9 +1,9 @@
 import { fetchNearbyPermitSites } from '../../../api/datasets/permits';
 import { fetchRestaurantsInBox } from '../../../api/datasets/restaurant-inspections';
 import { computeBoundingBox, NEARBY_RADIUS_METERS, type Coordinates } from '../../../domain/coordinates';
-import { selectWithinRadius, type WithDistance } from '../../../domain/nearest';
-import type { PermitKind, PermitSite } from '../../../domain/permit';
-import type { Restaurant } from '../../../domain/restaurant';
+import { selectWithinRadius, type WithDistance } from '../../../domain/geo/nearest';
+import type { PermitKind, PermitSite } from '../../../domain/surroundings/permit';
+import type { Restaurant } from '../../../domain/restaurants/restaurant';
 import type { Resource } from '../../resources/resource';
 import { createPointResource } from '../place-resources';
 

@@ -1,7 +1,7 @@
 import { NEARBY_RADIUS_TEXT, type Coordinates } from '../../../domain/coordinates';
 import { formatCount, formatQuantity } from '../../../domain/format';
 import { getRecordsPath } from '../../../domain/links';
-import type { PermitKind } from '../../../domain/permit';
+import type { PermitKind } from '../../../domain/surroundings/permit';
 import { createMetricRow, formatRecordCount } from '../../../domain/report/metric';
 import type { ReadResource } from '../../resources/resource';
 import type { BuildingContext } from '../building-context';

@@ -10,7 +10,7 @@ import {
   countGrades,
   MIN_RANKED_RESTAURANT_COUNT,
   type GradeCounts,
-} from '../../../domain/restaurant';
+} from '../../../domain/restaurants/restaurant';
 import { getAsOf, type ReadResource } from '../../resources/resource';
 import type { BuildingContext } from '../building-context';
 import { describeRecordsLink } from '../count-metric';

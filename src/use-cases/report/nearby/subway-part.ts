@@ -3,7 +3,7 @@ import { formatDistance } from '../../../domain/format';
 import { createMetricRow, type Rank } from '../../../domain/report/metric';
 import type { RankWording } from '../../../domain/report/ranking';
 import type { ReportRow } from '../../../domain/report/report-model';
-import { findNearestComplexes, type StationComplex } from '../../../domain/subway';
+import { findNearestComplexes, type StationComplex } from '../../../domain/surroundings/subway';
 import { STATIONS_RESOURCE } from '../../citywide/stations';
 import type { ReadResource } from '../../resources/resource';
 import type { BuildingContext } from '../building-context';

@@ -5,7 +5,7 @@ import { hasLapsed, type Ownership } from '../../../domain/owner/ownership';
 import { CITY_VIOLATIONS_PER_UNIT, type LinkedLot, type Portfolio } from '../../../domain/owner/portfolio';
 import { createFactRow } from '../../../domain/report/fact-row';
 import type { Question, ReportRow } from '../../../domain/report/report-model';
-import { formatName } from '../../../domain/text-case';
+import { formatName } from '../../../domain/text/text-case';
 import { createPortfolioResource } from '../../landlord/portfolio-resource';
 import { getAsOf, type ReadResource } from '../../resources/resource';
 import type { SectionContent, SectionDefinition } from '../assemble-report';

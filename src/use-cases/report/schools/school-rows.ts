@@ -1,7 +1,7 @@
 import type { ZoneLookup } from '../../../api/datasets/school-zones';
 import { formatDistance, formatShare, joinDetails } from '../../../domain/format';
 import { getSchoolPath } from '../../../domain/links';
-import type { WithDistance } from '../../../domain/nearest';
+import type { WithDistance } from '../../../domain/geo/nearest';
 import { createFactRow } from '../../../domain/report/fact-row';
 import { createMetricRow } from '../../../domain/report/metric';
 import type { ReportRow } from '../../../domain/report/report-model';
@@ -12,7 +12,7 @@ import {
   type School,
   type SchoolResult,
   type ZoneLevel,
-} from '../../../domain/school';
+} from '../../../domain/schools/school';
 import type { RankedSchoolDirectory } from '../../citywide/school-directory';
 
 const RESULT_METRICS: Record<ZoneLevel, { key: string; label: string }> = {

@@ -1,8 +1,8 @@
 import { fetchZoneAt } from '../../../api/datasets/school-zones';
 import type { Coordinates } from '../../../domain/coordinates';
 import { getSchoolPath } from '../../../domain/links';
-import { selectNearest } from '../../../domain/nearest';
-import { SCHOOL_ZONE_EDITION, ZONE_LEVELS, type ZoneLevel } from '../../../domain/school';
+import { selectNearest } from '../../../domain/geo/nearest';
+import { SCHOOL_ZONE_EDITION, ZONE_LEVELS, type ZoneLevel } from '../../../domain/schools/school';
 import { SCHOOL_DIRECTORY_RESOURCE, type RankedSchoolDirectory } from '../../citywide/school-directory';
 import { getAsOf, type ReadResource, type ResourceState } from '../../resources/resource';
 import type { SectionDefinition } from '../assemble-report';

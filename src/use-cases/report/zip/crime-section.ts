@@ -1,5 +1,5 @@
-import { findPrecinct, type ZipArea } from '../../../domain/areas';
-import { describeCrimePeriod, describeMissingComplaints } from '../../../domain/crime';
+import { findPrecinct, type ZipArea } from '../../../domain/geo/areas';
+import { describeCrimePeriod, describeMissingComplaints } from '../../../domain/surroundings/crime';
 import { formatCount, formatShare } from '../../../domain/format';
 import { getMapPath } from '../../../domain/links';
 import { describeResidents, LAYER_DEFINITIONS } from '../../../domain/maps/layer-definitions';

@@ -1,9 +1,9 @@
-import type { ZipArea } from '../../../domain/areas';
+import type { ZipArea } from '../../../domain/geo/areas';
 import { formatDate } from '../../../domain/calendar';
 import type { DataSourceKey } from '../../../domain/data-sources';
 import { LAYER_DEFINITIONS } from '../../../domain/maps/layer-definitions';
 import { MEASURES } from '../../../domain/maps/measures';
-import { VIOLATION_BASELINES } from '../../../domain/violation-baselines';
+import { VIOLATION_BASELINES } from '../../../domain/housing/violation-baselines';
 import type { AreaCounts } from '../../area-statistics/area-counts';
 import { getViolationTotals, selectPerZipHome, selectViolations } from '../../area-statistics/area-figures';
 import { ZIP_TOTALS } from '../../baselines/zip-totals';

@@ -1,7 +1,7 @@
 import { formatCount } from '../../../domain/format';
 import { LAYER_DEFINITIONS } from '../../../domain/maps/layer-definitions';
 import { MEASURES } from '../../../domain/maps/measures';
-import type { PermitKind } from '../../../domain/permit';
+import type { PermitKind } from '../../../domain/surroundings/permit';
 import { getGradeCounts, selectGradeAShare, selectPerResident } from '../../area-statistics/area-figures';
 import { createAreaGradesResource } from '../../area-statistics/area-resources';
 import { createZipPermitsResource, ZIP_STATIONS_RESOURCE } from '../../area-statistics/zip-resources';

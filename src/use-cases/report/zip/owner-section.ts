@@ -1,6 +1,6 @@
 import { fetchLot } from '../../../api/datasets/pluto';
 import { fetchMostCitedLots, fetchOpenViolationCountsByLot } from '../../../api/datasets/violations';
-import type { ZipArea } from '../../../domain/areas';
+import type { ZipArea } from '../../../domain/geo/areas';
 import type { Bbl } from '../../../domain/bbl';
 import { formatCount, formatList, formatQuantity, joinDetails } from '../../../domain/format';
 import { getBuildingPath } from '../../../domain/links';
@@ -9,7 +9,7 @@ import type { Ownership } from '../../../domain/owner/ownership';
 import { createFactRow } from '../../../domain/report/fact-row';
 import { NONE_RECORDED } from '../../../domain/report/metric';
 import type { ReportRow } from '../../../domain/report/report-model';
-import { formatName } from '../../../domain/text-case';
+import { formatName } from '../../../domain/text/text-case';
 import { getAsOf, type Resource } from '../../resources/resource';
 import type { SectionDefinition } from '../assemble-report';
 import { createOwnershipResource } from '../owner/ownership-resource';

@@ -4,7 +4,7 @@ import { MEASURES } from '../../../domain/maps/measures';
 import { createFactRow } from '../../../domain/report/fact-row';
 import type { ReportRow } from '../../../domain/report/report-model';
 import { getSchoolPath } from '../../../domain/links';
-import type { School } from '../../../domain/school';
+import type { School } from '../../../domain/schools/school';
 import { selectSchoolShare } from '../../area-statistics/area-figures';
 import { createAreaSchoolsResource, type AreaSchools } from '../../area-statistics/area-resources';
 import { SCHOOL_DIRECTORY_RESOURCE, type RankedSchoolDirectory } from '../../citywide/school-directory';

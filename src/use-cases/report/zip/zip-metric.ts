@@ -1,4 +1,4 @@
-import type { ZipArea } from '../../../domain/areas';
+import type { ZipArea } from '../../../domain/geo/areas';
 import type { CalendarDate } from '../../../domain/calendar';
 import { formatCount, formatShare, joinDetails } from '../../../domain/format';
 import { getMapPath } from '../../../domain/links';

@@ -1,6 +1,6 @@
 import { getMetric, getSection } from '../../../../test/support/load-report';
 import { createTestEnvironment, shareSampleCity } from '../../../../test/support/test-environment';
-import { ZIP_AREAS } from '../../../domain/areas';
+import { ZIP_AREAS } from '../../../domain/geo/areas';
 import { listSectionMetrics } from '../../../domain/report/report-model';
 import { resolveModel } from '../../resources/model-observer';
 import { buildZipReport } from './zip-report';

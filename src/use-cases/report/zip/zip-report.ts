@@ -1,4 +1,4 @@
-import { findZipArea, type ZipArea } from '../../../domain/areas';
+import { findZipArea, type ZipArea } from '../../../domain/geo/areas';
 import type { CalendarDate } from '../../../domain/calendar';
 import { formatList, formatQuantity } from '../../../domain/format';
 import { getMapPath } from '../../../domain/links';

@@ -1,8 +1,8 @@
 import type { MultiPolygon } from 'geojson';
 
-import type { Bbl } from './bbl';
+import type { Bbl } from '../bbl';
 import type { ZoneLevel } from './school';
-import { toSearchWords } from './search/name-match';
+import { toSearchWords } from '../search/name-match';
 
 export interface SchoolZone {
   level: ZoneLevel;

@@ -1,8 +1,8 @@
-import { deduplicateBy } from './collections';
-import type { Coordinates } from './coordinates';
-import { formatList } from './format';
-import { selectNearest } from './nearest';
-import type { StationRoute } from './report/report-model';
+import { deduplicateBy } from '../collections';
+import type { Coordinates } from '../coordinates';
+import { formatList } from '../format';
+import { selectNearest } from '../geo/nearest';
+import type { StationRoute } from '../report/report-model';
 
 export type Accessibility = 'full' | 'partial' | 'none';
 

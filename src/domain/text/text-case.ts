@@ -1,5 +1,5 @@
-import { createWordSet } from './collections';
-import { formatOrdinal } from './format';
+import { createWordSet } from '../collections';
+import { formatOrdinal } from '../format';
 
 // The city publishes most text in upper case. These functions restore the case that a reader expects.
 

@@ -1,7 +1,7 @@
 import { descending, least } from 'd3-array';
 
-import type { CalendarDate } from './calendar';
-import type { Coordinates } from './coordinates';
+import type { CalendarDate } from '../calendar';
+import type { Coordinates } from '../coordinates';
 
 /** When inspections of one day disagree, the earlier entry applies. */
 export const POSTED_GRADES = ['A', 'B', 'C', 'pending', 'ungraded'] as const;

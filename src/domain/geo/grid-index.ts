@@ -1,4 +1,4 @@
-import type { BoundingBox } from './coordinates';
+import type { BoundingBox } from '../coordinates';
 
 /** Returns the items whose bounds touch the grid cell of the position, in their original order. */
 export type FindCandidates<Item> = (lat: number, lon: number) => readonly Item[] | undefined;

@@ -1,8 +1,8 @@
 import { sum } from 'd3-array';
 
-import { findPrecinct } from './areas';
-import { addCalendarDays, getYear, type CalendarDate } from './calendar';
-import { createYearEndingOn, describeDateRange, describeYear, type DateRange } from './reporting-period';
+import { findPrecinct } from '../geo/areas';
+import { addCalendarDays, getYear, type CalendarDate } from '../calendar';
+import { createYearEndingOn, describeDateRange, describeYear, type DateRange } from '../reporting-period';
 
 /** The seven major felonies, with the police's offense codes. */
 export const MAJOR_FELONIES = [

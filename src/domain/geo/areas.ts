@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import areas from '../../assets/data/areas.json';
-import population from '../../assets/data/population.json';
-import { BOROUGHS, type Borough } from './bbl';
-import type { Coordinates } from './coordinates';
-import { formatOrdinal } from './format';
+import areas from '../../../assets/data/areas.json';
+import population from '../../../assets/data/population.json';
+import { BOROUGHS, type Borough } from '../bbl';
+import type { Coordinates } from '../coordinates';
+import { formatOrdinal } from '../format';
 
 /** Fractions of an area's `lotCount` lots. `anyHazard` is moderate rain, the floodplain or Sandy. */
 export interface FloodShares {

@@ -1,8 +1,8 @@
 import { descending, groups, max } from 'd3-array';
 
-import type { Bbl, Borough } from './bbl';
-import type { CalendarDate } from './calendar';
-import { deduplicateBy } from './collections';
+import type { Bbl, Borough } from '../bbl';
+import type { CalendarDate } from '../calendar';
+import { deduplicateBy } from '../collections';
 import { POSTED_GRADES, type GradedInspection, type PostedGrade, type Restaurant } from './restaurant';
 
 export type InspectionOutcome = 'closed' | 'reopened';

@@ -1,5 +1,5 @@
-import { forEachInSlices, yieldToEventLoop } from './collections';
-import { computeBoundingBox, computeDistanceMeters, type Coordinates } from './coordinates';
+import { forEachInSlices, yieldToEventLoop } from '../collections';
+import { computeBoundingBox, computeDistanceMeters, type Coordinates } from '../coordinates';
 import { createGridIndex } from './grid-index';
 
 /** Records at one position. `coordinates` is null when the city's position is missing or impossible. */

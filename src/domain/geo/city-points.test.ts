@@ -7,7 +7,7 @@ import {
   getPointZip,
   packCityPoints,
 } from './city-points';
-import { computeDistanceMeters } from './coordinates';
+import { computeDistanceMeters } from '../coordinates';
 
 const coordinatesArbitrary = fc.record({
   lat: fc.integer({ min: 40_700_000, max: 40_706_000 }).map((units) => units / 1e6),

@@ -1,7 +1,7 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import type { Polygon } from 'geojson';
 
-import type { Coordinates } from './coordinates';
+import type { Coordinates } from '../coordinates';
 
 /** Drawn clockwise through the rivers and up to a few hundred meters beyond the land borders, as [lon, lat]. */
 const CITY_OUTLINE: Polygon = {

@@ -1,9 +1,9 @@
 import { sum } from 'd3-array';
 
-import type { Borough } from './bbl';
-import type { Coordinates } from './coordinates';
-import type { Ranking } from './report/metric';
-import { computeRanking, SHARE_WORDING, sortAscending } from './report/ranking';
+import type { Borough } from '../bbl';
+import type { Coordinates } from '../coordinates';
+import type { Ranking } from '../report/metric';
+import { computeRanking, SHARE_WORDING, sortAscending } from '../report/ranking';
 
 export type SchoolLevel = 'elementary' | 'middle' | 'k8' | 'high';
 

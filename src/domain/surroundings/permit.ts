@@ -1,6 +1,6 @@
-import type { Bin } from './bbl';
-import type { CalendarDate } from './calendar';
-import type { Coordinates } from './coordinates';
+import type { Bin } from '../bbl';
+import type { CalendarDate } from '../calendar';
+import type { Coordinates } from '../coordinates';
 
 export type PermitKind = 'sheds' | 'construction';
 

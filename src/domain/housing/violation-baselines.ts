@@ -1,6 +1,6 @@
-import baselines from '../../assets/data/baselines.json';
-import type { CalendarDate } from './calendar';
-import type { SizeClass } from './size-class';
+import baselines from '../../../assets/data/baselines.json';
+import type { CalendarDate } from '../calendar';
+import type { SizeClass } from '../size-class';
 
 export interface CutoffDistribution {
   lotCount: number;

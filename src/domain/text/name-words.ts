@@ -1,4 +1,4 @@
-import { createWordSet } from './collections';
+import { createWordSet } from '../collections';
 
 // Lower-case words that mark text as the name of a school, a company or a restaurant.
 

@@ -1,4 +1,4 @@
-import { computeDistanceMeters, METERS_PER_DEGREE_LATITUDE, type Coordinates } from './coordinates';
+import { computeDistanceMeters, METERS_PER_DEGREE_LATITUDE, type Coordinates } from '../coordinates';
 
 export type WithDistance<Item> = Item & { distanceMeters: number };
 

@@ -1,5 +1,5 @@
 import { filterZoneStreets, splitHouseNumber } from './school-zone';
-import { toSearchWords } from './search/name-match';
+import { toSearchWords } from '../search/name-match';
 
 function createStreet(name, houseNumbers) {
   return { name, words: toSearchWords(name), lots: houseNumbers.map((houseNumber) => ({ houseNumber })) };
