@@ -68,9 +68,9 @@ describe('a building that a link opens', () => {
   });
 });
 
-describe('a 311 query that never answers', () => {
-  async function renderWithSilent311(timeoutMs) {
-    const environment = await createTestEnvironment({ policy: { timeoutMs, bulkTimeoutMs: timeoutMs } });
+describe('a 311 query that never responds', () => {
+  async function renderWithPending311(policy = {}) {
+    const environment = await createTestEnvironment({ policy });
     await environment.city.insertRows('pluto', [createLotRow()]);
     await environment.city.insertRows(
       'violations',
@@ -81,7 +81,7 @@ describe('a 311 query that never answers', () => {
   }
 
   test('edge case 21: the other sections and the standouts do not wait for it', async () => {
-    await renderWithSilent311(30_000);
+    await renderWithPending311();
 
     expect(await screen.findByText(/^30 open class C violations, /)).toBeOnTheScreen();
     expect(await findOpenViolations(30)).toBeOnTheScreen();
@@ -89,7 +89,7 @@ describe('a 311 query that never answers', () => {
   });
 
   test('edge case 21: its section offers a retry after the timeout', async () => {
-    await renderWithSilent311(2_000);
+    await renderWithPending311({ timeoutMs: 2_000, bulkTimeoutMs: 2_000 });
     await waitForReport();
 
     expect(withinSection('serviceRequests').getByRole('button', { name: RETRY_TEXT })).toBeOnTheScreen();

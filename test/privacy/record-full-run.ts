@@ -34,6 +34,14 @@ async function findRecordIds(city: FakeCity) {
   return { restaurantId: restaurant?.id, dbn: school?.id };
 }
 
+function pushPath(path: string): void {
+  act(() => router.push(path));
+}
+
+function navigateToTab(path: string): void {
+  act(() => router.navigate(path));
+}
+
 /** Uses every feature through the real routes, and returns everything that left the app. */
 export async function recordFullRun(city: FakeCity) {
   const environment = await createTestEnvironment({ city });
@@ -63,7 +71,7 @@ export async function recordFullRun(city: FakeCity) {
   }
 
   async function visitPath(stepName: string, path: string) {
-    await runStep(stepName, () => act(() => router.push(path)));
+    await runStep(stepName, () => pushPath(path));
     act(() => router.back());
   }
 
@@ -100,13 +108,13 @@ export async function recordFullRun(city: FakeCity) {
   await visitPath('ZIP report', '/zip/11226');
   await visitPath('shared address', createPath('/share', { text: 'Ottoline found 64 Plover St, Manhattan' }));
   await runStep('shared link', async () => {
-    act(() => router.push(createPath('/share', { url: SHARED_LINK })));
+    pushPath(createPath('/share', { url: SHARED_LINK }));
     await screen.findByRole('button', { name: 'Get the address from streeteasy.com' });
   });
   act(() => router.back());
-  await runStep('maps', () => act(() => router.navigate('/maps?layer=crime&geography=precinct')));
-  await runStep('saved', () => act(() => router.navigate('/saved')));
-  await runStep('settings', () => act(() => router.navigate('/settings')));
+  await runStep('maps', () => navigateToTab('/maps?layer=crime&geography=precinct'));
+  await runStep('saved', () => navigateToTab('/saved'));
+  await runStep('settings', () => navigateToTab('/settings'));
   environment.clock.advance(13 * HOUR_MS);
   await runStep('update check', () => act(() => runUpdateCheck(services, BACKGROUND_CHECK)));
   unmount();

@@ -10,16 +10,6 @@ import { createLotRow } from './lot-rows';
 import { renderApp } from './render-app';
 import { createTestEnvironment } from './test-environment';
 
-// Jest loads Swipeable's CommonJS build, in which Babel does not find the worklets. Metro loads its source.
-const WORKLET_WARNING = 'Some of the callbacks in the gesture are worklets and some are not';
-
-beforeAll(() => {
-  const logError = console.error;
-  jest.spyOn(console, 'error').mockImplementation((...parts) => {
-    if (!String(parts[0]).includes(WORKLET_WARNING)) logError(...parts);
-  });
-});
-
 interface FollowAppOptions {
   /** These are starred and have had their first check. */
   places?: Place[];

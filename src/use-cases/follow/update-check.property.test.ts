@@ -7,6 +7,7 @@ import { createMemoryConnection } from '../../../test/fakes/memory-database';
 import { createBuilding, createRequestRow, createViolationRow } from '../../../test/support/follow-fixtures';
 import { TEST_POLICY } from '../../../test/support/request-policy';
 import { shareSampleCity, TEST_TIME } from '../../../test/support/test-environment';
+import { waitUntil } from '../../../test/support/wait-until';
 import { createClients } from '../../api/create-clients';
 import { addCalendarDays, HOUR_MS, toCalendarDate } from '../../domain/calendar';
 import { FOLLOWED_SOURCES, type FollowedSource } from '../../domain/follow/saved-place';
@@ -115,7 +116,7 @@ async function createSimulation(city: FakeCity) {
       }),
       MANUAL_CHECK,
     );
-    while (releaseCallbacks.length < FOLLOWED_SOURCES.length) await new Promise(setImmediate);
+    await waitUntil(() => releaseCallbacks.length >= FOLLOWED_SOURCES.length);
 
     return async function finishCheck() {
       interruptedSources = FOLLOWED_SOURCES.filter((source) => outcomes[source].result === 'interrupted');

@@ -8,6 +8,7 @@ import {
   listNewRecordIds,
 } from '../../../test/support/follow-fixtures';
 import { TEST_BBL } from '../../../test/support/lot-rows';
+import { waitUntil } from '../../../test/support/wait-until';
 import { DAY_MS, HOUR_MS } from '../../domain/calendar';
 import { knownRecords } from '../../storage/schema';
 import { writeSettings } from '../settings/settings';
@@ -222,7 +223,7 @@ describe('schedule', () => {
     jest.useFakeTimers({ doNotFake: ['Date', 'nextTick', 'setImmediate', 'queueMicrotask'] });
 
     const check = runUpdateCheck(services, { ...BACKGROUND_CHECK, isForced: true });
-    while ((await listNewRecordIds(services)).length === 0) await new Promise(setImmediate);
+    await waitUntil(async () => (await listNewRecordIds(services)).length > 0);
     await jest.advanceTimersByTimeAsync(25_000);
     jest.useRealTimers();
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { createTestEnvironment } from '../../../test/support/test-environment';
+import { waitUntil } from '../../../test/support/wait-until';
 import { DAY_MS } from '../../domain/calendar';
 import { observeModel, resolveModel } from './model-observer';
 
@@ -17,7 +18,7 @@ function createDeferredResource(key, scope = 'place') {
     scope,
   );
   async function waitForCall(index) {
-    while (calls[index] === undefined) await new Promise(setImmediate);
+    await waitUntil(() => calls[index] !== undefined);
     return calls[index];
   }
   return { resource, calls, waitForCall };
