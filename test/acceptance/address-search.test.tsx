@@ -8,7 +8,7 @@ import { createLotRow, TEST_BBL } from '../support/lot-rows';
 import { mapResponseBodies } from '../support/map-responses';
 import { renderApp } from '../support/render-app';
 import { waitForReport, withinSection } from '../support/report-screen';
-import { pressButton, submitSearch, typeSearch } from '../support/search-box';
+import { pressButton, submitSearch, typeSearch } from '../support/screen-actions';
 import { EXPECTED_SECTION_TITLES } from '../support/section-titles';
 import { createTestEnvironment, shareSampleCity } from '../support/test-environment';
 

@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { redirectSystemPath } from '../../src/app/+native-intent';
 import { createLotRow, TEST_BBL } from '../support/lot-rows';
 import { renderApp } from '../support/render-app';
-import { findHeading, pressButton } from '../support/search-box';
+import { findHeading, pressButton } from '../support/screen-actions';
 import { createTestEnvironment } from '../support/test-environment';
 
 const REPORT_PATH = `/building/${TEST_BBL}`;

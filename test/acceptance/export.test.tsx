@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor, within } from '@testing-library/react-nativ
 import { FEATURED_LOTS } from '../fakes/sample-city/featured-lots';
 import { createCorporateOwner, getTestBbl, insertRegisteredBuildings } from '../support/owner-rows';
 import { renderApp } from '../support/render-app';
-import { pressButton } from '../support/search-box';
+import { pressButton } from '../support/screen-actions';
 import { EXPECTED_SECTION_TITLES } from '../support/section-titles';
 import { createTestEnvironment, shareSampleCity } from '../support/test-environment';
 

@@ -13,7 +13,7 @@ import {
   createViolationRow,
 } from '../support/follow-fixtures';
 import { TEST_BBL } from '../support/lot-rows';
-import { pressButton } from '../support/search-box';
+import { pressButton } from '../support/screen-actions';
 
 const REPORT_PATH = `/building/${TEST_BBL}`;
 const ONE_REQUEST_ROW = { name: '120 Alder Street, Brooklyn 11226, 1 new: 1 service request' };

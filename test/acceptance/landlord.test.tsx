@@ -9,7 +9,7 @@ import {
   insertRegisteredBuildings,
 } from '../support/owner-rows';
 import { renderApp } from '../support/render-app';
-import { pressButton, typeSearch } from '../support/search-box';
+import { pressButton, typeSearch } from '../support/screen-actions';
 import { createTestEnvironment } from '../support/test-environment';
 
 const OAK = createCorporateOwner("O'PLOVER & OAK LLC");

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createComplaintRows, createGeometry, createSquareRing } from '../support/area-rows';
 import { renderApp } from '../support/render-app';
-import { pressButton } from '../support/search-box';
+import { pressButton } from '../support/screen-actions';
 import { createTestEnvironment } from '../support/test-environment';
 
 const ZIP_ROWS = [

@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFollowApp } from '../support/follow-app';
 import { createBuilding, createRequestRow, createViolationRow } from '../support/follow-fixtures';
 import { TEST_BBL } from '../support/lot-rows';
-import { pressButton } from '../support/search-box';
+import { pressButton } from '../support/screen-actions';
 
 const NOTIFICATION_SWITCH = { name: 'Notifications for 120 Alder Street' };
 

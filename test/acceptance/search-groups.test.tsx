@@ -6,7 +6,7 @@ import { newItems, savedPlaces } from '../../src/storage/schema';
 import { createLotRow } from '../support/lot-rows';
 import { createCorporateOwner } from '../support/owner-rows';
 import { renderApp } from '../support/render-app';
-import { pressButton, submitSearch, typeSearch } from '../support/search-box';
+import { pressButton, submitSearch, typeSearch } from '../support/screen-actions';
 import { createTestEnvironment } from '../support/test-environment';
 
 const GROUP_TITLE_PATTERN = /^(Addresses|ZIP codes|Neighborhoods|Restaurants|Schools|Landlords)$/;

@@ -5,7 +5,7 @@ import { recordOpenedResult } from '../../src/use-cases/search/recent-searches';
 import { createFollowApp, openTab } from '../support/follow-app';
 import { createBuilding, createRequestRow } from '../support/follow-fixtures';
 import { TEST_BBL } from '../support/lot-rows';
-import { pressButton } from '../support/search-box';
+import { pressButton } from '../support/screen-actions';
 
 describe('Settings', () => {
   test('acceptance 12: after Clear recents, the empty Search screen shows no recents', async () => {

@@ -4,7 +4,7 @@ import { createPath } from '../../src/domain/links';
 import { createFakeDevice } from '../fakes/fake-device';
 import { createLotRow, TEST_BBL } from '../support/lot-rows';
 import { renderApp } from '../support/render-app';
-import { findHeading, pressButton, submitSearch, typeSearch } from '../support/search-box';
+import { findHeading, pressButton, submitSearch, typeSearch } from '../support/screen-actions';
 import { createTestEnvironment } from '../support/test-environment';
 
 const LISTING_URL = 'https://www.zillow.com/homedetails/120-Alder-St-APT-4-Brooklyn-NY-11226/123_zpid/';

@@ -8,7 +8,7 @@ import { writeSettings } from '../../src/storage/settings-repository';
 import { createEnvironmentWithRows, createViolationRow, repeatRow } from '../support/housing-rows';
 import { TEST_BBL } from '../support/lot-rows';
 import { openReport, withinSection } from '../support/report-screen';
-import { pressButton } from '../support/search-box';
+import { pressButton } from '../support/screen-actions';
 import { TEST_TIME } from '../support/test-environment';
 
 const REPORT_PATH = `/building/${TEST_BBL}`;

@@ -11,7 +11,7 @@ import type { LoggedRequest } from '../fakes/fake-network';
 import { FEATURED_LOTS } from '../fakes/sample-city/featured-lots';
 import { createBuilding } from '../support/follow-fixtures';
 import { renderApp } from '../support/render-app';
-import { pressButton, submitSearch, typeSearch } from '../support/search-box';
+import { pressButton, submitSearch, typeSearch } from '../support/screen-actions';
 import { createTestEnvironment, TEST_TIME } from '../support/test-environment';
 
 // These are on the phone before the run, which opens none of them. The sample city has no such lots or names.
