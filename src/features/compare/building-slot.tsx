@@ -4,7 +4,6 @@ import { joinSpokenParts } from '../../components/report/spoken-text';
 import type { Side } from '../../domain/compare/pair';
 import { joinDetails } from '../../domain/format';
 import type { Report } from '../../domain/report/report-model';
-import { DetailText } from '../../ui/detail-text';
 import { TextSkeleton } from '../../ui/skeleton';
 import { NO_BREAK_SPACE, Text } from '../../ui/text';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../ui/theme';
@@ -26,7 +25,8 @@ interface BuildingSlotProps {
 /** One of the two buildings on the band. Pressing it starts the choice of another. */
 export function BuildingSlot({ side, report, onPress }: BuildingSlotProps) {
   const styles = useStyles();
-  const isActionStacked = useIsLargeText() || (report?.title.length ?? 0) > MAX_INLINE_TITLE_LENGTH;
+  const isLargeText = useIsLargeText();
+  const isActionStacked = isLargeText || (report?.title.length ?? 0) > MAX_INLINE_TITLE_LENGTH;
   const facts = report && joinDetails(...report.headerFacts);
   const title = report?.isTitleLoading ? 'Address loading' : report?.title;
   const actionLabel = report ? 'Change' : 'Choose';
@@ -59,10 +59,11 @@ export function BuildingSlot({ side, report, onPress }: BuildingSlotProps) {
           {!isActionStacked && action}
         </View>
         {report && (
-          <>
-            <DetailText text={report.subtitle} color="onBandSecondary" />
-            <DetailText text={facts || NO_BREAK_SPACE} color="onBandSecondary" />
-          </>
+          <Text variant="caption" color="onBandSecondary">
+            {report.subtitle}
+            {'\n'}
+            {(isLargeText ? report.headerFacts.join('\n') : facts) || NO_BREAK_SPACE}
+          </Text>
         )}
         {isActionStacked && <View style={styles.stackedAction}>{action}</View>}
       </View>
