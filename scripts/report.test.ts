@@ -16,7 +16,7 @@ test('without --live, the text is labeled as sample data and no request is sent'
   const { exitCode, stdout } = await runReport(troubled.address);
 
   expect(stdout).toMatch(/^Sample data\./);
-  expect(stdout).toContain('120 Alder Street\nBrooklyn 11226');
+  expect(stdout).toContain('120 Alder Street\nFlatbush, Brooklyn 11226');
   expect(stdout).toContain('  Open violations: 38\n');
   expect(getCity().requests).toEqual([]);
   expect(exitCode).toBe(0);

@@ -22,7 +22,7 @@ function formatRow(row: ReportRow): string[] {
     case 'chart':
       return formatEntry(row.label, row.finding, describeVisual(row.visual));
     case 'station': {
-      const routes = row.routes.map(({ route }) => route).join(' ');
+      const routes = row.routes.join(' ');
       return formatEntry(`${row.name} (${routes})`, joinDetails(row.distanceText, row.accessibilityText));
     }
     case 'heading':

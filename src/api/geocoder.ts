@@ -16,6 +16,7 @@ export interface GeocoderResult {
   houseNumber: string | null;
   street: string;
   zip: string | null;
+  neighborhood: string | undefined;
   coordinates: Coordinates | null;
 }
 
@@ -50,6 +51,7 @@ const featureSchema = z
       housenumber: z.string().nullish(),
       street: z.string().nullish(),
       postalcode: z.string().nullish(),
+      neighbourhood: z.string().nullish(),
       addendum: z.object({ pad: z.object({ bbl: bblSchema, bin: z.string().nullish() }) }),
     }),
   })
@@ -62,6 +64,8 @@ const featureSchema = z
       houseNumber: properties.housenumber || null,
       street: properties.street ?? properties.name,
       zip: properties.postalcode || null,
+      // A name that two boroughs share carries its borough: "Bay Terrace, Staten Island".
+      neighborhood: properties.neighbourhood?.split(',')[0] || undefined,
       coordinates: toCityCoordinates(lat, lon),
     };
   });

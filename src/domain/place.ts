@@ -10,6 +10,8 @@ export interface BuildingPlace {
   /** The street address in title case, such as "34-12 Juniper Court". */
   label: string;
   zip: string | null;
+  /** The geocoder's name for the area. A place that was not geocoded has none. */
+  neighborhood?: string;
   coordinates: Coordinates | null;
 }
 
@@ -35,5 +37,5 @@ export function describePlace(place: Place): string {
   const area = findZipArea(place.zip);
   if (place.kind === 'zip') return joinDetails(area?.name, area?.borough);
   const boroughAndZip = [getBorough(place.bbl), place.zip].filter(Boolean).join(' ');
-  return [findSoleNeighborhood(place.zip), boroughAndZip].filter(Boolean).join(', ');
+  return [place.neighborhood ?? findSoleNeighborhood(place.zip), boroughAndZip].filter(Boolean).join(', ');
 }

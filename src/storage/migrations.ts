@@ -16,6 +16,7 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
       bin TEXT NOT NULL,
       label TEXT NOT NULL,
       zip TEXT,
+      neighborhood TEXT,
       lat REAL,
       lon REAL,
       visited_at INTEGER NOT NULL,

@@ -23,6 +23,7 @@ export const visitedBuildings = sqliteTable(
     bin: text('bin').notNull(),
     label: text('label').notNull(),
     zip: text('zip'),
+    neighborhood: text('neighborhood'),
     lat: real('lat'),
     lon: real('lon'),
     visitedAt: integer('visited_at').notNull(),

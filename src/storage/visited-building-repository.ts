@@ -13,13 +13,21 @@ function toBuildingPlace(row: typeof visitedBuildings.$inferSelect): BuildingPla
     bin: parseBin(row.bin),
     label: row.label,
     zip: row.zip,
+    neighborhood: row.neighborhood ?? undefined,
     coordinates: toCityCoordinates(row.lat, row.lon),
   };
 }
 
 export async function saveVisitedBuilding({ orm }: Database, place: BuildingPlace, visitedAt: number) {
-  const { label, zip, coordinates } = place;
-  const address = { label, zip, lat: coordinates?.lat ?? null, lon: coordinates?.lon ?? null, visitedAt };
+  const { label, zip, neighborhood = null, coordinates } = place;
+  const address = {
+    label,
+    zip,
+    neighborhood,
+    lat: coordinates?.lat ?? null,
+    lon: coordinates?.lon ?? null,
+    visitedAt,
+  };
   await orm
     .insert(visitedBuildings)
     .values({ bbl: place.bbl, bin: place.bin ?? '', ...address })

@@ -35,6 +35,16 @@ async function openReportAndGoBack(address) {
   act(() => router.back());
 }
 
+test('the report of a searched address names its neighborhood', async () => {
+  await renderApp(await createTestEnvironment({ city: getSampleCity() }));
+
+  await typeSearch(FEATURED_LOTS.troubled.address);
+  await pressButton(/Brooklyn 11226/);
+
+  await waitForReport();
+  expect(screen.getByText('Flatbush, Brooklyn 11226')).toBeOnTheScreen();
+});
+
 test('acceptance 1: a Brooklyn address opens a report with the standouts and eight dated sections', async () => {
   await renderApp(await createTestEnvironment({ city: getSampleCity() }));
 

@@ -33,6 +33,16 @@ test('every recorded feature is read with its BBL', async () => {
   }
 });
 
+test('a recorded neighborhood is read without its borough', async () => {
+  const results = await Promise.all(
+    recordings.map((recording) => createReplayGeocoder(recording).search('text')),
+  );
+
+  expect(results.flat().map(({ neighborhood }) => neighborhood)).toEqual(
+    expect.arrayContaining(['Park Slope', 'Bay Terrace']),
+  );
+});
+
 test('the 106 recorded placeholder BINs are null', async () => {
   const results = await Promise.all(
     recordings.map((recording) => createReplayGeocoder(recording).search('text')),

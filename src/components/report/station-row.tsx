@@ -14,7 +14,7 @@ const MAX_TRAILING_ROUTE_COUNT = 3;
 
 export function StationRow({ station }: { station: Extract<ReportRow, { kind: 'station' }> }) {
   const { name, distanceText, accessibility, accessibilityText } = station;
-  const routes = station.routes.map(({ route }) => route);
+  const { routes } = station;
   const hasManyRoutes = routes.length > MAX_TRAILING_ROUTE_COUNT;
   const discs = (
     <View style={[styles.discs, hasManyRoutes && styles.stackedDiscs]}>

@@ -51,7 +51,7 @@ const FACT_SUBJECTS: Subject[] = [
   { key: OWNER_KEY, label: 'Owner', sectionName: 'owner' },
   { key: 'linkedBuildings', label: 'The owner’s other buildings', sectionName: 'owner' },
   { key: 'bedbugFiling', label: 'Owner’s bedbug report', sectionName: 'housing' },
-  { key: 'extremeRainfallFlood', label: 'Extreme rain, 2080 sea level', sectionName: 'flood' },
+  { key: 'extremeRainfallFlood', label: 'Extreme rain in 2080', sectionName: 'flood' },
 ];
 
 /** Below the smallest gap between two percentiles, and above no gap. */

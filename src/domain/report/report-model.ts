@@ -48,11 +48,6 @@ export interface ReportLink {
   href: string;
 }
 
-export interface StationRoute {
-  route: string;
-  isAccessible: boolean;
-}
-
 /** `key` is unique within the report. */
 export type ReportRow = { key: string } & (
   | { kind: 'metric'; metric: Metric; visual: RowVisual | null }
@@ -75,7 +70,7 @@ export type ReportRow = { key: string } & (
       distanceText: string;
       accessibility: 'full' | 'partial' | 'none';
       accessibilityText: string;
-      routes: StationRoute[];
+      routes: string[];
     }
   | { kind: 'heading'; text: string }
   | { kind: 'note'; text: string }

@@ -58,7 +58,7 @@ export function findCurrentGrade(inspections: readonly GradedInspection[]): Curr
   return { grade: newest.grade ?? 'ungraded', inspectedOn: newest.date };
 }
 
-export function isLetterGrade(grade: RestaurantGrade | undefined): grade is 'A' | 'B' | 'C' {
+export function isLetterGrade(grade: string | undefined): grade is 'A' | 'B' | 'C' {
   return grade === 'A' || grade === 'B' || grade === 'C';
 }
 

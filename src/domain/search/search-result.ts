@@ -13,6 +13,7 @@ const buildingPlaceSchema = z.object({
   bin: binSchema.nullable(),
   label: z.string(),
   zip: z.string().nullable(),
+  neighborhood: z.string().optional(),
   coordinates: z.object({ lat: z.number(), lon: z.number() }).nullable(),
 });
 

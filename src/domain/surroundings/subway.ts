@@ -2,7 +2,6 @@ import { deduplicateBy } from '../collections';
 import type { Coordinates } from '../coordinates';
 import { formatList } from '../format';
 import { selectNearest } from '../geo/nearest';
-import type { StationRoute } from '../report/report-model';
 
 export type Accessibility = 'full' | 'partial' | 'none';
 
@@ -22,7 +21,7 @@ export interface StationComplex {
   /** The name of the complex's station that is nearest to the origin. */
   name: string;
   distanceMeters: number;
-  routes: StationRoute[];
+  routes: string[];
   accessibility: Accessibility;
   accessibilityText: string;
 }
@@ -56,14 +55,11 @@ export function findNearestComplexes(
     .slice(0, count)
     .map(({ complexId, name, distanceMeters }) => {
       const members = stations.filter((station) => station.complexId === complexId);
-      const routes = members.flatMap((station) =>
-        station.routes.map((route) => ({ route, isAccessible: station.accessibility === 'full' })),
-      );
       return {
         complexId,
         name,
         distanceMeters,
-        routes: deduplicateBy(routes, ({ route }) => route),
+        routes: [...new Set(members.flatMap((station) => station.routes))],
         ...describeAccessibility(members),
       };
     });

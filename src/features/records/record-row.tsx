@@ -1,15 +1,21 @@
+import { GRADE_COLORS } from '../../components/grade-colors';
 import { joinSpokenParts } from '../../components/report/spoken-text';
 import { ViolationClassTag } from '../../components/violation-class-tag';
+import { isLetterGrade } from '../../domain/restaurants/restaurant';
 import { Badge, LetterTag } from '../../ui/badge';
 import { DetailText } from '../../ui/detail-text';
 import { ListRow } from '../../ui/list-row';
-import type { ColorToken } from '../../ui/theme';
 import type { RecordEntry } from '../../use-cases/records/record-list';
 
-const GRADE_COLORS: Record<string, ColorToken> = { A: 'gradeA', B: 'gradeB', C: 'gradeC' };
-
 function RecordTag({ tag: { kind, letter } }: { tag: NonNullable<RecordEntry['tag']> }) {
-  if (kind === 'grade') return <LetterTag letter={letter} color={GRADE_COLORS[letter]} size="large" />;
+  if (kind === 'grade')
+    return (
+      <LetterTag
+        letter={letter}
+        color={isLetterGrade(letter) ? GRADE_COLORS[letter] : undefined}
+        size="large"
+      />
+    );
   return <ViolationClassTag letter={letter} />;
 }
 

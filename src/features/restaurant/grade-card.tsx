@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { GRADE_COLORS } from '../../components/grade-colors';
 import { formatDate } from '../../domain/calendar';
 import { formatQuantity } from '../../domain/format';
 import { RESTAURANT_GRADE_LABELS, type RestaurantGrade } from '../../domain/restaurants/restaurant';
@@ -9,18 +10,9 @@ import {
 } from '../../domain/restaurants/restaurant-inspection';
 import { Card, CardContent } from '../../ui/card';
 import { Text } from '../../ui/text';
-import { radii, spacing, type ColorToken } from '../../ui/theme';
+import { radii, spacing } from '../../ui/theme';
 import { useIsLargeText } from '../../ui/use-is-large-text';
 import { useTheme } from '../../ui/use-theme';
-
-export const GRADE_COLORS: Record<RestaurantGrade, ColorToken> = {
-  A: 'gradeA',
-  B: 'gradeB',
-  C: 'gradeC',
-  pending: 'secondary',
-  ungraded: 'secondary',
-  uninspected: 'secondary',
-};
 
 const GRADE_MEANINGS: Record<RestaurantGrade, string> = {
   A: 'The best grade, for 0 to 13 violation points.',

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { GRADE_COLORS } from '../../components/grade-colors';
 import { formatDate } from '../../domain/calendar';
 import { formatQuantity, joinDetails } from '../../domain/format';
 import { RESTAURANT_GRADE_LABELS } from '../../domain/restaurants/restaurant';
@@ -12,7 +13,6 @@ import { ListRow } from '../../ui/list-row';
 import { RowContainer } from '../../ui/row-container';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/theme';
-import { GRADE_COLORS } from './grade-card';
 
 const OUTCOME_LABELS = { closed: 'Closed by the Health Department', reopened: 'Allowed to reopen' };
 

@@ -2,6 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { GRADE_COLORS } from '../../components/grade-colors';
 import { ResultRow } from '../../components/result-row';
 import { UNAVAILABLE_TEXT } from '../../domain/report/report-text';
 import { isLetterGrade, RESTAURANT_GRADE_LABELS } from '../../domain/restaurants/restaurant';
@@ -20,7 +21,7 @@ import type { SearchGroup } from './use-search-groups';
 function GradeTag({ grade }: { grade: 'A' | 'B' | 'C' }) {
   return (
     <View accessible aria-label={RESTAURANT_GRADE_LABELS[grade]}>
-      <LetterTag letter={grade} size="large" color={grade === 'A' ? 'better' : 'text'} />
+      <LetterTag letter={grade} size="large" color={GRADE_COLORS[grade]} />
     </View>
   );
 }

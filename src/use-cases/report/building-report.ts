@@ -26,7 +26,8 @@ export function buildBuildingHeader(context: BuildingContext, read: ReadResource
   const zip = searchedPlace?.zip ?? getPostalZip(context, lot);
   const zipArea = findZipArea(zip);
   const coordinates = searchedPlace?.coordinates ?? lot?.coordinates ?? null;
-  const place: BuildingPlace = { kind: 'building', bbl, bin, label, zip, coordinates };
+  const neighborhood = searchedPlace?.neighborhood;
+  const place: BuildingPlace = { kind: 'building', bbl, bin, label, zip, neighborhood, coordinates };
 
   return {
     place,

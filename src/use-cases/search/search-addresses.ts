@@ -49,13 +49,14 @@ function createPlace({
   houseNumber,
   street,
   zip,
+  neighborhood,
   coordinates,
 }: GeocoderResult): BuildingPlace {
   const label =
     houseNumber === null
       ? formatName(name)
       : formatStreetAddress(`${formatHouseNumber(houseNumber, getBorough(bbl))} ${street}`);
-  return { kind: 'building', bbl, bin, label, zip, coordinates };
+  return { kind: 'building', bbl, bin, label, zip, neighborhood, coordinates };
 }
 
 /** Returns one place per building, in the order of `results`, under the spelling that `rankSpelling` ranks lowest. */

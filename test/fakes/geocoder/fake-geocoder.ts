@@ -1,10 +1,14 @@
 import { BOROUGHS } from '../../../src/domain/bbl';
 import { computeDistanceMeters } from '../../../src/domain/coordinates';
+import { findZipArea } from '../../../src/domain/geo/areas';
 import type { CityDatabase } from '../database';
 import { createJsonResponse, type ServiceResponse } from '../service-response';
 import { createAddressIndex, type GeocoderAddress } from './address-index';
 import { rankAddresses } from './address-ranking';
 import { isGenericToken, parseSearchText } from './search-text';
+
+/** No real tax block has a number this high. */
+const FIRST_SAMPLE_BLOCK = 20_001;
 
 export type GeocoderEndpoint = 'search' | 'autocomplete' | 'reverse';
 
@@ -54,8 +58,9 @@ function createFeature(
       region_a: 'NY',
       locality: 'New York',
       borough,
-      // PLUTO has no neighborhood names.
-      neighbourhood: borough,
+      // PLUTO has no neighborhood names, and a guess from the ZIP code could be wrong for a real lot.
+      neighbourhood:
+        Number(bbl.slice(1, 6)) >= FIRST_SAMPLE_BLOCK ? findZipArea(zip)?.neighborhoods[0] : undefined,
       label: `${name}, ${borough === 'Manhattan' ? 'New York' : borough}, NY, USA`,
       addendum: { pad: { bbl, bin, version: '26c' } },
     },

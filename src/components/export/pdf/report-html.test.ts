@@ -21,7 +21,7 @@ function createReportWithText(text, overrides = {}) {
       finding: text,
       visual: { kind: 'trend', bars: [{ label: text, value: 0 }] },
     },
-    { kind: 'station', name: text, distanceText: text, accessibilityText: text, routes: [{ route: text }] },
+    { kind: 'station', name: text, distanceText: text, accessibilityText: text, routes: [text] },
     { kind: 'note', text },
     { kind: 'link', ...link },
     { kind: 'unavailable', label: text, status: 'error' },

@@ -86,7 +86,7 @@ export function renderRow(row: ReportRow, standouts: readonly Standout[]): Html 
     case 'station':
       return html`<div class="row">
         ${renderLabel(row.name, joinDetails(row.distanceText, row.accessibilityText))}
-        <div>${row.routes.map(({ route }) => renderRouteDisc(route))}</div>
+        <div>${row.routes.map(renderRouteDisc)}</div>
       </div>`;
     case 'heading':
       return html`<h3>${row.text}</h3>`;

@@ -38,7 +38,7 @@ const FLOOD_MAPS: FloodMap[] = [
   },
   {
     key: 'extremeRainfallFlood',
-    label: 'Extreme rain, 2080 sea level',
+    label: 'Extreme rain in 2080',
     shareName: 'extremeRain',
     subject: null,
     period: 'Modeled at the sea level projected for 2080',
