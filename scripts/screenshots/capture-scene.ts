@@ -80,7 +80,7 @@ function measureOverflow(page: Page): Promise<number> {
   });
 }
 
-/** Switches the color scheme, and waits until the screen's ground has the theme's color. */
+/** Switches the color scheme, and waits until the screen's background has the theme's color. */
 async function applyTheme(page: Page, { scheme, colors }: Theme): Promise<void> {
   await page.emulateMedia({ colorScheme: scheme });
   await page.waitForFunction((groundColor) => {

@@ -10,9 +10,9 @@ export interface Scene {
   path?: string | ((city: FakeCity) => Promise<string>);
   /** Runs on the Search tab, before `condition` applies and `path` opens. */
   setUp?: (preview: PreviewPage) => Promise<unknown>;
-  /** "loading" leaves every request unanswered, and "error" fails it. `failing` fails only the listed services. */
+  /** "loading" leaves every request pending, and "error" fails it. `failing` fails only the listed services. */
   condition?: 'loading' | 'error' | 'offline' | { failing: RequestTarget[] };
-  /** Services that never answer, while the others do. */
+  /** Services that never respond, while the others do. */
   pendingTargets?: RequestTarget[];
   /** Runs after `path` opens. */
   interact?: (preview: PreviewPage) => Promise<unknown>;
