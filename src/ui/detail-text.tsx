@@ -7,7 +7,7 @@ const SEPARATOR = ' · ';
 const SEPARATOR_WIDTH = 10;
 /** A caption of this length fits one line of a row with an icon on the narrowest screen. */
 const MAX_SINGLE_LINE_LENGTH = 28;
-const NUMBER_PHRASE_PATTERN = /\d (ft|mi|class [A-C])\b|[\d+] homes|(reading|math) \d/g;
+const NUMBER_PHRASE_PATTERN = /\d (ft|mi|class [A-C])\b|\+ homes|(reading|math) \d/g;
 
 /** Prevents a line break inside phrases such as "820 ft", "14 class C" and "50+ homes". */
 export function preventNumberBreaks(text: string): string {
