@@ -8,7 +8,7 @@ import { rankAddresses } from './address-ranking';
 import { isGenericToken, parseSearchText } from './search-text';
 
 /** No real tax block has a number this high. */
-const FIRST_SAMPLE_BLOCK = 20_001;
+const FIRST_SAMPLE_BLOCK = 20_000;
 
 export type GeocoderEndpoint = 'search' | 'autocomplete' | 'reverse';
 
