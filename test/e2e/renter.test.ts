@@ -35,16 +35,16 @@ test('Export hands the share sheet a PDF with every section', async () => {
 
   await findButton(page, 'Export').click();
   await findButton(page, /^PDF/).click();
-  await page.getByRole('dialog').waitFor({ state: 'hidden' });
 
   const controls = await getControls(page);
+  await page.waitForFunction(({ device }) => device.services.exporter.sharedFiles.length > 0, controls);
   const [pdfText] = await controls.evaluate(({ device }) =>
     device.services.exporter.sharedFiles.map(
       (file) =>
         file.format === 'pdf' && new DOMParser().parseFromString(file.html, 'text/html').body.textContent,
     ),
   );
-  for (const title of SECTION_TITLES) expect(pdfText).toContain(title);
+  for (const title of Object.values(EXPECTED_SECTION_TITLES)) expect(pdfText).toContain(title);
 });
 
 test('Export saves an image that is named after the address', async () => {
