@@ -25,8 +25,8 @@ runCommand(async () => {
     return { EXPO_PUBLIC_FAKE_CITY_URL: url, EXPO_OFFLINE: '1' };
   }
 
-  const entryArguments =
-    positionals[0] === 'device' ? ['dev/device', '--dev-client'] : ['dev/preview', '--web'];
+  const isDevice = positionals[0] === 'device';
+  const entryArguments = isDevice ? ['dev/device', '--dev-client'] : ['dev/preview', '--web'];
   const portArguments = values.port === undefined ? [] : ['--port', values.port];
   const expo = spawn(
     process.execPath,
@@ -38,6 +38,8 @@ runCommand(async () => {
         ...(await createDataEnvironment()),
         EXPO_PUBLIC_CLOCK_OFFSET_MS: String(clockOffsetMs),
         EXPO_NO_TELEMETRY: '1',
+        // Otherwise Expo downloads React Native DevTools, even offline. The browser has its own.
+        ...(!isDevice && { EXPO_UNSTABLE_HEADLESS: '1' }),
       },
     },
   );
