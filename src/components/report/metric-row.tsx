@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { describeRankAfterValue, hasRecords, type Metric } from '../../domain/report/metric';
+import { describeRank, hasRecords, type Metric } from '../../domain/report/metric';
 import type { RowIcon, RowVisual } from '../../domain/report/report-model';
 import { describeVisual } from '../../domain/report/report-text';
 import { DetailText } from '../../ui/detail-text';
@@ -28,7 +28,7 @@ function describeMetric(metric: Metric, visual: RowVisual | null): string {
   return joinSpokenParts(
     `${metric.isHazard ? 'Class C, ' : ''}${metric.label}: ${metric.valueText}`,
     metric.detail,
-    describeRankAfterValue(metric.rank),
+    describeRank(metric.rank),
     visual && describeVisual(visual),
   );
 }
@@ -77,7 +77,7 @@ export function MetricRow({ metric, visual, tone, onPress }: MetricRowProps & { 
           <PercentileTrack percentile={rank.status === 'ranked' ? rank.percentile : null} tone={tone} />
         </View>
       )}
-      <DetailText text={describeRankAfterValue(rank) ?? RANK_PLACEHOLDER} />
+      <DetailText text={describeRank(rank) ?? RANK_PLACEHOLDER} />
       {visual && (
         <View style={styles.visual}>
           <RowVisualView visual={visual} highlightTone={tone} />
@@ -98,7 +98,7 @@ export function StatusRow({ metric, icon, tone, onPress }: MetricRowProps & { ic
       label={metric.label}
       valueText={metric.valueText}
       valueColor={isUnfavorable ? 'worse' : TONE_COLORS[tone].foreground}
-      details={[metric.detail, describeRankAfterValue(metric.rank) ?? 'Comparing…']}
+      details={[metric.detail, describeRank(metric.rank) ?? 'Comparing…']}
       onPress={onPress}
     />
   );

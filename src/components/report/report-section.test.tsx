@@ -1,7 +1,8 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { createMetric } from '../../../test/support/create-metric';
-import { createMetricRow } from '../../domain/report/metric';
+import { createMetricRow, NONE_RECORDED } from '../../domain/report/metric';
+import { computeRanking } from '../../domain/report/ranking';
 import { ReportSection } from './report-section';
 
 const OPEN_VIOLATIONS = {
@@ -46,6 +47,14 @@ describe('states', () => {
     renderSection({ status: 'empty', asOf: '2027-01-10', rows: [] });
 
     expect(screen.getByText('None recorded')).toBeOnTheScreen();
+  });
+
+  test('a zero states how common it is', () => {
+    const comparisonSet = 'NYC buildings with 6–19 homes';
+    const rank = computeRanking({ value: 0, sortedValues: [0, 1, 2], comparisonSet });
+    renderRows(createMetricRow({ ...OPEN_VIOLATIONS, value: 0, valueText: NONE_RECORDED, rank }));
+
+    expect(screen.getByText('None, like 33% of NYC buildings with 6–19 homes')).toBeOnTheScreen();
   });
 
   test('a failed section offers a retry', () => {

@@ -1,7 +1,6 @@
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { omitZeroPrefix } from '../../domain/report/metric';
 import type { Standout, StandoutSummary } from '../../domain/report/report-model';
 import { Button } from '../../ui/button';
 import { Card, CardContent, Hairline } from '../../ui/card';
@@ -76,11 +75,6 @@ function StandoutPlaceholders({ count }: { count: number }) {
   );
 }
 
-/** The word joiner U+2060 prevents a line break inside a range such as "20–49". */
-function formatComparison({ comparison }: Standout): string {
-  return omitZeroPrefix(comparison).replaceAll('–', '–\u2060');
-}
-
 function StandoutRow({ standout, onPress }: { standout: Standout; onPress: () => void }) {
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
@@ -102,7 +96,7 @@ function StandoutRow({ standout, onPress }: { standout: Standout; onPress: () =>
       </View>
       <View style={[styles.texts, !isLargeText && styles.fill]}>
         <Text variant="bodyStrong">{preventNumberBreaks(standout.headline)}</Text>
-        <DetailText text={formatComparison(standout)} />
+        <DetailText text={standout.comparison} />
       </View>
     </RowContainer>
   );

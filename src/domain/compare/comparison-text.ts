@@ -1,5 +1,5 @@
 import { DETAIL_SEPARATOR, joinDetails } from '../format';
-import { describeRankAfterValue, type Metric } from '../report/metric';
+import { describeRank, type Metric } from '../report/metric';
 import { UNAVAILABLE_TEXT } from '../report/report-text';
 import type { ComparisonRow } from './compare-reports';
 import type { ComparisonCell } from './comparison-cell';
@@ -40,7 +40,7 @@ function listSharedDetails(first: Metric, second: Metric): string[] {
 }
 
 function describeShortRank({ rank }: Metric): string {
-  const sentence = describeRankAfterValue(rank) ?? 'Ranking…';
+  const sentence = describeRank(rank) ?? 'Ranking…';
   return rank.status === 'ranked' ? sentence.replace(` of ${rank.comparisonSet}`, '') : sentence;
 }
 

@@ -82,19 +82,8 @@ export function createMetricRow(metric: Metric, visual: RowVisual | null = null)
   return { kind: 'metric', key: metric.key, metric, visual };
 }
 
-/** Turns "None, like 33% of…" into "Like 33% of…", for use beside text that already states the zero. */
-export function omitZeroPrefix(sentence: string): string {
-  return sentence.replace(/^None, like /, 'Like ');
-}
-
 /** Returns the rank's sentence or the reason that there is none, and null while it loads. */
 export function describeRank(rank: Rank): string | null {
   if (rank.status === 'loading') return null;
   return rank.status === 'ranked' ? rank.sentence : rank.reason;
-}
-
-/** `describeRank` for a row that also shows the metric's `valueText`. */
-export function describeRankAfterValue(rank: Rank): string | null {
-  const sentence = describeRank(rank);
-  return sentence && omitZeroPrefix(sentence);
 }

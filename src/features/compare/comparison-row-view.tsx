@@ -13,7 +13,7 @@ import {
 } from '../../domain/compare/comparison-text';
 import { mapPair, SIDES, type Pair, type Side } from '../../domain/compare/pair';
 import { joinDetails } from '../../domain/format';
-import { describeRankAfterValue, hasRecords } from '../../domain/report/metric';
+import { describeRank, hasRecords } from '../../domain/report/metric';
 import { DetailText } from '../../ui/detail-text';
 import { RowContainer } from '../../ui/row-container';
 import { Text, type TextProps } from '../../ui/text';
@@ -34,7 +34,7 @@ function describeRow(row: ComparisonRow, text: RowText, names: Pair<string>, isH
     return joinDetails(
       `${names[side]}: ${valueText}`,
       detail,
-      cell.kind === 'metric' && describeRankAfterValue(cell.metric.rank),
+      cell.kind === 'metric' && describeRank(cell.metric.rank),
     );
   });
   return joinSpokenParts(joinDetails(isHazard && 'Class C', row.label, text.caption), ...cellSentences);

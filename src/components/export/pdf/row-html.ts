@@ -1,12 +1,7 @@
 import { html, type Html } from '../../../domain/export/html';
 import { joinDetails } from '../../../domain/format';
 import { toDeepLink } from '../../../domain/links';
-import {
-  describeRankAfterValue,
-  hasRecords,
-  NONE_RECORDED,
-  type Metric,
-} from '../../../domain/report/metric';
+import { describeRank, hasRecords, NONE_RECORDED, type Metric } from '../../../domain/report/metric';
 import type { ReportLink, ReportRow, RowVisual, Standout } from '../../../domain/report/report-model';
 import { UNAVAILABLE_TEXT } from '../../../domain/report/report-text';
 import { isExternalLink } from '../../report/report-commands';
@@ -51,7 +46,7 @@ function renderFigure(
     ${renderLabel(html`${tag}${metric.label}`, metric.detail)}
     <div class="comparison ${trackTone}">
       ${row.kind === 'metric' && isRecorded && rank.status === 'ranked' && renderTrack(rank.percentile)}
-      <p class="caption">${describeRankAfterValue(rank) ?? RANK_LOADING_TEXT}</p>
+      <p class="caption">${describeRank(rank) ?? RANK_LOADING_TEXT}</p>
       ${visual && renderVisual(visual)}
     </div>
     <div class="value ${valueTone} ${getValueClassName(metric)}">${metric.valueText}</div>
