@@ -75,6 +75,11 @@ function StandoutPlaceholders({ count }: { count: number }) {
   );
 }
 
+/** The word joiner U+2060 prevents a line break inside a range such as "20–49". */
+function formatComparison({ comparison }: Standout): string {
+  return comparison.replaceAll('–', '–\u2060');
+}
+
 function StandoutRow({ standout, onPress }: { standout: Standout; onPress: () => void }) {
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
@@ -96,7 +101,7 @@ function StandoutRow({ standout, onPress }: { standout: Standout; onPress: () =>
       </View>
       <View style={[styles.texts, !isLargeText && styles.fill]}>
         <Text variant="bodyStrong">{preventNumberBreaks(standout.headline)}</Text>
-        <DetailText text={standout.comparison} />
+        <DetailText text={formatComparison(standout)} />
       </View>
     </RowContainer>
   );
