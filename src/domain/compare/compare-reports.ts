@@ -33,7 +33,7 @@ export interface ComparedBuilding extends Pick<
   failedParts: { label: string; failure: Failure }[];
 }
 
-/** It has no total, grade or winner: the figures measure different things. */
+/** It has no total, grade or winner: the metrics have different units. */
 export interface Comparison {
   buildings: Pair<ComparedBuilding>;
   /** Every figure that either report has, the largest difference first. */

@@ -25,7 +25,7 @@ function selectNotice({ model, shapeStatus, renderFailure }: MapNoticeProps) {
   return renderFailure === 'tiles' ? { message: 'Couldn’t load the street map.', canRetry: true } : null;
 }
 
-/** One banner, for the most serious thing that the map lacks. */
+/** Shows one banner, for the map’s highest-priority failure or loading state. */
 export function MapNotice(props: MapNoticeProps) {
   const { colors } = useTheme();
   const notice = selectNotice(props);
